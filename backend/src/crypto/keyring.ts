@@ -1,0 +1,31 @@
+import { createHmac, hkdfSync, subtle, type webcrypto } from 'node:crypto'
+import { KEY_BYTES, type VersionedKey } from './cipher'
+
+export interface Keyring {
+  /** Wraps the server key and each family's key, and nothing else. */
+  master: VersionedKey
+  /** Seals what belongs to no one family: accounts, queued mail and saved replies. */
+  accounts: VersionedKey
+  signing: webcrypto.CryptoKey
+  /** A keyed hash. The purpose keeps a hash from one table from matching in another. */
+  hash: (purpose: string, value: string) => Buffer
+}
+
+/** All but `master` derive from the server key, so a new master key signs nobody out. */
+export async function createKeyring(master: VersionedKey, server: VersionedKey): Promise<Keyring> {
+  const derive = (use: string): Buffer =>
+    Buffer.from(hkdfSync('sha256', server.secret, '', use, KEY_BYTES))
+  const hashing = derive('hashing')
+  return {
+    master,
+    accounts: { version: server.version, secret: derive('accounts') },
+    signing: await subtle.importKey(
+      'raw',
+      derive('signing'),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    ),
+    hash: (purpose, value) => createHmac('sha256', hashing).update(`${purpose}:${value}`).digest(),
+  }
+}

@@ -1,0 +1,33 @@
+import { amountText, limitCentsOf } from '@tidyjar/money'
+import { Refusal } from './refusal'
+
+export interface Limits {
+  /** Whether request rates are limited. The lockouts on codes and PINs apply either way. */
+  throttleRequests: boolean
+  jsonBodyBytes: number
+  childrenPerFamily: number
+  /** Archived tasks don't count. */
+  tasksPerFamily: number
+  mediaBytesPerFamily: number
+}
+
+export const DEFAULT_LIMITS: Limits = {
+  throttleRequests: true,
+  jsonBodyBytes: 64 * 1024,
+  childrenPerFamily: 30,
+  tasksPerFamily: 1000,
+  mediaBytesPerFamily: 20 * 1024 ** 3,
+}
+
+/** A route's schema can't check this limit, since it depends on the family's currency. */
+export function checkAmount(
+  cents: number,
+  currency: string,
+  language: string,
+  field: string,
+): void {
+  const limitCents = limitCentsOf(currency)
+  if (Math.abs(cents) <= limitCents) return
+  const values = { limit: amountText(limitCents, currency, language) }
+  throw new Refusal('invalid', 'common.errors.AMOUNT_TOO_LARGE', { field, values })
+}

@@ -1,0 +1,53 @@
+import type { OccurrenceStatus } from '@tidyjar/api/inputs/occurrence'
+import type { ProofType, TaskIcon } from '@tidyjar/api/inputs/task'
+import type { Day, WallTime } from '@tidyjar/dates'
+
+export const EXCUSE_CAUSES = ['parent', 'edit'] as const
+
+export interface Occurrence {
+  id: string
+  taskId: string
+  childId: string
+  dueDate: Day
+  /** The day that a one-off was moved away from while it was due. */
+  movedFrom: Day | null
+  dueTime: WallTime | null
+  title: string
+  notes: string
+  icon: TaskIcon
+  rewardCents: number
+  proofType: ProofType
+  status: OccurrenceStatus
+  /** When a `todo` or a `rejected` becomes `missed`. */
+  expiresAt: Date
+  /** When it became `missed` or `excused`. */
+  closedAt: Date | null
+  excuseCause: (typeof EXCUSE_CAUSES)[number] | null
+  proofId: string | null
+  submittedAt: Date | null
+  completedAt: Date | null
+  arrivedLate: boolean
+  rejectReason: string | null
+  /** With `decidedAt`, set only while a parent's decision stands. */
+  decidedBy: string | null
+  decidedAt: Date | null
+}
+
+/** What a decision replaced, kept as JSON for its undo. */
+export interface EarlierState {
+  status: OccurrenceStatus
+  decidedBy?: string | null
+  decidedAt?: string
+  closedAt?: string
+}
+
+/** The sweep marks an expired occurrence within a minute; rules must not wait for it. */
+export function hasExpired(
+  occurrence: Pick<Occurrence, 'status' | 'expiresAt'>,
+  now: Date,
+): boolean {
+  return (
+    (occurrence.status === 'todo' || occurrence.status === 'rejected') &&
+    occurrence.expiresAt <= now
+  )
+}

@@ -1,0 +1,121 @@
+import { dayAt, endOfDay, type Day } from '@tidyjar/dates'
+import type { Calendar } from './calendar'
+import type { Occurrence } from './occurrence'
+import { isDueOn, type Task } from './schedule'
+
+export type PlannedOccurrence = Pick<
+  Occurrence,
+  'id' | 'taskId' | 'childId' | 'dueDate' | 'status' | 'excuseCause' | 'rewardCents' | 'proofType'
+>
+
+type Terms = Pick<Occurrence, 'title' | 'rewardCents' | 'proofType' | 'dueTime'>
+
+export type NewOccurrence = Terms & Pick<Occurrence, 'taskId' | 'childId' | 'dueDate' | 'expiresAt'>
+
+interface Moment {
+  now: Date
+  calendar: Calendar
+  timeZone: string
+}
+
+/** A null patch removes the occurrence. */
+export interface Revision {
+  occurrence: PlannedOccurrence
+  patch: Partial<Occurrence> | null
+}
+
+function termsOf({ title, rewardCents, proofType, dueTime }: Task): Terms {
+  return { title, rewardCents, proofType, dueTime }
+}
+
+/** An edit may change what is still to do, and bring back what an earlier edit dropped. */
+function isRevisable(occurrence: PlannedOccurrence): boolean {
+  return occurrence.status === 'todo' || occurrence.excuseCause === 'edit'
+}
+
+/** The occurrences that a task lacks, from today to the end of the calendar. */
+export function missingOccurrences(
+  task: Task,
+  existing: PlannedOccurrence[],
+  calendar: Calendar,
+): NewOccurrence[] {
+  const exists = (childId: string, day: Day): boolean =>
+    existing.some(
+      (other) => other.childId === childId && (task.recurrence === 'once' || other.dueDate === day),
+    )
+  return calendar.days
+    .filter(({ day }) => isDueOn(task, day))
+    .flatMap(({ day, endsAt }) =>
+      task.childIds
+        .filter((childId) => !exists(childId, day))
+        .map((childId) => ({
+          ...termsOf(task),
+          taskId: task.id,
+          childId,
+          dueDate: day,
+          expiresAt: endsAt,
+        })),
+    )
+}
+
+/** The day that an occurrence is due after the edit, or null if the task no longer wants it. */
+function dayAfterEdit(
+  task: Task,
+  occurrence: PlannedOccurrence,
+  existing: PlannedOccurrence[],
+  today: Day,
+): Day | null {
+  if (task.archived || !task.childIds.includes(occurrence.childId)) return null
+  if (task.recurrence !== 'once')
+    return isDueOn(task, occurrence.dueDate) ? occurrence.dueDate : null
+  // A child has one occurrence of a one-off, which moves with it unless it was already acted on.
+  const own = existing.filter((other) => other.childId === occurrence.childId)
+  const theOne =
+    own.find((other) => !isRevisable(other)) ??
+    own.find((other) => other.dueDate === task.startDate) ??
+    own[0]
+  return theOne === occurrence && task.startDate >= today ? task.startDate : null
+}
+
+function keptPatch(
+  task: Task,
+  occurrence: PlannedOccurrence,
+  dueDate: Day,
+  { calendar, timeZone }: Moment,
+): Partial<Occurrence> {
+  const patch: Partial<Occurrence> = {
+    ...termsOf(task),
+    status: 'todo',
+    excuseCause: null,
+    closedAt: null,
+  }
+  if (dueDate !== occurrence.dueDate) {
+    const movedFrom = occurrence.dueDate === calendar.today ? calendar.today : undefined
+    return { ...patch, dueDate, movedFrom, expiresAt: endOfDay(dueDate, timeZone) }
+  }
+  // The child may have done today's offline, on the terms that it showed.
+  if (dueDate === calendar.today && dayAt(task.createdAt, timeZone) < calendar.today) {
+    return {
+      ...patch,
+      rewardCents: Math.max(task.rewardCents, occurrence.rewardCents),
+      proofType: occurrence.proofType,
+    }
+  }
+  return patch
+}
+
+/** What an edit does to the occurrences that the task already has. */
+export function reviseOccurrences(
+  task: Task,
+  existing: PlannedOccurrence[],
+  moment: Moment,
+): Revision[] {
+  const { today } = moment.calendar
+  return existing.filter(isRevisable).flatMap((occurrence): Revision[] => {
+    const dueDate = dayAfterEdit(task, occurrence, existing, today)
+    if (dueDate) return [{ occurrence, patch: keptPatch(task, occurrence, dueDate, moment) }]
+    if (occurrence.dueDate > today) return [{ occurrence, patch: null }]
+    if (occurrence.status === 'excused') return []
+    return [{ occurrence, patch: { status: 'excused', excuseCause: 'edit', closedAt: moment.now } }]
+  })
+}

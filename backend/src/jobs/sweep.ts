@@ -1,0 +1,14 @@
+import { createContext, type Context, type Runtime } from '../service/context'
+import { startDueDays } from '../service/planning'
+import { pruneSignIns } from '../service/sessions'
+
+const STEPS: ((context: Context) => Promise<void>)[] = [startDueDays, pruneSignIns]
+
+/** Does whatever has come due. Running it twice, late or on two servers gives the same result. */
+export async function sweep(runtime: Runtime): Promise<void> {
+  for (const step of STEPS) {
+    await step(createContext(runtime)).catch((err: unknown) =>
+      runtime.logger.error({ err, step: step.name }, 'sweep step failed'),
+    )
+  }
+}

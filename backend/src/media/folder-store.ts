@@ -1,0 +1,27 @@
+import { createWriteStream } from 'node:fs'
+import { mkdir, open, rm } from 'node:fs/promises'
+import { dirname, join } from 'node:path'
+import type { Readable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
+import type { MediaStore } from './media-store'
+
+export function createFolderStore(folder: string): MediaStore {
+  // Subfolders keep any one directory from holding millions of files.
+  const pathOf = (key: string): string => join(folder, key.slice(0, 2), key)
+  const remove = (key: string): Promise<void> => rm(pathOf(key), { force: true })
+  return {
+    async put(key, content): Promise<void> {
+      await mkdir(dirname(pathOf(key)), { recursive: true, mode: 0o700 })
+      try {
+        await pipeline(content, createWriteStream(pathOf(key), { flush: true, mode: 0o600 }))
+      } catch (error) {
+        await remove(key)
+        throw error
+      }
+    },
+    async read(key, start, end): Promise<Readable> {
+      return (await open(pathOf(key))).createReadStream({ start, end })
+    },
+    remove,
+  }
+}

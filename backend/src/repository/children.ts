@@ -1,0 +1,122 @@
+import type { Day } from '@tidyjar/dates'
+import { and, asc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm'
+import { children } from './schema/children'
+import { occurrences } from './schema/occurrences'
+import { sessions } from './schema/sessions'
+import { only, openText, prepared, sealText, type FamilyStore } from './store'
+
+/** The whole row, for services. It holds the PIN's hash, so no reply may carry it. */
+export type ChildRecord = Omit<typeof children.$inferSelect, 'displayName'> & {
+  displayName: string
+}
+
+export interface Child extends Pick<
+  ChildRecord,
+  | 'id'
+  | 'familyId'
+  | 'displayName'
+  | 'avatarColor'
+  | 'balanceCents'
+  | 'currentStreak'
+  | 'bestStreak'
+  | 'streakOpenDay'
+  | 'active'
+> {
+  hasPin: boolean
+  deviceIds: string[]
+  pendingReviews: number
+  dueToday: number
+  doneToday: number
+}
+
+const overview = prepared((db) => {
+  const count = (...conditions: SQL[]): SQL<number> =>
+    db.$count(occurrences, and(eq(occurrences.childId, children.id), ...conditions))
+  const dueToday = eq(occurrences.dueDate, sql.placeholder('today'))
+  const devices = db
+    .select({ id: sessions.deviceId })
+    .from(sessions)
+    .where(eq(sessions.childId, children.id))
+  return db
+    .select({
+      id: children.id,
+      familyId: children.familyId,
+      displayName: children.displayName,
+      avatarColor: children.avatarColor,
+      balanceCents: children.balanceCents,
+      currentStreak: children.currentStreak,
+      bestStreak: children.bestStreak,
+      streakOpenDay: children.streakOpenDay,
+      active: children.active,
+      hasPin: sql<boolean>`${children.pinHash} is not null`,
+      deviceIds: sql<string[]>`array${devices}`,
+      pendingReviews: count(
+        eq(occurrences.familyId, children.familyId),
+        sql`${occurrences.status} = 'submitted'`,
+      ),
+      dueToday: count(dueToday, ne(occurrences.status, 'excused')),
+      doneToday: count(dueToday, inArray(occurrences.status, ['submitted', 'approved'])),
+    })
+    .from(children)
+    .where(
+      and(
+        eq(children.familyId, sql.placeholder('familyId')),
+        eq(children.id, sql`coalesce(${sql.placeholder('childId')}, ${children.id})`),
+      ),
+    )
+    .orderBy(asc(children.position))
+})
+
+/** All the family's children, or only the one named. */
+export async function listChildren(
+  store: FamilyStore,
+  today: Day,
+  childId: string | null = null,
+): Promise<Child[]> {
+  const rows = await overview(store).execute({ familyId: store.familyId, today, childId })
+  return rows.map((row) => ({ ...row, displayName: openText(store, row.displayName) }))
+}
+
+const isNamedChild = and(
+  eq(children.familyId, sql.placeholder('familyId')),
+  eq(children.id, sql.placeholder('id')),
+)
+const childById = prepared((db) =>
+  db.select({ id: children.id }).from(children).where(isNamedChild),
+)
+const lockedChild = prepared((db) =>
+  db.select().from(children).where(isNamedChild).for('no key update'),
+)
+
+export async function childExists(store: FamilyStore, id: string): Promise<boolean> {
+  return (await childById(store).execute({ familyId: store.familyId, id })).length > 0
+}
+
+export async function lockChild(store: FamilyStore, id: string): Promise<ChildRecord | undefined> {
+  const [row] = await lockedChild(store).execute({ familyId: store.familyId, id })
+  return row && { ...row, displayName: openText(store, row.displayName) }
+}
+
+export async function insertChild(
+  store: FamilyStore,
+  child: Pick<ChildRecord, 'displayName' | 'avatarColor' | 'pinHash' | 'createdAt'>,
+): Promise<string> {
+  const values = {
+    ...child,
+    familyId: store.familyId,
+    displayName: sealText(store, child.displayName),
+  }
+  return only(await store.db.insert(children).values(values).returning({ id: children.id })).id
+}
+
+/** The balance is not here: only `appendEntry` changes it. */
+export async function updateChild(
+  store: FamilyStore,
+  id: string,
+  patch: Partial<Omit<ChildRecord, 'balanceCents' | 'position'>>,
+): Promise<void> {
+  await store.db
+    .update(children)
+    .set({ ...patch, displayName: sealText(store, patch.displayName) })
+    .where(and(eq(children.familyId, store.familyId), eq(children.id, id)))
+}

@@ -1,0 +1,60 @@
+import { eq, sql } from 'drizzle-orm'
+import { newKey, seal, unseal, unwrapKey, wrapKey, type VersionedKey } from '../crypto/cipher'
+import { families } from './schema/families'
+import { only, prepared, sealText, type FamilyStore, type Store } from './store'
+
+type FamilyRow = typeof families.$inferSelect
+
+export type Family = Omit<FamilyRow, 'name' | 'wrappedKey'> & { name: string }
+
+/** Spread over a `Store`, this makes a `FamilyStore`. */
+export interface OpenFamily {
+  family: Family
+  familyId: string
+  familyKey: VersionedKey
+}
+
+export function openFamily(store: Store, { wrappedKey, ...row }: FamilyRow): OpenFamily {
+  const familyKey = unwrapKey(store.keys.master, wrappedKey)
+  return {
+    familyId: row.id,
+    familyKey,
+    family: { ...row, name: unseal(familyKey, row.name).toString() },
+  }
+}
+
+export async function insertFamily(
+  store: Store,
+  family: Pick<
+    Family,
+    'name' | 'currency' | 'timeZone' | 'ownerParentId' | 'nextDayAt' | 'createdAt'
+  >,
+): Promise<OpenFamily> {
+  const key = newKey()
+  const values = {
+    ...family,
+    name: seal(key, family.name),
+    wrappedKey: wrapKey(store.keys.master, key),
+  }
+  return openFamily(store, only(await store.db.insert(families).values(values).returning()))
+}
+
+const lockedFamily = prepared((db) =>
+  db
+    .select()
+    .from(families)
+    .where(eq(families.id, sql.placeholder('familyId')))
+    .for('no key update'),
+)
+
+export async function lockFamily(store: Store, familyId: string): Promise<OpenFamily | undefined> {
+  const [row] = await lockedFamily(store).execute({ familyId })
+  return row && openFamily(store, row)
+}
+
+export async function updateFamily(store: FamilyStore, patch: Partial<Family>): Promise<void> {
+  await store.db
+    .update(families)
+    .set({ ...patch, name: sealText(store, patch.name) })
+    .where(eq(families.id, store.familyId))
+}

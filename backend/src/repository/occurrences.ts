@@ -1,0 +1,193 @@
+import type { Day } from '@tidyjar/dates'
+import {
+  and,
+  asc,
+  between,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  lt,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm'
+import type { Calendar } from '../domain/calendar'
+import type { EarlierState, Occurrence } from '../domain/occurrence'
+import { pageOf, readCursor, type Page } from './paging'
+import { occurrences } from './schema/occurrences'
+import { tasks } from './schema/tasks'
+import { only, openText, prepared, sealText, type FamilyStore } from './store'
+
+const DAYS_PAGE_SIZE = 500
+const REVIEWS_PAGE_SIZE = 50
+
+const { placeholder } = sql
+const { familyId: _, beforeDecision: __, ...ownColumns } = getTableColumns(occurrences)
+
+// Literal text, since a partial index can't serve a status that arrives as a parameter.
+export const isOpen = sql`${occurrences.status} in ('todo', 'rejected')`
+const isSubmitted = sql`${occurrences.status} = 'submitted'`
+const inFamily = eq(occurrences.familyId, placeholder('familyId'))
+const ofChild = eq(occurrences.childId, placeholder('childId'))
+
+interface Listed {
+  position: number
+  occurrence: Occurrence
+}
+
+function occurrenceQuery(
+  condition: SQL | undefined,
+  order: typeof occurrences.dueDate | typeof occurrences.submittedAt = occurrences.dueDate,
+): (store: FamilyStore, values: Record<string, unknown>, limit?: number) => Promise<Listed[]> {
+  const statement = prepared((db) =>
+    db
+      .select({ ...ownColumns, icon: tasks.icon, notes: tasks.notes })
+      .from(occurrences)
+      .innerJoin(tasks, eq(tasks.id, occurrences.taskId))
+      .where(and(inFamily, condition))
+      .orderBy(asc(order), asc(occurrences.position))
+      .limit(placeholder('limit')),
+  )
+  return async (store, values, limit) => {
+    const rows = await statement(store).execute({
+      ...values,
+      familyId: store.familyId,
+      limit: limit ?? null,
+    })
+    return rows.map(({ position, ...row }) => ({
+      position,
+      occurrence: {
+        ...row,
+        title: openText(store, row.title),
+        notes: openText(store, row.notes) ?? '',
+        rejectReason: openText(store, row.rejectReason),
+      },
+    }))
+  }
+}
+
+const byId = occurrenceQuery(eq(occurrences.id, placeholder('id')))
+
+export async function findOccurrence(
+  store: FamilyStore,
+  id: string,
+): Promise<Occurrence | undefined> {
+  return (await byId(store, { id }))[0]?.occurrence
+}
+
+const shownToday = occurrenceQuery(
+  and(
+    ofChild,
+    or(
+      eq(occurrences.dueDate, placeholder('today')),
+      and(isOpen, lt(occurrences.dueDate, placeholder('today'))),
+      gte(occurrences.submittedAt, placeholder('startsAt')),
+    ),
+  ),
+)
+
+/** What is due today, with what an earlier day left open and what was sent in today. */
+export async function listToday(
+  store: FamilyStore,
+  childId: string,
+  { today, startsAt }: Calendar,
+): Promise<Occurrence[]> {
+  return (await shownToday(store, { childId, today, startsAt })).map((row) => row.occurrence)
+}
+
+const dueBetween = occurrenceQuery(
+  and(
+    ofChild,
+    between(occurrences.dueDate, placeholder('from'), placeholder('to')),
+    sql`(${occurrences.dueDate}, ${occurrences.position}) > (${placeholder('afterDay')}, ${placeholder('afterPosition')})`,
+  ),
+)
+
+export async function listDueBetween(
+  store: FamilyStore,
+  childId: string,
+  from: Day,
+  to: Day,
+  cursor?: string,
+): Promise<Page<Occurrence>> {
+  const place = readCursor(cursor)
+  const start = { afterDay: place?.at.toISOString() ?? from, afterPosition: place?.position ?? 0 }
+  const rows = await dueBetween(store, { childId, from, to, ...start }, DAYS_PAGE_SIZE + 1)
+  return pageOf(
+    rows,
+    DAYS_PAGE_SIZE,
+    ({ occurrence, position }) => ({ at: new Date(occurrence.dueDate), position }),
+    (row) => row.occurrence,
+  )
+}
+
+const awaitingReview = occurrenceQuery(
+  and(
+    isSubmitted,
+    sql`(${occurrences.submittedAt}, ${occurrences.position}) > (${placeholder('at')}, ${placeholder('position')})`,
+  ),
+  occurrences.submittedAt,
+)
+
+export async function listSubmitted(
+  store: FamilyStore,
+  cursor?: string,
+): Promise<Page<Occurrence> & { total: number }> {
+  const beginning = { at: new Date(0), position: 0 }
+  const rows = await awaitingReview(
+    store,
+    { ...(readCursor(cursor) ?? beginning) },
+    REVIEWS_PAGE_SIZE + 1,
+  )
+  const page = pageOf(
+    rows,
+    REVIEWS_PAGE_SIZE,
+    ({ occurrence, position }) => ({ at: occurrence.submittedAt ?? beginning.at, position }),
+    (row) => row.occurrence,
+  )
+  const isWholeQueue = !cursor && !page.nextCursor
+  const total = isWholeQueue
+    ? page.items.length
+    : await store.db.$count(occurrences, and(eq(occurrences.familyId, store.familyId), isSubmitted))
+  return { ...page, total }
+}
+
+function isOccurrence(store: FamilyStore, ids: string[]): SQL | undefined {
+  return and(eq(occurrences.familyId, store.familyId), inArray(occurrences.id, ids))
+}
+
+export type OccurrencePatch = Partial<Omit<Occurrence, 'id' | 'icon' | 'notes'>> & {
+  beforeDecision?: EarlierState | null
+}
+
+export async function updateOccurrence(
+  store: FamilyStore,
+  id: string,
+  patch: OccurrencePatch,
+): Promise<void> {
+  await store.db
+    .update(occurrences)
+    .set({
+      ...patch,
+      title: sealText(store, patch.title),
+      rejectReason: sealText(store, patch.rejectReason),
+    })
+    .where(isOccurrence(store, [id]))
+}
+
+export async function deleteOccurrences(store: FamilyStore, ids: string[]): Promise<void> {
+  if (ids.length > 0) await store.db.delete(occurrences).where(isOccurrence(store, ids))
+}
+
+export async function readEarlierState(
+  store: FamilyStore,
+  id: string,
+): Promise<EarlierState | null> {
+  return only(
+    await store.db
+      .select({ state: occurrences.beforeDecision })
+      .from(occurrences)
+      .where(isOccurrence(store, [id])),
+  ).state
+}

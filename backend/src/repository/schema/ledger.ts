@@ -1,0 +1,45 @@
+import { ENTRY_TYPES, PAYOUT_METHODS } from '@tidyjar/api/inputs/ledger'
+import { sql } from 'drizzle-orm'
+import {
+  bigint,
+  check,
+  index,
+  pgTable,
+  text,
+  timestamp,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { ofChild } from './children'
+import { bytea, CENTS, INSTANT, oneOf } from './columns'
+
+export const ledgerEntries = pgTable(
+  'ledger_entries',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Orders the entries of one instant. */
+    position: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+    familyId: uuid().notNull(),
+    childId: uuid().notNull(),
+    type: text({ enum: ENTRY_TYPES }).notNull(),
+    amountCents: bigint(CENTS).notNull(),
+    refId: uuid(),
+    method: text({ enum: PAYOUT_METHODS }),
+    note: bytea(),
+    /** Null when the server wrote the entry by a rule. */
+    createdBy: uuid(),
+    createdAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    ofChild('ledger_child', table),
+    index('ledger_by_time').on(table.childId, table.createdAt, table.position),
+    uniqueIndex('ledger_one_task_entry')
+      .on(table.refId)
+      .where(sql`${table.type} = 'task'`),
+    oneOf('ledger_type', table.type, ENTRY_TYPES),
+    oneOf('ledger_method', table.method, PAYOUT_METHODS),
+    check('ledger_payout_method', sql`(${table.type} = 'payout') = (${table.method} is not null)`),
+    check('ledger_payout_sign', sql`${table.type} <> 'payout' or ${table.amountCents} < 0`),
+    check('ledger_task_ref', sql`${table.type} <> 'task' or ${table.refId} is not null`),
+  ],
+)

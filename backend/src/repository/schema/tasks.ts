@@ -1,0 +1,66 @@
+import { PROOF_TYPES, RECURRENCES, TASK_ICONS } from '@tidyjar/api/inputs/task'
+import { sql } from 'drizzle-orm'
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { ofChild } from './children'
+import { bytea, CASCADE, CENTS, INSTANT, oneOf } from './columns'
+import { families } from './families'
+
+export const tasks = pgTable(
+  'tasks',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    familyId: uuid()
+      .notNull()
+      .references(() => families.id, CASCADE),
+    title: bytea().notNull(),
+    notes: bytea(),
+    icon: text({ enum: TASK_ICONS }).notNull(),
+    rewardCents: bigint(CENTS).notNull(),
+    proofType: text({ enum: PROOF_TYPES }).notNull(),
+    recurrence: text({ enum: RECURRENCES }).notNull(),
+    /** The day on which the task got this recurrence. */
+    recurrenceSince: date().notNull(),
+    weekdays: integer().array().notNull(),
+    dueTime: text(),
+    startDate: date().notNull(),
+    archived: boolean().notNull(),
+    createdAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [
+    index('tasks_family').on(table.familyId, table.archived, table.createdAt),
+    oneOf('tasks_proof_type', table.proofType, PROOF_TYPES),
+    oneOf('tasks_recurrence', table.recurrence, RECURRENCES),
+    check('tasks_reward', sql`${table.rewardCents} >= 0`),
+    check('tasks_weekdays', sql`${table.weekdays} <@ '{1,2,3,4,5,6,7}'`),
+    check('tasks_due_time', sql`${table.dueTime} ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'`),
+  ],
+)
+
+export const taskChildren = pgTable(
+  'task_children',
+  {
+    taskId: uuid()
+      .notNull()
+      .references(() => tasks.id, CASCADE),
+    familyId: uuid().notNull(),
+    childId: uuid().notNull(),
+    position: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.taskId, table.childId] }),
+    index('task_children_by_child').on(table.childId),
+    ofChild('task_children_child', table),
+  ],
+)

@@ -1,0 +1,106 @@
+import { and, eq, lte, sql } from 'drizzle-orm'
+import { chainOf } from '../crypto/tokens'
+import { openFamily, type OpenFamily } from './families'
+import { children } from './schema/children'
+import { families, parents } from './schema/families'
+import { joinCodes, sessions } from './schema/sessions'
+import { only, prepared, type Store } from './store'
+
+/** Who is signed in. `id` is the parent's or the child's. */
+export interface Actor {
+  role: 'parent' | 'child'
+  id: string
+  sessionId: string
+}
+
+export type SessionOwner = { parentId: string } | { childId: string; deviceId: string }
+
+const actorColumns = {
+  role: sql<Actor['role']>`case when ${sessions.parentId} is null then 'child' else 'parent' end`,
+  id: sql<string>`coalesce(${sessions.parentId}, ${sessions.childId})`,
+  sessionId: sessions.id,
+}
+
+/** A child's device has one sign-in, so joining again takes over the earlier one. */
+export async function insertSession(
+  store: Store,
+  owner: SessionOwner,
+  refreshToken: string,
+  now: Date,
+): Promise<Actor> {
+  const tokens = {
+    chainHash: store.keys.hash('chain', chainOf(refreshToken)),
+    refreshHash: store.keys.hash('refresh', refreshToken),
+    lastUsedAt: now,
+  }
+  const rows = await store.db
+    .insert(sessions)
+    .values({ ...owner, ...tokens, createdAt: now })
+    .onConflictDoUpdate({ target: [sessions.childId, sessions.deviceId], set: tokens })
+    .returning(actorColumns)
+  return only(rows)
+}
+
+const signInById = prepared((db) =>
+  db
+    .select({ ...actorColumns, family: families })
+    .from(sessions)
+    .leftJoin(parents, eq(parents.id, sessions.parentId))
+    .leftJoin(children, eq(children.id, sessions.childId))
+    .leftJoin(families, eq(families.id, sql`coalesce(${parents.familyId}, ${children.familyId})`))
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+)
+
+export async function findSignIn(
+  store: Store,
+  sessionId: string,
+): Promise<{ actor: Actor; membership: OpenFamily | null } | undefined> {
+  const [row] = await signInById(store).execute({ sessionId })
+  if (!row) return undefined
+  const { family, ...actor } = row
+  return { actor, membership: family && openFamily(store, family) }
+}
+
+/** Finds a sign-in by any refresh token that it ever had. */
+export async function lockSessionOf(
+  store: Store,
+  refreshToken: string,
+): Promise<{ actor: Actor; lastUsedAt: Date; isNewest: (token: string) => boolean } | undefined> {
+  const [row] = await store.db
+    .select({ ...actorColumns, lastUsedAt: sessions.lastUsedAt, refreshHash: sessions.refreshHash })
+    .from(sessions)
+    .where(eq(sessions.chainHash, store.keys.hash('chain', chainOf(refreshToken))))
+    .for('update')
+  if (!row) return undefined
+  const { lastUsedAt, refreshHash, ...actor } = row
+  return {
+    actor,
+    lastUsedAt,
+    isNewest: (token) => refreshHash.equals(store.keys.hash('refresh', token)),
+  }
+}
+
+export async function renewSession(
+  store: Store,
+  sessionId: string,
+  refreshToken: string,
+  now: Date,
+): Promise<void> {
+  await store.db
+    .update(sessions)
+    .set({ refreshHash: store.keys.hash('refresh', refreshToken), lastUsedAt: now })
+    .where(eq(sessions.id, sessionId))
+}
+
+/** Also ends the join code that the device used, which it could otherwise repeat. */
+export async function deleteSession(store: Store, sessionId: string): Promise<void> {
+  const [ended] = await store.db.delete(sessions).where(eq(sessions.id, sessionId)).returning()
+  if (!ended?.childId || !ended.deviceId) return
+  await store.db
+    .delete(joinCodes)
+    .where(and(eq(joinCodes.childId, ended.childId), eq(joinCodes.deviceId, ended.deviceId)))
+}
+
+export async function deleteSessionsIdleSince(store: Store, instant: Date): Promise<void> {
+  await store.db.delete(sessions).where(lte(sessions.lastUsedAt, instant))
+}

@@ -1,0 +1,54 @@
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres'
+import { seal, unseal, type VersionedKey } from '../crypto/cipher'
+import type { Keyring } from '../crypto/keyring'
+
+/** The first argument of a query: the pool or an open transaction, and the keys. */
+export interface Store {
+  db: NodePgDatabase
+  keys: Keyring
+}
+
+/** The first argument of every query on family data, which it confines to one family. */
+export interface FamilyStore extends Store {
+  familyId: string
+  familyKey: VersionedKey
+}
+
+/** Null and undefined pass through, so that a patch can clear a column or leave it alone. */
+export function sealText<Text extends string | null | undefined>(
+  store: FamilyStore,
+  text: Text,
+): Buffer | Exclude<Text, string> {
+  return typeof text === 'string' ? seal(store.familyKey, text) : (text as Exclude<Text, string>)
+}
+
+export function openText<Sealed extends Buffer | null>(
+  store: FamilyStore,
+  sealed: Sealed,
+): string | Exclude<Sealed, Buffer> {
+  return sealed ? unseal(store.familyKey, sealed).toString() : (sealed as Exclude<Sealed, Buffer>)
+}
+
+/** The row of a statement that always returns one. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row')
+  return row
+}
+
+let statementCount = 0
+
+/** Builds and plans a hot query once. Its values are `sql.placeholder`s. */
+export function prepared<Statement>(
+  build: (db: NodePgDatabase) => { prepare: (name: string) => Statement },
+): (store: Store) => Statement {
+  const name = `tidyjar_${++statementCount}`
+  const statements = new WeakMap<NodePgDatabase, Statement>()
+  return ({ db }) => {
+    let statement = statements.get(db)
+    if (!statement) {
+      statement = build(db).prepare(name)
+      statements.set(db, statement)
+    }
+    return statement
+  }
+}

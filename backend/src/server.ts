@@ -1,0 +1,44 @@
+import type { Hono } from 'hono'
+import type { VersionedKey } from './crypto/cipher'
+import { sweep } from './jobs/sweep'
+import { startWorker } from './jobs/worker'
+import { openDatabase } from './repository/database'
+import { createContext, type Parts, type Runtime } from './service/context'
+import { deliverMail } from './service/mail'
+import { createApi } from './transport/app'
+import type { ApiEnv } from './transport/router'
+
+export interface ServerOptions extends Parts {
+  databaseUrl: string
+  masterKey: VersionedKey
+}
+
+export interface Server {
+  api: Hono<ApiEnv>
+  runtime: Runtime
+  /** Does now what the worker does each minute. */
+  catchUp: () => Promise<void>
+  stop: () => Promise<void>
+}
+
+export async function startServer({
+  databaseUrl,
+  masterKey,
+  ...parts
+}: ServerOptions): Promise<Server> {
+  const database = await openDatabase(databaseUrl, masterKey, parts.logger)
+  const runtime = { ...parts, database }
+  const worker = await startWorker(runtime)
+  return {
+    api: createApi(runtime),
+    runtime,
+    async catchUp(): Promise<void> {
+      await sweep(runtime)
+      await deliverMail(createContext(runtime))
+    },
+    async stop(): Promise<void> {
+      await worker.stop()
+      await database.pool.end()
+    },
+  }
+}

@@ -1,0 +1,31 @@
+import type { SignInInput, SignUpInput } from '@tidyjar/api/inputs/auth'
+import { hashSecret, secretMatches } from '../crypto/secrets'
+import { Refusal } from '../domain/refusal'
+import { findParentByEmail, insertParent } from '../repository/parents'
+import type { Context } from './context'
+import { startSession, type SignIn } from './sessions'
+import { transact } from './transaction'
+
+export async function signUp(
+  context: Context,
+  { password, ...profile }: SignUpInput,
+): Promise<SignIn> {
+  const passwordHash = await hashSecret(password)
+  return transact(context, async (inner) => {
+    const parent = await insertParent(inner, {
+      ...profile,
+      passwordHash,
+      language: inner.language,
+      createdAt: inner.now,
+    })
+    if (!parent) throw new Refusal('conflict', 'auth.errors.EMAIL_TAKEN', { field: 'email' })
+    return startSession(inner, { parentId: parent.id })
+  })
+}
+
+export async function signIn(context: Context, { email, password }: SignInInput): Promise<SignIn> {
+  const parent = await findParentByEmail(context, email)
+  const matches = await secretMatches(parent?.passwordHash, password)
+  if (!parent || !matches) throw new Refusal('unauthenticated', 'auth.errors.INVALID_CREDENTIALS')
+  return startSession(context, { parentId: parent.id })
+}

@@ -1,0 +1,69 @@
+import { after, DAY_MS } from '@tidyjar/dates'
+import { firstRefreshToken, nextRefreshToken, signAccessToken } from '../crypto/tokens'
+import { Refusal } from '../domain/refusal'
+import { deleteAttemptsBefore } from '../repository/join-codes'
+import { deleteRepliesBefore } from '../repository/saved-replies'
+import {
+  deleteSession,
+  deleteSessionsIdleSince,
+  insertSession,
+  lockSessionOf,
+  renewSession,
+  type Actor,
+  type SessionOwner,
+} from '../repository/sessions'
+import type { SignedInContext } from './access'
+import type { Context } from './context'
+import { transact } from './transaction'
+
+const IDLE_MS = 90 * DAY_MS
+
+export interface SignIn {
+  accessToken: string
+  refreshToken: string
+  role: Actor['role']
+  memberId: string
+}
+
+async function signInOf(context: Context, actor: Actor, refreshToken: string): Promise<SignIn> {
+  const accessToken = await signAccessToken(context.keys, actor.sessionId, context.now)
+  return { accessToken, refreshToken, role: actor.role, memberId: actor.id }
+}
+
+export async function startSession(context: Context, owner: SessionOwner): Promise<SignIn> {
+  const refreshToken = firstRefreshToken()
+  return signInOf(
+    context,
+    await insertSession(context, owner, refreshToken, context.now),
+    refreshToken,
+  )
+}
+
+export async function refreshSession(context: Context, refreshToken: string): Promise<SignIn> {
+  const successor = nextRefreshToken(context.keys, refreshToken)
+  const actor = await transact(context, async (inner) => {
+    const session = await lockSessionOf(inner, refreshToken)
+    if (!session) return undefined
+    const isCurrent = session.isNewest(refreshToken) || session.isNewest(successor)
+    if (isCurrent && inner.now < after(session.lastUsedAt, IDLE_MS)) {
+      await renewSession(inner, session.actor.sessionId, successor, inner.now)
+      return session.actor
+    }
+    // An older token has come back, so two parties may hold this sign-in.
+    await deleteSession(inner, session.actor.sessionId)
+    return undefined
+  })
+  if (!actor) throw new Refusal('unauthenticated', 'common.errors.UNAUTHENTICATED')
+  return signInOf(context, actor, successor)
+}
+
+export function endSession(context: SignedInContext): Promise<void> {
+  return transact(context, (inner) => deleteSession(inner, context.actor.sessionId))
+}
+
+export async function pruneSignIns(context: Context): Promise<void> {
+  await deleteSessionsIdleSince(context, after(context.now, -IDLE_MS))
+  // A device can retry a request for as long as its sign-in lasts.
+  await deleteRepliesBefore(context, after(context.now, -IDLE_MS))
+  await deleteAttemptsBefore(context, after(context.now, -DAY_MS))
+}

@@ -1,0 +1,70 @@
+import { createRoute } from '@hono/zod-openapi'
+import { joinInput, signInInput, signUpInput } from '@tidyjar/api/inputs/auth'
+import { z } from 'zod'
+import { signIn, signUp } from '../../service/accounts'
+import { joinFamily } from '../../service/join'
+import { endSession, refreshSession } from '../../service/sessions'
+import { forSignedIn } from '../middleware/guards'
+import { signInReply } from '../replies/sign-in'
+import { createRouter } from '../router'
+import { body, created, noContent, ok } from '../shapes'
+
+export const authRoutes = createRouter()
+
+authRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/auth/register',
+    summary: "Create a parent's account",
+    request: { body: body(signUpInput) },
+    responses: created(signInReply),
+  }),
+  async (c) => c.json(await signUp(c.var.visitor, c.req.valid('json')), 201),
+)
+
+authRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/auth/login',
+    summary: 'Sign in as a parent',
+    request: { body: body(signInInput) },
+    responses: ok(signInReply),
+  }),
+  async (c) => c.json(await signIn(c.var.visitor, c.req.valid('json')), 200),
+)
+
+authRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/auth/join',
+    summary: "Bind a device to a child by the child's join code",
+    request: { body: body(joinInput) },
+    responses: ok(signInReply),
+  }),
+  async (c) => c.json(await joinFamily(c.var.visitor, c.req.valid('json')), 200),
+)
+
+authRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for new tokens',
+    request: { body: body(z.object({ refreshToken: z.string().max(1000) })) },
+    responses: ok(signInReply),
+  }),
+  async (c) => c.json(await refreshSession(c.var.visitor, c.req.valid('json').refreshToken), 200),
+)
+
+authRoutes.openapi(
+  createRoute({
+    ...forSignedIn,
+    method: 'post',
+    path: '/auth/logout',
+    summary: 'End this sign-in',
+    responses: noContent,
+  }),
+  async (c) => {
+    await endSession(c.var.caller)
+    return c.body(null, 204)
+  },
+)

@@ -1,0 +1,48 @@
+import { createRoute } from '@hono/zod-openapi'
+import { decisionInput, rejectionInput } from '@tidyjar/api/inputs/decision'
+import { z } from 'zod'
+import { approve, reject, viewReviews } from '../../service/decisions'
+import { forParents } from '../middleware/guards'
+import { occurrenceReply } from '../replies/occurrence'
+import { createRouter } from '../router'
+import { body, cursorQuery, idParams, listOf, ok, optionalBody } from '../shapes'
+
+export const decisionRoutes = createRouter()
+
+decisionRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'get',
+    path: '/reviews',
+    summary: 'The submissions that wait, oldest first',
+    request: { query: cursorQuery },
+    responses: ok(listOf(occurrenceReply).extend({ total: z.int() }).meta({ id: 'ReviewQueue' })),
+  }),
+  async (c) => c.json(await viewReviews(c.var.caller, c.req.valid('query').cursor), 200),
+)
+
+decisionRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'post',
+    path: '/occurrences/{id}/approve',
+    summary: 'Approve a submission and pay its reward, once',
+    request: { params: idParams, body: optionalBody(decisionInput) },
+    responses: ok(occurrenceReply),
+  }),
+  async (c) =>
+    c.json(await approve(c.var.caller, c.req.valid('param').id, c.req.valid('json')), 200),
+)
+
+decisionRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'post',
+    path: '/occurrences/{id}/reject',
+    summary: 'Send a submission back, with a reason',
+    request: { params: idParams, body: body(rejectionInput) },
+    responses: ok(occurrenceReply),
+  }),
+  async (c) =>
+    c.json(await reject(c.var.caller, c.req.valid('param').id, c.req.valid('json')), 200),
+)

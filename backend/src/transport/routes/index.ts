@@ -1,0 +1,24 @@
+import { createRouter } from '../router'
+import { authRoutes } from './auth'
+import { childRoutes } from './children'
+import { decisionRoutes } from './decisions'
+import { familyRoutes } from './family'
+import { ledgerRoutes } from './ledger'
+import { occurrenceRoutes } from './occurrences'
+import { serverInfoRoutes } from './server-info'
+import { taskRoutes } from './tasks'
+
+const RESOURCES = [
+  serverInfoRoutes,
+  authRoutes,
+  familyRoutes,
+  childRoutes,
+  taskRoutes,
+  occurrenceRoutes,
+  decisionRoutes,
+  ledgerRoutes,
+]
+
+export const routes = createRouter()
+
+for (const resource of RESOURCES) routes.route('/', resource)

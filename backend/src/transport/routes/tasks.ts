@@ -1,0 +1,67 @@
+import { createRoute } from '@hono/zod-openapi'
+import { taskFields, taskInput } from '@tidyjar/api/inputs/task'
+import { z } from 'zod'
+import { createTask, editTask, viewTask, viewTasks } from '../../service/tasks'
+import { forParents } from '../middleware/guards'
+import { createRouter } from '../router'
+import { body, created, idParams, listOf, ok } from '../shapes'
+
+const taskReply = taskFields
+  .extend({
+    id: z.uuid(),
+    familyId: z.uuid(),
+    recurrenceSince: z.iso.date(),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: 'Task' })
+
+export const taskRoutes = createRouter()
+
+taskRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'post',
+    path: '/tasks',
+    summary: 'Create a task and its occurrences',
+    request: { body: body(taskInput) },
+    responses: created(taskReply),
+  }),
+  async (c) => c.json(await createTask(c.var.caller, c.req.valid('json')), 201),
+)
+
+taskRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'get',
+    path: '/tasks',
+    summary: 'The active tasks, or the archived ones',
+    request: { query: z.object({ archived: z.enum(['true', 'false']).optional() }) },
+    responses: ok(listOf(taskReply)),
+  }),
+  async (c) => c.json(await viewTasks(c.var.caller, c.req.valid('query').archived === 'true'), 200),
+)
+
+taskRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'get',
+    path: '/tasks/{id}',
+    summary: 'One task',
+    request: { params: idParams },
+    responses: ok(taskReply),
+  }),
+  async (c) => c.json(await viewTask(c.var.caller, c.req.valid('param').id), 200),
+)
+
+taskRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'patch',
+    path: '/tasks/{id}',
+    summary: 'Edit or archive a task',
+    request: { params: idParams, body: body(taskFields.partial()) },
+    responses: ok(taskReply),
+  }),
+  async (c) =>
+    c.json(await editTask(c.var.caller, c.req.valid('param').id, c.req.valid('json')), 200),
+)

@@ -1,0 +1,4 @@
+/** Recorded with each consent. Raise it whenever the meaning of `privacy.notice` changes. */
+export const NOTICE_VERSION = 1
+
+export const NOTICE_SECTIONS = ['collect', 'use', 'keep', 'rights'] as const

@@ -1,0 +1,32 @@
+import type { Client } from './client'
+
+/** Daily, worth 2.00 and without proof, unless `fields` says otherwise. */
+export function makeTask(parent: Client, children: Client[], fields: Record<string, unknown> = {}) {
+  return parent.post('/tasks', {
+    title: 'Make your bed',
+    rewardCents: 200,
+    childIds: children.map((child) => child.id),
+    proofType: 'none',
+    recurrence: 'daily',
+    ...fields,
+  })
+}
+
+/** What My Tasks shows today, or what is due from one day to another. */
+export async function occurrencesOf(child: Client, from?: string, to = from): Promise<any[]> {
+  return (
+    await child.get(`/children/${child.id}/occurrences${from ? `?from=${from}&to=${to}` : ''}`)
+  ).items
+}
+
+/** Sends in the first of today's tasks that is still to do and needs no proof. */
+export async function submitNext(child: Client) {
+  const next = (await occurrencesOf(child)).find(
+    ({ status, proofType }) => status === 'todo' && proofType === 'none',
+  )
+  return child.post(`/occurrences/${next.id}/submit`, {})
+}
+
+export async function ledgerOf(child: Client): Promise<any[]> {
+  return (await child.get(`/children/${child.id}/ledger`)).items
+}

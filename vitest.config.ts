@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config'
+
+// Far from every test family's zone, so that any use of the host's zone gives a wrong day.
+process.env.TZ = 'Pacific/Kiritimati'
+
+export default defineConfig({
+  test: {
+    include: ['{backend,packages}/**/*.test.ts', 'test/{server,simulation}/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+})
