@@ -1,10 +1,15 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { createRequire } from 'node:module'
+import { networkInterfaces } from 'node:os'
 import { checkPortFree, exitWith, launchDevServer, stopOnSignal } from './server/launch'
 import { devSettings } from './server/settings'
 
 const { port, appPort, lan } = devSettings
+const lanAddress = Object.values(networkInterfaces())
+  .flat()
+  .find((info) => info?.family === 'IPv4' && !info.internal)?.address
+const host = (lan && (process.env.LAN_HOST || lanAddress)) || 'localhost'
 
 await checkPortFree(appPort, 'APP_PORT').catch(exitWith)
 const server = await launchDevServer().catch(exitWith)
@@ -23,7 +28,8 @@ const bundler = spawn(
       // These two keep Expo from calling its servers and from downloading its debugger.
       EXPO_OFFLINE: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      DEV_SERVER_PORT: String(port),
+      EXPO_PUBLIC_SERVER_URL: `http://${host}:${port}`,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
     },
   },
 )

@@ -64,7 +64,8 @@ export async function startDevServer({
   // The bundler serves the app from another port of the same host.
   const allowBundler = cors({
     origin: (origin, c) =>
-      URL.canParse(origin) && new URL(origin).hostname === new URL(c.req.url).hostname
+      URL.canParse(origin) &&
+      ['localhost', '127.0.0.1', new URL(c.req.url).hostname].includes(new URL(origin).hostname)
         ? origin
         : null,
     exposeHeaders: ['*'],

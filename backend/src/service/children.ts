@@ -1,5 +1,5 @@
 import { JOIN_CODE_LENGTH } from '@tidyjar/api/inputs/auth'
-import { AVATAR_COLORS, type ChildInput } from '@tidyjar/api/inputs/child'
+import { unusedColor, type ChildInput } from '@tidyjar/api/inputs/child'
 import { after, DAY_MS } from '@tidyjar/dates'
 import { hashSecret, randomCode } from '../crypto/secrets'
 import { notFound, Refusal } from '../domain/refusal'
@@ -39,10 +39,7 @@ export async function addChild(
     if (siblings.length >= limit)
       throw new Refusal('conflict', 'children.errors.TOO_MANY_CHILDREN', { values: { limit } })
 
-    const freeColor = Object.values(AVATAR_COLORS).find((color) =>
-      siblings.every((sibling) => sibling.avatarColor !== color),
-    )
-    const avatarColor = input.avatarColor ?? freeColor ?? AVATAR_COLORS.purple
+    const avatarColor = input.avatarColor ?? unusedColor(siblings)
     const childId = await insertChild(change, {
       displayName: input.displayName,
       avatarColor,

@@ -9,14 +9,14 @@ import { serverInfoRoutes } from './server-info'
 import { taskRoutes } from './tasks'
 
 const RESOURCES = [
-  serverInfoRoutes,
   authRoutes,
-  familyRoutes,
   childRoutes,
-  taskRoutes,
-  occurrenceRoutes,
   decisionRoutes,
+  familyRoutes,
   ledgerRoutes,
+  occurrenceRoutes,
+  serverInfoRoutes,
+  taskRoutes,
 ]
 
 export const routes = createRouter()

@@ -14,6 +14,12 @@ export const AVATAR_COLORS = {
   red: '#c8302f',
 } as const
 
+export function unusedColor(siblings: { avatarColor: string }[]): string {
+  const isFree = (color: string): boolean =>
+    siblings.every((sibling) => sibling.avatarColor !== color)
+  return Object.values(AVATAR_COLORS).find(isFree) ?? AVATAR_COLORS.purple
+}
+
 const HEX_BY_NAME = new Map<string, string>(Object.entries(AVATAR_COLORS))
 
 const avatarColorField = z

@@ -1,0 +1,1 @@
+export { CreateFamilyScreen as default } from '@/pages/create-family'

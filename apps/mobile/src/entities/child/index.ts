@@ -1,0 +1,2 @@
+export { useAddChild, useRenewJoinCode, type Child, type JoinCode } from './model/use-children'
+export { ChildPill } from './ui/child-pill'

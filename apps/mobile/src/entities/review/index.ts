@@ -1,0 +1,1 @@
+export { useReviews } from './model/use-reviews'

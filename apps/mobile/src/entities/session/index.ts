@@ -1,0 +1,1 @@
+export { useJoin, useMember, useSignIn, useSignOut, useSignUp } from './model/use-session'

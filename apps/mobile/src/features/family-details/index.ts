@@ -1,0 +1,2 @@
+export { deviceZone } from './model/options'
+export { FamilyFields } from './ui/family-fields'

@@ -1,0 +1,1 @@
+export { JoinCodeCard } from './ui/join-code-card'

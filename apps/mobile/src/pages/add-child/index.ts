@@ -1,0 +1,1 @@
+export { AddChildScreen } from './ui/add-child-screen'

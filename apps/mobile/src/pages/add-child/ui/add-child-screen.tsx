@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react'
+import { useAddChild } from '@/entities/child'
+import { useFamily } from '@/entities/family'
+import { JoinCodeCard } from '@/features/share-join-code'
+import { t } from '@/shared/i18n'
+import { goBack } from '@/shared/lib/go-back'
+import { Button } from '@/shared/ui/button'
+import { Screen } from '@/shared/ui/screen'
+import { ConsentStep } from './consent-step'
+import { DetailsStep } from './details-step'
+
+export function AddChildScreen(): ReactNode {
+  const { consentedAt } = useFamily()
+  const { data: added, mutateAsync: addChild } = useAddChild()
+  if (!consentedAt) return <ConsentStep />
+  if (!added) return <DetailsStep onSubmit={addChild} />
+  return (
+    <Screen
+      exit="close"
+      title={t('children.joinCode.title')}
+      footer={<Button label={t('common.done')} onPress={goBack} />}
+    >
+      <JoinCodeCard child={added} firstCode={added.joinCode} />
+    </Screen>
+  )
+}

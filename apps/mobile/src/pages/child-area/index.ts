@@ -1,0 +1,1 @@
+export { ChildLayout } from './ui/child-layout'

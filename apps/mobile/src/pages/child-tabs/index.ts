@@ -1,0 +1,1 @@
+export { ChildTabs } from './ui/child-tabs'

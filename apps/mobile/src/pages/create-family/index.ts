@@ -1,0 +1,1 @@
+export { CreateFamilyScreen } from './ui/create-family-screen'

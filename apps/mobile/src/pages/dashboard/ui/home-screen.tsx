@@ -1,0 +1,51 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useFamily } from '@/entities/family'
+import { t } from '@/shared/i18n'
+import { useFormat } from '@/shared/lib/format'
+import { Button } from '@/shared/ui/button'
+import { Columns } from '@/shared/ui/columns'
+import { EmptyState } from '@/shared/ui/empty-state'
+import { Screen } from '@/shared/ui/screen'
+import { ChildCard } from './child-card'
+import { WaitingCard } from './waiting-card'
+
+export function HomeScreen(): ReactNode {
+  const family = useFamily()
+  const format = useFormat()
+  const handleAddChild = (): void => router.push('/children/new')
+  return (
+    <Screen wide eyebrow={format.day(format.today, 'full')} title={family.name}>
+      {family.children.length === 0 ? (
+        <EmptyState
+          icon="people"
+          title={t('dashboard.empty.title')}
+          message={t('dashboard.empty.message')}
+          action={{
+            label: t('dashboard.empty.action'),
+            icon: 'person-add',
+            onPress: handleAddChild,
+          }}
+        />
+      ) : (
+        <>
+          <WaitingCard />
+          <Columns>
+            {family.children.map((child) => (
+              <ChildCard key={child.id} child={child} />
+            ))}
+          </Columns>
+          <View className="flex-row flex-wrap justify-around">
+            <Button
+              variant="plain"
+              icon="person-add"
+              label={t('dashboard.addChild')}
+              onPress={handleAddChild}
+            />
+          </View>
+        </>
+      )}
+    </Screen>
+  )
+}

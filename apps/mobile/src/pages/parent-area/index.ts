@@ -1,0 +1,1 @@
+export { ParentLayout } from './ui/parent-layout'

@@ -1,0 +1,1 @@
+export { ParentTabs } from './ui/parent-tabs'

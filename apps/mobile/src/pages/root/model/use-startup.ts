@@ -1,0 +1,22 @@
+import { useFonts } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
+import { useEffect, useState } from 'react'
+import { restoreServerClock } from '@/shared/api/server-clock'
+import { restoreSignIn } from '@/shared/api/session'
+import { FONTS } from '@/shared/config/fonts'
+
+void SplashScreen.preventAutoHideAsync()
+
+/** Says when the first screen can be drawn. Whatever can't be restored starts out empty. */
+export function useStartup(): boolean {
+  const [hasFonts, fontError] = useFonts(FONTS)
+  const [isRestored, setIsRestored] = useState(false)
+  const isReady = isRestored && (hasFonts || fontError !== null)
+  useEffect(() => {
+    void Promise.allSettled([restoreSignIn(), restoreServerClock()]).then(() => setIsRestored(true))
+  }, [])
+  useEffect(() => {
+    if (isReady) SplashScreen.hide()
+  }, [isReady])
+  return isReady
+}

@@ -1,0 +1,28 @@
+import { ApiError } from '@tidyjar/api'
+import { language, t } from '../i18n'
+import { noteServerTime } from './server-clock'
+
+const TIMEOUT_MS = 15_000
+
+export function unreachable(): ApiError {
+  return new ApiError(0, { code: 'UNREACHABLE', message: t('common.errors.UNREACHABLE') })
+}
+
+/** One exchange with the server. A timeout, or an answer from something in between, is `unreachable`. */
+export async function send(request: Request): Promise<Response> {
+  const timeout = new AbortController()
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS)
+  request.headers.set('accept-language', language)
+  try {
+    const response = await fetch(request, { signal: timeout.signal })
+    const { status, headers } = response
+    if (!headers.has('server-time')) throw unreachable()
+    noteServerTime(response)
+    // Read here, so that a reply that stalls halfway also times out.
+    return new Response((await response.text()) || null, { status, headers })
+  } catch {
+    throw unreachable()
+  } finally {
+    clearTimeout(timer)
+  }
+}

@@ -1,0 +1,2 @@
+export { amountField, blankOr } from './schemas'
+export { useZodForm } from './use-zod-form'

@@ -1,0 +1,1 @@
+export { ask, confirm, Dialog, DialogHost } from './dialog'

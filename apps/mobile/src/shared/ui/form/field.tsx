@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { twMerge } from 'tailwind-merge'
+import { Text } from '../text'
+
+interface Props {
+  label: string
+  hint?: string
+  error?: string
+  className?: string
+  children: ReactNode
+}
+
+/** A control with its label above, and its hint or error below. */
+export function Field({ label, hint, error, className, children }: Props): ReactNode {
+  return (
+    <View className={twMerge('gap-1.5', className)}>
+      <Text variant="label" tone="soft">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  )
+}

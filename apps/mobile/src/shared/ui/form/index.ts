@@ -1,0 +1,6 @@
+export { Field } from './field'
+export type { Option } from './option-search'
+export { SelectField } from './select-field'
+export { SubmitButton } from './submit-button'
+export { KEYBOARDS, TextField } from './text-field'
+export { useDiscardGuard } from './use-discard-guard'

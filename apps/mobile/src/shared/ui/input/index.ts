@@ -1,0 +1,1 @@
+export { Input, InputContext, type InputComponent } from './input'

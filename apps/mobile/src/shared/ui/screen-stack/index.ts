@@ -1,0 +1,1 @@
+export { ScreenStack } from './screen-stack'

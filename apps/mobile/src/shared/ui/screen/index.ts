@@ -1,0 +1,2 @@
+export { Screen } from './screen'
+export { FloatingBarContext, useBottomSpace } from './bottom-space'

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { t } from '../../i18n'
+import { goBack } from '../../lib/go-back'
+import { IconButton } from '../icon-button'
+import { Text } from '../text'
+
+export interface HeaderProps {
+  title: string
+  /** A small line above the title. */
+  eyebrow?: string
+  /** The way out of a screen that is not a tab. */
+  exit?: 'back' | 'close'
+  leading?: ReactNode
+  action?: ReactNode
+}
+
+export function ScreenHeader({ title, eyebrow, exit, leading, action }: HeaderProps): ReactNode {
+  return (
+    <View className="min-h-11 flex-row items-center gap-3">
+      {exit && (
+        <IconButton
+          icon={exit === 'back' ? 'chevron-back' : 'close'}
+          label={t(`common.${exit}`)}
+          className="-mx-2.5"
+          onPress={goBack}
+        />
+      )}
+      {leading}
+      <View className="flex-1">
+        {eyebrow ? <Text variant="caption">{eyebrow}</Text> : null}
+        <Text role="heading" variant={exit || leading ? 'heading' : 'title'} numberOfLines={2}>
+          {title}
+        </Text>
+      </View>
+      {action}
+    </View>
+  )
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { twMerge } from 'tailwind-merge'
+import { Pressable } from '../pressable'
+import { Text } from '../text'
+
+interface Props<Value> {
+  label: string
+  options: readonly { value: Value; label: string }[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+export function Segmented<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap rounded-2xl bg-muted p-0.5"
+    >
+      {options.map((option) => {
+        const checked = option.value === value
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            className={twMerge(
+              'min-h-11 min-w-16 grow items-center justify-center rounded-[14px] px-2',
+              checked && 'bg-card shadow-card',
+            )}
+            onPress={() => onChange(option.value)}
+          >
+            <Text variant="label" tone={checked ? 'primary' : 'soft'}>
+              {option.label}
+            </Text>
+          </Pressable>
+        )
+      })}
+    </View>
+  )
+}

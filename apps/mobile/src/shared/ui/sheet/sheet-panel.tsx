@@ -1,0 +1,59 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet'
+import type { PropsWithChildren, ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { InputContext } from '../input'
+import { SheetInput } from './sheet-input'
+
+const SLIDE = { duration: 180 }
+
+function Handle(): ReactNode {
+  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-line" />
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View className="rounded-t-4xl bg-card" style={style} />
+}
+
+export default function SheetPanel({
+  onClose,
+  children,
+}: PropsWithChildren<{ onClose: () => void }>): ReactNode {
+  const { top, bottom } = useSafeAreaInsets()
+  return (
+    <GestureHandlerRootView>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        className="absolute inset-0 outline-none"
+        onPress={onClose}
+      />
+      <BottomSheet
+        // As one accessible element, the sheet would hide its content from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={top + 12}
+        animationConfigs={SLIDE}
+        handleComponent={Handle}
+        backgroundComponent={Background}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            className="w-full max-w-xl gap-4 self-center px-5 pt-1"
+            style={{ paddingBottom: bottom + 20 }}
+          >
+            <InputContext value={SheetInput}>{children}</InputContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,1 @@
+export { showError, showToast, ToastHost } from './toast'

@@ -1,0 +1,2 @@
+@import '../../apps/mobile/global.css';
+@source '../../apps/mobile/src';

@@ -1,0 +1,1 @@
+module.exports = require('@tidyjar/mobile/metro.base')(__dirname)
