@@ -8,6 +8,7 @@ import myTasks from './my-tasks.json' with { type: 'json' }
 import privacy from './privacy.json' with { type: 'json' }
 import review from './review.json' with { type: 'json' }
 import tasks from './tasks.json' with { type: 'json' }
+import uploads from './uploads.json' with { type: 'json' }
 
 export const en = {
   auth,
@@ -20,4 +21,5 @@ export const en = {
   privacy,
   review,
   tasks,
+  uploads,
 }

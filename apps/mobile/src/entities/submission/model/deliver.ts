@@ -1,0 +1,37 @@
+import { ApiError, dataOf } from '@tidyjar/api'
+import { api } from '@/shared/api/client'
+import { freshKeys, updateSubmission } from './queue'
+import type { Submission } from './submission'
+import { uploadFile, type OnProgress } from './upload'
+
+async function uploadAndSubmit(submission: Submission, onProgress: OnProgress): Promise<void> {
+  const { id, occurrenceId, completedAt, submitKey } = submission
+  let { proofId } = submission
+  if (submission.proofType !== 'none' && !proofId) {
+    proofId = await uploadFile(submission, onProgress)
+    await updateSubmission(id, { proofId })
+  }
+  const { submittedAt } = await dataOf(
+    api.POST('/occurrences/{id}/submit', {
+      params: { path: { id: occurrenceId } },
+      headers: { 'idempotency-key': submitKey },
+      body: { proofId, completedAt },
+    }),
+  )
+  await updateSubmission(id, { submittedAt: submittedAt ?? completedAt })
+}
+
+/** One try, from the step that was last saved. It ends as sent or refused, or else it throws. */
+export async function deliver(submission: Submission, onProgress: OnProgress): Promise<void> {
+  try {
+    await uploadAndSubmit(submission, onProgress)
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.isTemporary || error.status === 401) throw error
+
+    if (error.code !== 'PROOF_GONE')
+      return updateSubmission(submission.id, { refusal: error.message })
+    // The old key would only bring back the id of the proof that is gone.
+    await updateSubmission(submission.id, { proofId: undefined, ...freshKeys() })
+    throw error
+  }
+}

@@ -1,0 +1,89 @@
+import { after, DAY_MS } from '@tidyjar/dates'
+import { randomUUID } from 'expo-crypto'
+import { serverNow } from '@/shared/api/server-clock'
+import { currentMember } from '@/shared/api/session'
+import { secureStorage } from '@/shared/lib/secure-storage'
+import { createStore } from '@/shared/lib/store'
+import { device } from '../lib/device'
+import { isPending, type ProofFile, type Submission } from './submission'
+
+const LOCK = 'upload-queue'
+
+/** A cached list reaches a week ahead, so none can show a task as to do for longer than this. */
+const RECEIPT_MS = 8 * DAY_MS
+
+/** The signed-in member's submissions, as last read from the device. */
+export const submissions = createStore<Submission[]>([])
+
+function isOwn({ memberId }: Submission): boolean {
+  return memberId === currentMember.get()?.memberId
+}
+
+export function loadQueue(): Promise<void> {
+  return secureStorage.exclusively(LOCK, async () =>
+    submissions.set((await device.readQueue()).filter(isOwn)),
+  )
+}
+
+/** A browser's tabs share one queue, so each change starts from the saved one, under a lock. */
+function changeQueue(
+  change: (saved: Submission[]) => Submission[] | Promise<Submission[]>,
+): Promise<void> {
+  return secureStorage.exclusively(LOCK, async () => {
+    const next = (await change(await device.readQueue())).filter(
+      ({ submittedAt }) => !submittedAt || serverNow() < after(new Date(submittedAt), RECEIPT_MS),
+    )
+    await device.writeQueue(next)
+    submissions.set(next.filter(isOwn))
+    await device.deleteFilesExcept(next.filter((item) => !item.submittedAt).map(({ id }) => id))
+  })
+}
+
+export function freshKeys(): Pick<Submission, 'uploadKey' | 'submitKey'> {
+  return { uploadKey: randomUUID(), submitKey: randomUUID() }
+}
+
+/** Once this resolves, the work is safe on the device. A task that is already waiting stays as it is. */
+export async function queueSubmission({
+  occurrenceId,
+  title,
+  file,
+}: Pick<Submission, 'occurrenceId' | 'title'> & { file?: ProofFile }): Promise<void> {
+  const member = currentMember.get()
+  if (!member) throw new Error('Nobody is signed in')
+  const submission: Submission = {
+    id: randomUUID(),
+    memberId: member.memberId,
+    occurrenceId,
+    title,
+    proofType: file?.mediaType ?? 'none',
+    completedAt: serverNow().toISOString(),
+    ...freshKeys(),
+  }
+  await changeQueue(async (saved) => {
+    const earlier = saved.find((item) => isOwn(item) && item.occurrenceId === occurrenceId)
+    if (earlier && isPending(earlier)) return saved
+    if (file) await device.saveFile(submission.id, file.uri)
+    return [...saved.filter((item) => item !== earlier), submission]
+  })
+}
+
+export function updateSubmission(id: string, patch: Partial<Submission>): Promise<void> {
+  return changeQueue((saved) =>
+    saved.map((item) => (item.id === id ? { ...item, ...patch } : item)),
+  )
+}
+
+export function removeSubmission(id: string): Promise<void> {
+  return changeQueue((saved) => saved.filter((item) => item.id !== id))
+}
+
+/** How many of the member's submissions the server doesn't have. */
+export function unsentCount(): number {
+  return submissions.get().filter(({ submittedAt }) => !submittedAt).length
+}
+
+device.onOutsideWrite?.(() => void loadQueue())
+
+// However a sign-in ends, its work leaves the device with it.
+currentMember.subscribe(() => void changeQueue((saved) => saved.filter(isOwn)))

@@ -1,0 +1,83 @@
+import { onlineManager } from '@tanstack/react-query'
+import { AppState } from 'react-native'
+import { queryClient } from '@/shared/api/query-client'
+import { secureStorage } from '@/shared/lib/secure-storage'
+import { createStore } from '@/shared/lib/store'
+import { deliver } from './deliver'
+import { loadQueue, submissions } from './queue'
+import { isPending, type Submission } from './submission'
+
+const FIRST_WAIT_MS = 1000
+const LONGEST_WAIT_MS = 60_000
+
+/** From 0 to 1, by the id of each submission that is on its way right now. */
+export const progressById = createStore<Record<string, number | undefined>>({})
+
+function setProgress(id: string, share: number | undefined): void {
+  progressById.set({ ...progressById.get(), [id]: share })
+}
+
+/** Waits longer after each failure, but no longer than until the connection or the app is back. */
+function backOff(failures: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(wake, Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS))
+    const stopWatchingConnection = onlineManager.subscribe((isOnline) => isOnline && wake())
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake())
+    signal.addEventListener('abort', wake)
+    function wake(): void {
+      clearTimeout(timer)
+      stopWatchingConnection()
+      foreground.remove()
+      signal.removeEventListener('abort', wake)
+      resolve()
+    }
+  })
+}
+
+/** Each kind of proof takes turns by itself, across tabs, so a long video holds up no photo. */
+function takeTurn({ id, proofType }: Submission): Promise<void> {
+  return secureStorage.exclusively(`sending-${proofType}`, async () => {
+    // Another tab may have sent it meanwhile.
+    await loadQueue()
+    const saved = submissions.get().find((item) => item.id === id)
+    if (saved && isPending(saved)) await deliver(saved, (share) => setProgress(id, share))
+  })
+}
+
+async function keepTrying(submission: Submission, signal: AbortSignal): Promise<void> {
+  // A retry shows only once bytes move, so a waiting item doesn't blink.
+  if (onlineManager.isOnline()) setProgress(submission.id, 0)
+  for (let failures = 0; !signal.aborted; failures++) {
+    try {
+      await takeTurn(submission).finally(() => setProgress(submission.id, undefined))
+      return void queryClient.invalidateQueries()
+    } catch {
+      if (!signal.aborted) await backOff(failures, signal)
+    }
+  }
+}
+
+/** Sends what is in the queue and what joins it. Gives a function that stops. */
+export function runQueue(): () => void {
+  const controller = new AbortController()
+  const started = new Set<string>()
+
+  function startPending(): void {
+    if (controller.signal.aborted) return
+    for (const submission of submissions.get()) {
+      if (!isPending(submission) || started.has(submission.id)) continue
+      started.add(submission.id)
+      void keepTrying(submission, controller.signal).then(() => {
+        started.delete(submission.id)
+        startPending()
+      })
+    }
+  }
+
+  const unsubscribe = submissions.subscribe(startPending)
+  void loadQueue()
+  return () => {
+    unsubscribe()
+    controller.abort()
+  }
+}

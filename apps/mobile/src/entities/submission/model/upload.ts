@@ -1,0 +1,59 @@
+import { ApiError, dataOf, type Schemas } from '@tidyjar/api'
+import { withAccessToken } from '@/shared/api/access-token'
+import { api } from '@/shared/api/client'
+import { unreachable } from '@/shared/api/send'
+import { currentMember } from '@/shared/api/session'
+import { SERVER_URL } from '@/shared/config/server-url'
+import { language, t } from '@/shared/i18n'
+import { device } from '../lib/device'
+import type { TransferReply } from '../lib/device/types'
+import type { Submission } from './submission'
+
+/** An upload may take any time, as long as it moves. */
+const STALL_MS = 60_000
+
+export type OnProgress = (share: number) => void
+
+async function transfer(
+  { id, occurrenceId, uploadKey }: Submission,
+  authorization: Record<string, string>,
+  onProgress: OnProgress,
+): Promise<TransferReply> {
+  const controller = new AbortController()
+  const abort = (): void => controller.abort()
+  const stopWatchingSignIn = currentMember.subscribe(abort)
+  let stall = setTimeout(abort, STALL_MS)
+  try {
+    const reply = await device.postFile(id, {
+      url: `${SERVER_URL}/api/proofs`,
+      headers: { ...authorization, 'idempotency-key': uploadKey, 'accept-language': language },
+      fields: { occurrenceId },
+      signal: controller.signal,
+      onProgress(share) {
+        clearTimeout(stall)
+        stall = setTimeout(abort, STALL_MS)
+        onProgress(share)
+      },
+    })
+    // A proxy's or a Wi-Fi login page's answer says nothing about the proof.
+    if (!reply.header('server-time')) throw unreachable()
+    return reply
+  } finally {
+    clearTimeout(stall)
+    stopWatchingSignIn()
+  }
+}
+
+/** Sends a submission's saved file, and gives the proof's id. */
+export async function uploadFile(submission: Submission, onProgress: OnProgress): Promise<string> {
+  if (!(await device.hasFile(submission.id)))
+    throw new ApiError(410, { code: 'FILE_LOST', message: t('uploads.fileLost') })
+  // A small call first finds an expired token, a dead connection or a deleted task at no cost.
+  await dataOf(api.GET('/occurrences/{id}', { params: { path: { id: submission.occurrenceId } } }))
+
+  const { status, body } = await withAccessToken((headers) =>
+    transfer(submission, headers, onProgress),
+  )
+  if (status >= 300) throw new ApiError(status, JSON.parse(body) as Schemas['Error'])
+  return (JSON.parse(body) as { id: string }).id
+}

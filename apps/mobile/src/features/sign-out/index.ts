@@ -1,0 +1,1 @@
+export { useConfirmSignOut } from './model/use-confirm-sign-out'
