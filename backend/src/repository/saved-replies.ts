@@ -1,5 +1,5 @@
 import { deserialize, serialize } from 'node:v8'
-import { and, eq, lte, sql } from 'drizzle-orm'
+import { and, arrayContains, eq, inArray, lte, or, sql } from 'drizzle-orm'
 import { seal, unseal } from '../crypto/cipher'
 import { savedReplies } from './schema/system'
 import { only, prepared, type Store } from './store'
@@ -68,4 +68,29 @@ export async function saveReply(
 
 export async function deleteRepliesBefore(store: Store, instant: Date): Promise<void> {
   await store.db.delete(savedReplies).where(lte(savedReplies.createdAt, instant))
+}
+
+export async function deleteRepliesOf(store: Store, memberIds: string[]): Promise<void> {
+  await store.db.delete(savedReplies).where(inArray(savedReplies.memberId, memberIds))
+}
+
+/**
+ * Empties these members' replies that may speak of the child. One that names no child is about the
+ * whole family, so it goes too. The keys stay, or a repeated request would be carried out again.
+ */
+export async function eraseRepliesAbout(
+  store: Store,
+  childId: string,
+  memberIds: string[],
+): Promise<void> {
+  const { childIds, memberId } = savedReplies
+  await store.db
+    .update(savedReplies)
+    .set({ reply: null, childIds: sql`array_remove(${childIds}, ${childId})` })
+    .where(
+      and(
+        inArray(memberId, memberIds),
+        or(arrayContains(childIds, [childId]), sql`${childIds} = '{}'`),
+      ),
+    )
 }

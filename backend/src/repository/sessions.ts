@@ -1,4 +1,4 @@
-import { and, eq, lte, sql } from 'drizzle-orm'
+import { and, eq, lte, ne, sql } from 'drizzle-orm'
 import { chainOf } from '../crypto/tokens'
 import { openFamily, type OpenFamily } from './families'
 import { children } from './schema/children'
@@ -103,4 +103,22 @@ export async function deleteSession(store: Store, sessionId: string): Promise<vo
 
 export async function deleteSessionsIdleSince(store: Store, instant: Date): Promise<void> {
   await store.db.delete(sessions).where(lte(sessions.lastUsedAt, instant))
+}
+
+/** Ends all of a parent's or a child's sign-ins, or all but one. */
+export async function deleteSessionsOf(
+  store: Store,
+  owner: { parentId: string } | { childId: string },
+  exceptSessionId?: string,
+): Promise<void> {
+  await store.db
+    .delete(sessions)
+    .where(
+      and(
+        'parentId' in owner
+          ? eq(sessions.parentId, owner.parentId)
+          : eq(sessions.childId, owner.childId),
+        exceptSessionId ? ne(sessions.id, exceptSessionId) : undefined,
+      ),
+    )
 }
