@@ -64,6 +64,15 @@ CREATE TABLE "parents" (
 	CONSTRAINT "parents_email" UNIQUE("email_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"family_id" uuid NOT NULL,
+	"email" "bytea" NOT NULL,
+	"code_hash" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invites_code" UNIQUE("code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -258,6 +267,7 @@ ALTER TABLE "consent_codes" ADD CONSTRAINT "consent_codes_family_id_families_id_
 ALTER TABLE "families" ADD CONSTRAINT "families_owner_parent_id_parents_id_fk" FOREIGN KEY ("owner_parent_id") REFERENCES "public"."parents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_consented_by_parents_id_fk" FOREIGN KEY ("consented_by") REFERENCES "public"."parents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -281,6 +291,8 @@ CREATE INDEX "activity_by_family" ON "activity" USING btree ("family_id","positi
 CREATE INDEX "activity_by_child" ON "activity" USING btree ("child_id","position");--> statement-breakpoint
 CREATE INDEX "families_next_day" ON "families" USING btree ("next_day_at");--> statement-breakpoint
 CREATE INDEX "parents_family" ON "parents" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "invites_family" ON "invites" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "invites_expiry" ON "invites" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "ledger_by_time" ON "ledger_entries" USING btree ("child_id","created_at","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_one_task_entry" ON "ledger_entries" USING btree ("ref_id") WHERE "ledger_entries"."type" = 'task';--> statement-breakpoint
 CREATE INDEX "occurrences_by_day" ON "occurrences" USING btree ("child_id","due_date","position");--> statement-breakpoint

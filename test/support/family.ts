@@ -42,6 +42,14 @@ export async function makeFamily(
   return { family, parent, children, child: children[0]! }
 }
 
+/** A second parent in the first one's family. */
+export async function addCoParent(server: TestServer, parent: Client, displayName = 'Alex') {
+  const coParent = await makeParent(server, displayName)
+  const { code } = await parent.post('/family/invites', { email: coParent.email })
+  await coParent.post('/family/invites/accept', { code })
+  return coParent
+}
+
 /** The child as `GET /family` shows it now: balance, streak and so on. */
 export async function standingOf(child: Client) {
   return (await child.get('/family')).children[0]

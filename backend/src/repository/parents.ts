@@ -1,6 +1,7 @@
-import { asc, eq } from 'drizzle-orm'
+import { and, asc, eq } from 'drizzle-orm'
 import { seal, unseal } from '../crypto/cipher'
 import { parents } from './schema/families'
+import { queuedMail, savedReplies } from './schema/system'
 import type { FamilyStore, Store } from './store'
 
 type ParentRow = typeof parents.$inferSelect
@@ -69,4 +70,13 @@ export async function setParentFamily(
   familyId: string | null,
 ): Promise<void> {
   await store.db.update(parents).set({ familyId }).where(eq(parents.id, id))
+}
+
+/** Also drops the unsent mail and the saved replies in which the parent could still read of the family. */
+export async function detachParent(store: FamilyStore, id: string): Promise<void> {
+  await setParentFamily(store, id, null)
+  await store.db.delete(savedReplies).where(eq(savedReplies.memberId, id))
+  await store.db
+    .delete(queuedMail)
+    .where(and(eq(queuedMail.familyId, store.familyId), eq(queuedMail.parentId, id)))
 }

@@ -1,7 +1,8 @@
 import type { SignInInput, SignUpInput } from '@tidyjar/api/inputs/auth'
 import { hashSecret, secretMatches } from '../crypto/secrets'
 import { Refusal } from '../domain/refusal'
-import { findParentByEmail, insertParent } from '../repository/parents'
+import { findParent, findParentByEmail, insertParent } from '../repository/parents'
+import type { AccountContext } from './access'
 import type { Context } from './context'
 import { startSession, type SignIn } from './sessions'
 import { transact } from './transaction'
@@ -28,4 +29,11 @@ export async function signIn(context: Context, { email, password }: SignInInput)
   const matches = await secretMatches(parent?.passwordHash, password)
   if (!parent || !matches) throw new Refusal('unauthenticated', 'auth.errors.INVALID_CREDENTIALS')
   return startSession(context, { parentId: parent.id })
+}
+
+/** Guards a weighty action. A wrong password is no 401, which the app takes for an old token. */
+export async function checkPassword(context: AccountContext, password: string): Promise<void> {
+  const parent = await findParent(context, context.actor.id)
+  if (await secretMatches(parent?.passwordHash, password)) return
+  throw new Refusal('forbidden', 'auth.errors.WRONG_PASSWORD', { field: 'password' })
 }

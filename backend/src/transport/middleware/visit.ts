@@ -23,7 +23,7 @@ export function visit(runtime: Runtime): MiddlewareHandler<ApiEnv> {
     runtime.logger.info(
       {
         method: c.req.method,
-        route: routePath(c, -1),
+        route: routePath(c),
         status: c.res.status,
         durationMs: Math.round(performance.now() - startedAt),
       },

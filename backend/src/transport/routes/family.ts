@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi'
-import { consentInput, familyInput } from '@tidyjar/api/inputs/family'
+import { consentInput, familyInput, familyPatch } from '@tidyjar/api/inputs/family'
 import { giveConsent, resendConsentCode } from '../../service/consent'
-import { createFamily } from '../../service/families'
+import { createFamily, editFamily } from '../../service/families'
 import { viewFamily } from '../../service/family-view'
 import { forAccounts, forMembers, forParents } from '../middleware/guards'
 import { familyReply } from '../replies/family'
@@ -31,6 +31,18 @@ familyRoutes.openapi(
     responses: ok(familyReply),
   }),
   async (c) => c.json(await viewFamily(c.var.caller), 200),
+)
+
+familyRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'patch',
+    path: '/family',
+    summary: "Change the family's settings",
+    request: { body: body(familyPatch) },
+    responses: ok(familyReply),
+  }),
+  async (c) => c.json(await editFamily(c.var.caller, c.req.valid('json')), 200),
 )
 
 familyRoutes.openapi(

@@ -1,6 +1,7 @@
 import { createRouter } from '../router'
 import { authRoutes } from './auth'
 import { childRoutes } from './children'
+import { coParentRoutes } from './co-parents'
 import { decisionRoutes } from './decisions'
 import { familyRoutes } from './family'
 import { ledgerRoutes } from './ledger'
@@ -11,6 +12,7 @@ import { taskRoutes } from './tasks'
 const RESOURCES = [
   authRoutes,
   childRoutes,
+  coParentRoutes,
   decisionRoutes,
   familyRoutes,
   ledgerRoutes,

@@ -1,10 +1,12 @@
 import { zoneName } from '@tidyjar/dates'
 import { isCurrency } from '@tidyjar/money'
 import { z } from 'zod'
-import { mailedCodeField, typedText } from './fields'
+import { emailField, mailedCodeField, typedCode, typedText } from './fields'
 import { saying } from './issues'
 
 export const DEFAULT_CURRENCY = 'USD'
+export const INVITE_CODE_LENGTH = 8
+export const RETENTION_DAYS = [7, 30, 90] as const
 
 export const familyFields = z.object({
   name: typedText(1, 60),
@@ -19,6 +21,17 @@ export const familyInput = familyFields.extend({
   currency: familyFields.shape.currency.default(DEFAULT_CURRENCY),
 })
 
+export const familyPatch = familyFields
+  .extend({ mediaRetentionDays: z.literal(RETENTION_DAYS) })
+  .partial()
+
 export const consentInput = z.object({ code: mailedCodeField })
 
+export const inviteInput = z.object({ email: emailField })
+
+export const acceptInviteInput = z.object({
+  code: typedCode(new RegExp(`^.{${INVITE_CODE_LENGTH}}$`), 'coParent.codeFormat'),
+})
+
 export type FamilyInput = z.output<typeof familyInput>
+export type FamilyPatch = z.output<typeof familyPatch>

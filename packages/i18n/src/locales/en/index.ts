@@ -1,5 +1,6 @@
 import auth from './auth.json' with { type: 'json' }
 import children from './children.json' with { type: 'json' }
+import coParent from './co-parent.json' with { type: 'json' }
 import common from './common.json' with { type: 'json' }
 import dashboard from './dashboard.json' with { type: 'json' }
 import family from './family.json' with { type: 'json' }
@@ -13,6 +14,7 @@ import uploads from './uploads.json' with { type: 'json' }
 export const en = {
   auth,
   children,
+  coParent,
   common,
   dashboard,
   family,

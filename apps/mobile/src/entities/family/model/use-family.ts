@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { dataOf, type Schemas } from '@tidyjar/api'
-import type { FamilyInput } from '@tidyjar/api/inputs/family'
+import type { FamilyInput, FamilyPatch } from '@tidyjar/api/inputs/family'
 import { createContext, use } from 'react'
 import { api } from '@/shared/api/client'
 import { hasCode } from '@/shared/lib/error-text'
@@ -34,4 +34,8 @@ export function useFamilyQuery(): UseQueryResult<Family | null> {
 
 export function useCreateFamily(): UseMutationResult<Family, Error, FamilyInput> {
   return useMutation({ mutationFn: (body) => dataOf(api.POST('/family', { body })) })
+}
+
+export function useUpdateFamily(): UseMutationResult<Family, Error, FamilyPatch> {
+  return useMutation({ mutationFn: (body) => dataOf(api.PATCH('/family', { body })) })
 }
