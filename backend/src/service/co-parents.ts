@@ -51,7 +51,7 @@ export async function releaseParent(
 
   await updateFamily(change, { ownerParentId: staying.id })
   await detachParent(change, parentId)
-  await recordActivity(change, { kind: 'parentLeft', subject: leaving.displayName })
+  await recordActivity(change, { kind: 'parentLeft' })
   return { leaving, staying }
 }
 

@@ -50,7 +50,7 @@ export function inviteParent(
       text: t('coParent.mail.invited.text', values),
     }
     await queueMail(change, mail, { familyId: change.familyId })
-    await recordActivity(change, { kind: 'parentInvited', subject: email })
+    await recordActivity(change, { kind: 'parentInvited' })
     return { ...invite, code }
   })
 }
@@ -83,7 +83,7 @@ export async function acceptInvite(context: AccountContext, code: string): Promi
     const inviter = await soleParent(change)
     await setParentFamily(change, newcomer.id, familyId)
     await deleteInvites(change)
-    await recordActivity(change, { kind: 'parentJoined', subject: newcomer.displayName })
+    await recordActivity(change, { kind: 'parentJoined' })
     await tellOfCoParent(change, inviter, 'joined', newcomer)
     return viewFamily(change)
   })

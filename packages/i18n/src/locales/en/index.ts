@@ -1,3 +1,4 @@
+import account from './account.json' with { type: 'json' }
 import auth from './auth.json' with { type: 'json' }
 import children from './children.json' with { type: 'json' }
 import coParent from './co-parent.json' with { type: 'json' }
@@ -12,6 +13,7 @@ import tasks from './tasks.json' with { type: 'json' }
 import uploads from './uploads.json' with { type: 'json' }
 
 export const en = {
+  account,
   auth,
   children,
   coParent,
