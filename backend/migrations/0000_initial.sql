@@ -99,7 +99,7 @@ CREATE TABLE "occurrences" (
 	"child_id" uuid NOT NULL,
 	"task_id" uuid NOT NULL,
 	"due_date" date NOT NULL,
-	"moved_from" date,
+	"postponed_at" timestamp (3) with time zone,
 	"due_time" text,
 	"title" "bytea" NOT NULL,
 	"reward_cents" bigint NOT NULL,
@@ -240,6 +240,7 @@ CREATE TABLE "task_children" (
 --> statement-breakpoint
 CREATE TABLE "tasks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "tasks_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"family_id" uuid NOT NULL,
 	"title" "bytea" NOT NULL,
 	"notes" "bytea",
@@ -251,7 +252,9 @@ CREATE TABLE "tasks" (
 	"weekdays" integer[] NOT NULL,
 	"due_time" text,
 	"start_date" date NOT NULL,
+	"quiet_day" date,
 	"archived" boolean NOT NULL,
+	"last_day" date GENERATED ALWAYS AS (case when archived then '-infinity'::date when recurrence = 'once' then start_date else 'infinity'::date end) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "tasks_proof_type" CHECK ("tasks"."proof_type" in ('photo', 'video', 'none')),
 	CONSTRAINT "tasks_recurrence" CHECK ("tasks"."recurrence" in ('once', 'daily', 'weekdays')),
@@ -311,4 +314,5 @@ CREATE INDEX "streak_rules_family" ON "streak_rules" USING btree ("family_id");-
 CREATE INDEX "queued_mail_due" ON "queued_mail" USING btree ("send_at");--> statement-breakpoint
 CREATE INDEX "saved_replies_created" ON "saved_replies" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "task_children_by_child" ON "task_children" USING btree ("child_id");--> statement-breakpoint
-CREATE INDEX "tasks_family" ON "tasks" USING btree ("family_id","archived","created_at");
+CREATE INDEX "tasks_family" ON "tasks" USING btree ("family_id","position");--> statement-breakpoint
+CREATE INDEX "tasks_current" ON "tasks" USING btree ("family_id","last_day");

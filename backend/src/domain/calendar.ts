@@ -1,7 +1,7 @@
 import { dayAt, dayRange, endOfDay, instantAt, shiftDay, type Day } from '@tidyjar/dates'
 
 /** Occurrences exist this many days ahead, so that a child can work offline. */
-const DAYS_AHEAD = 7
+export const DAYS_AHEAD = 7
 
 export interface Calendar {
   today: Day

@@ -9,8 +9,8 @@ export interface Occurrence {
   taskId: string
   childId: string
   dueDate: Day
-  /** The day that a one-off was moved away from while it was due. */
-  movedFrom: Day | null
+  /** When it was moved to a later day while it was due. What was done before then still counts. */
+  postponedAt: Date | null
   dueTime: WallTime | null
   title: string
   notes: string

@@ -5,7 +5,15 @@ import { isDueOn, type Task } from './schedule'
 
 export type PlannedOccurrence = Pick<
   Occurrence,
-  'id' | 'taskId' | 'childId' | 'dueDate' | 'status' | 'excuseCause' | 'rewardCents' | 'proofType'
+  | 'id'
+  | 'taskId'
+  | 'childId'
+  | 'dueDate'
+  | 'status'
+  | 'excuseCause'
+  | 'rewardCents'
+  | 'proofType'
+  | 'postponedAt'
 >
 
 type Terms = Pick<Occurrence, 'title' | 'rewardCents' | 'proofType' | 'dueTime'>
@@ -44,7 +52,7 @@ export function missingOccurrences(
       (other) => other.childId === childId && (task.recurrence === 'once' || other.dueDate === day),
     )
   return calendar.days
-    .filter(({ day }) => isDueOn(task, day))
+    .filter(({ day }) => isDueOn(task, day) && day !== task.quietDay)
     .flatMap(({ day, endsAt }) =>
       task.childIds
         .filter((childId) => !exists(childId, day))
@@ -66,22 +74,28 @@ function dayAfterEdit(
   today: Day,
 ): Day | null {
   if (task.archived || !task.childIds.includes(occurrence.childId)) return null
-  if (task.recurrence !== 'once')
-    return isDueOn(task, occurrence.dueDate) ? occurrence.dueDate : null
+  const { dueDate, status } = occurrence
+  if (task.recurrence !== 'once') {
+    const staysDropped = status === 'excused' && dueDate === task.quietDay
+    return isDueOn(task, dueDate) && !staysDropped ? dueDate : null
+  }
   // A child has one occurrence of a one-off, which moves with it unless it was already acted on.
   const own = existing.filter((other) => other.childId === occurrence.childId)
   const theOne =
     own.find((other) => !isRevisable(other)) ??
     own.find((other) => other.dueDate === task.startDate) ??
+    own.find((other) => other.status === 'todo') ??
     own[0]
-  return theOne === occurrence && task.startDate >= today ? task.startDate : null
+  // After a change of zone, yesterday's can still be to do.
+  const hasTime = task.startDate >= today || (task.startDate === dueDate && status === 'todo')
+  return theOne === occurrence && hasTime ? task.startDate : null
 }
 
 function keptPatch(
   task: Task,
   occurrence: PlannedOccurrence,
   dueDate: Day,
-  { calendar, timeZone }: Moment,
+  { now, calendar, timeZone }: Moment,
 ): Partial<Occurrence> {
   const patch: Partial<Occurrence> = {
     ...termsOf(task),
@@ -90,11 +104,11 @@ function keptPatch(
     closedAt: null,
   }
   if (dueDate !== occurrence.dueDate) {
-    const movedFrom = occurrence.dueDate === calendar.today ? calendar.today : undefined
-    return { ...patch, dueDate, movedFrom, expiresAt: endOfDay(dueDate, timeZone) }
+    const postponedAt = occurrence.dueDate <= calendar.today ? now : undefined
+    return { ...patch, dueDate, postponedAt, expiresAt: endOfDay(dueDate, timeZone) }
   }
   // The child may have done today's offline, on the terms that it showed.
-  if (dueDate === calendar.today && dayAt(task.createdAt, timeZone) < calendar.today) {
+  if (dueDate <= calendar.today && dayAt(task.createdAt, timeZone) < calendar.today) {
     return {
       ...patch,
       rewardCents: Math.max(task.rewardCents, occurrence.rewardCents),
@@ -110,12 +124,14 @@ export function reviseOccurrences(
   existing: PlannedOccurrence[],
   moment: Moment,
 ): Revision[] {
-  const { today } = moment.calendar
+  const { today, startsAt } = moment.calendar
   return existing.filter(isRevisable).flatMap((occurrence): Revision[] => {
     const dueDate = dayAfterEdit(task, occurrence, existing, today)
     if (dueDate) return [{ occurrence, patch: keptPatch(task, occurrence, dueDate, moment) }]
-    if (occurrence.dueDate > today) return [{ occurrence, patch: null }]
     if (occurrence.status === 'excused') return []
+    const { postponedAt } = occurrence
+    const mayBeDone = occurrence.dueDate <= today || (postponedAt && postponedAt >= startsAt)
+    if (!mayBeDone) return [{ occurrence, patch: null }]
     return [{ occurrence, patch: { status: 'excused', excuseCause: 'edit', closedAt: moment.now } }]
   })
 }

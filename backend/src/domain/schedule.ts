@@ -5,6 +5,8 @@ export interface Task extends TaskFields {
   id: string
   familyId: string
   recurrenceSince: Day
+  /** A day on which an edit, saved at bedtime, gives nobody a new occurrence. */
+  quietDay: Day | null
   createdAt: Date
 }
 
@@ -18,4 +20,9 @@ export function isDueOn(task: Task, day: Day): boolean {
     case 'weekdays':
       return task.weekdays.includes(weekdayOf(day))
   }
+}
+
+/** Whether the task can still come due. */
+export function isCurrent(task: Task, today: Day): boolean {
+  return !task.archived && (task.recurrence !== 'once' || task.startDate >= today)
 }

@@ -12,13 +12,13 @@ export function judgeTiming(
   timeZone: string,
 ): Pick<Occurrence, 'completedAt' | 'arrivedLate'> {
   const completedAt = claimedAt && claimedAt < now ? claimedAt : now
-  const completedOn = dayAt(completedAt, timeZone)
-  const doneBeforeItMoved = Boolean(claimedAt) && completedOn === occurrence.movedFrom
+  const doneBeforeItMoved = occurrence.postponedAt !== null && completedAt < occurrence.postponedAt
+  const wasSentBefore = occurrence.submittedAt !== null
   const closedAt = hasExpired(occurrence, now) ? now : occurrence.closedAt
 
   // The device's clock matters only once the occurrence has closed.
-  const day = closedAt ? completedOn : dayAt(now, timeZone)
-  if (day < occurrence.dueDate && !doneBeforeItMoved) {
+  const day = dayAt(closedAt ? completedAt : now, timeZone)
+  if (day < occurrence.dueDate && !doneBeforeItMoved && !wasSentBefore) {
     throw new Refusal('conflict', 'myTasks.errors.NOT_DUE_YET')
   }
   if (closedAt && (completedAt >= occurrence.expiresAt || now > after(closedAt, LATE_ARRIVAL_MS))) {

@@ -80,20 +80,23 @@ const shownToday = occurrenceQuery(
   and(
     ofChild,
     or(
-      eq(occurrences.dueDate, placeholder('today')),
+      between(occurrences.dueDate, placeholder('today'), placeholder('lastDay')),
       and(isOpen, lt(occurrences.dueDate, placeholder('today'))),
       gte(occurrences.submittedAt, placeholder('startsAt')),
     ),
   ),
 )
 
-/** What is due today, with what an earlier day left open and what was sent in today. */
+/** What is due from today to `lastDay`, with what an earlier day left open and what was sent in today. */
 export async function listToday(
   store: FamilyStore,
   childId: string,
   { today, startsAt }: Calendar,
+  lastDay: Day,
 ): Promise<Occurrence[]> {
-  return (await shownToday(store, { childId, today, startsAt })).map((row) => row.occurrence)
+  return (await shownToday(store, { childId, today, startsAt, lastDay })).map(
+    (row) => row.occurrence,
+  )
 }
 
 const dueBetween = occurrenceQuery(

@@ -1,36 +1,69 @@
-import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
+import type { Day } from '@tidyjar/dates'
+import { and, asc, desc, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm'
 import type { Task } from '../domain/schedule'
+import { pageOf, readCursor, type Page } from './paging'
 import { taskChildren, tasks } from './schema/tasks'
 import { openText, sealText, type FamilyStore } from './store'
 
-async function selectTasks(store: FamilyStore, condition: SQL): Promise<Task[]> {
+const PAGE_SIZE = 50
+
+const { lastDay: _, ...columns } = getTableColumns(tasks)
+
+/** Oldest first, or only the `newest` few, newest first. */
+async function selectTasks(
+  store: FamilyStore,
+  condition: SQL | undefined,
+  newest?: number,
+): Promise<{ position: number; task: Task }[]> {
   const childIds = store.db
     .select({ id: taskChildren.childId })
     .from(taskChildren)
     .where(eq(taskChildren.taskId, tasks.id))
     .orderBy(asc(taskChildren.position))
-  const rows = await store.db
-    .select({ ...getTableColumns(tasks), childIds: sql<string[]>`array${childIds}` })
+  const query = store.db
+    .select({ ...columns, childIds: sql<string[]>`array${childIds}` })
     .from(tasks)
     .where(and(eq(tasks.familyId, store.familyId), condition))
-    .orderBy(asc(tasks.createdAt))
-  return rows.map((row) => ({
-    ...row,
-    title: openText(store, row.title),
-    notes: openText(store, row.notes) ?? '',
+  const rows = await (newest
+    ? query.orderBy(desc(tasks.position)).limit(newest)
+    : query.orderBy(asc(tasks.position)))
+  return rows.map(({ position, ...row }) => ({
+    position,
+    task: { ...row, title: openText(store, row.title), notes: openText(store, row.notes) ?? '' },
   }))
 }
 
-export function listTasks(store: FamilyStore, archived: boolean): Promise<Task[]> {
-  return selectTasks(store, eq(tasks.archived, archived))
+export async function listTasks(store: FamilyStore, archived: boolean): Promise<Task[]> {
+  return (await selectTasks(store, eq(tasks.archived, archived))).map((row) => row.task)
+}
+
+/** The tasks that can still come due. */
+export async function listCurrentTasks(store: FamilyStore, today: Day): Promise<Task[]> {
+  return (await selectTasks(store, gte(tasks.lastDay, today))).map((row) => row.task)
+}
+
+/** The archived tasks, and the one-offs whose day has passed. */
+export async function listPastTasks(
+  store: FamilyStore,
+  today: Day,
+  cursor?: string,
+): Promise<Page<Task>> {
+  const place = readCursor(cursor)
+  const condition = and(lt(tasks.lastDay, today), place && lt(tasks.position, place.position))
+  return pageOf(
+    await selectTasks(store, condition, PAGE_SIZE + 1),
+    PAGE_SIZE,
+    ({ task, position }) => ({ at: task.createdAt, position }),
+    (row) => row.task,
+  )
 }
 
 export async function findTask(store: FamilyStore, id: string): Promise<Task | undefined> {
-  return (await selectTasks(store, eq(tasks.id, id)))[0]
+  return (await selectTasks(store, eq(tasks.id, id)))[0]?.task
 }
 
-export async function countActiveTasks(store: FamilyStore): Promise<number> {
-  return store.db.$count(tasks, and(eq(tasks.familyId, store.familyId), eq(tasks.archived, false)))
+export async function countCurrentTasks(store: FamilyStore, today: Day): Promise<number> {
+  return store.db.$count(tasks, and(eq(tasks.familyId, store.familyId), gte(tasks.lastDay, today)))
 }
 
 export async function saveTask(store: FamilyStore, { childIds, ...task }: Task): Promise<void> {

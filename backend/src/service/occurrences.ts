@@ -1,5 +1,6 @@
-import type { SubmissionInput } from '@tidyjar/api/inputs/occurrence'
-import type { Day } from '@tidyjar/dates'
+import type { OccurrenceFilter, SubmissionInput } from '@tidyjar/api/inputs/occurrence'
+import { shiftDay } from '@tidyjar/dates'
+import { DAYS_AHEAD } from '../domain/calendar'
 import type { Occurrence } from '../domain/occurrence'
 import { notFound, Refusal } from '../domain/refusal'
 import { judgeTiming } from '../domain/submission'
@@ -23,11 +24,14 @@ export async function viewOccurrence(context: MemberContext, id: string): Promis
 export async function viewOccurrences(
   context: MemberContext,
   childId: string,
-  query: { from?: Day; to?: Day; cursor?: string },
+  query: OccurrenceFilter,
 ): Promise<Page<Occurrence>> {
   await checkChildVisible(context, childId)
-  if (!query.from && !query.to)
-    return { items: await listToday(context, childId, context.calendar), nextCursor: null }
+  if (!query.from && !query.to) {
+    const { calendar } = context
+    const lastDay = query.ahead === 'true' ? shiftDay(calendar.today, DAYS_AHEAD) : calendar.today
+    return { items: await listToday(context, childId, calendar, lastDay), nextCursor: null }
+  }
   const { from = '1900-01-01', to = '2999-12-31', cursor } = query
   if (to < from) throw new Refusal('invalid', 'myTasks.errors.RANGE_REVERSED', { field: 'to' })
   return listDueBetween(context, childId, from, to, cursor)

@@ -1,37 +1,47 @@
 import { randomUUID } from 'node:crypto'
-import type { TaskFields, TaskInput } from '@tidyjar/api/inputs/task'
+import type { TaskInput, TaskPatch } from '@tidyjar/api/inputs/task'
 import { checkAmount } from '../domain/limits'
 import { notFound, Refusal } from '../domain/refusal'
-import type { Task } from '../domain/schedule'
+import { isCurrent, type Task } from '../domain/schedule'
 import type { Page } from '../repository/paging'
-import { countActiveTasks, findTask, listTasks, saveTask } from '../repository/tasks'
+import {
+  countCurrentTasks,
+  findTask,
+  listCurrentTasks,
+  listPastTasks,
+  saveTask,
+} from '../repository/tasks'
 import type { ParentContext } from './access'
-import { replanTask, startDay } from './planning'
+import { catchUpDay, replanTask } from './planning'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 async function checkTask(change: Change, task: Task, before: Task | undefined): Promise<void> {
+  const { today } = change.calendar
   checkAmount(task.rewardCents, change.family.currency, change.language, 'rewardCents')
+  // A task's children can all have been deleted since it was saved.
+  if (task.childIds.length === 0 && !task.archived) {
+    throw new Refusal('invalid', 'tasks.errors.CHILD_REQUIRED', { field: 'childIds' })
+  }
   if (task.recurrence === 'weekdays' && task.weekdays.length === 0) {
     throw new Refusal('invalid', 'tasks.errors.WEEKDAYS_REQUIRED', { field: 'weekdays' })
   }
   const isRescheduled =
     before?.recurrence !== task.recurrence || before.startDate !== task.startDate
-  if (task.recurrence === 'once' && isRescheduled && task.startDate < change.calendar.today) {
+  if (task.recurrence === 'once' && isRescheduled && task.startDate < today) {
     throw new Refusal('invalid', 'tasks.errors.DATE_IN_PAST', { field: 'startDate' })
   }
   for (const childId of task.childIds) await touchChild(change, childId)
 
   const limit = change.runtime.limits.tasksPerFamily
-  const becomesActive = !task.archived && (before?.archived ?? true)
-  if (becomesActive && (await countActiveTasks(change)) >= limit) {
+  const becomesCurrent = isCurrent(task, today) && !(before && isCurrent(before, today))
+  if (becomesCurrent && (await countCurrentTasks(change, today)) >= limit) {
     throw new Refusal('conflict', 'tasks.errors.TOO_MANY_TASKS', { values: { limit } })
   }
 }
 
 async function applyTask(change: Change, task: Task, before?: Task): Promise<Task> {
   await checkTask(change, task, before)
-  // Just after midnight, the edit must see yesterday as the sweep is about to leave it.
-  if (change.family.nextDayAt <= change.now) await startDay(change)
+  await catchUpDay(change)
   await saveTask(change, task)
   await replanTask(change, task)
   const kind = !before
@@ -62,6 +72,7 @@ export function createTask(context: ParentContext, input: TaskInput): Promise<Ta
       archived: false,
       ...input,
       recurrenceSince: change.calendar.today,
+      quietDay: null,
       createdAt: change.now,
     }),
   )
@@ -70,7 +81,7 @@ export function createTask(context: ParentContext, input: TaskInput): Promise<Ta
 export function editTask(
   context: ParentContext,
   id: string,
-  patch: Partial<TaskFields>,
+  { addsFromTomorrow, ...patch }: TaskPatch,
 ): Promise<Task> {
   return changeFamily(context, async (change) => {
     const { today } = change.calendar
@@ -80,6 +91,9 @@ export function editTask(
       task.recurrenceSince = today
       if (!patch.startDate && task.startDate < today) task.startDate = today
     }
+    if (addsFromTomorrow !== undefined) task.quietDay = addsFromTomorrow ? today : null
+    // A one-off has no other day to start on.
+    if (task.recurrence === 'once') task.quietDay = null
     return applyTask(change, task, before)
   })
 }
@@ -88,6 +102,11 @@ export async function viewTask(context: ParentContext, id: string): Promise<Task
   return (await findTask(context, id)) ?? notFound()
 }
 
-export async function viewTasks(context: ParentContext, archived: boolean): Promise<Page<Task>> {
-  return { items: await listTasks(context, archived), nextCursor: null }
+export async function viewTasks(
+  context: ParentContext,
+  query: { past?: boolean; cursor?: string },
+): Promise<Page<Task>> {
+  const { today } = context.calendar
+  if (query.past) return listPastTasks(context, today, query.cursor)
+  return { items: await listCurrentTasks(context, today), nextCursor: null }
 }

@@ -32,7 +32,7 @@ export const occurrences = pgTable(
       .notNull()
       .references(() => tasks.id, CASCADE),
     dueDate: date().notNull(),
-    movedFrom: date(),
+    postponedAt: timestamp(INSTANT),
     dueTime: text(),
     title: bytea().notNull(),
     rewardCents: bigint(CENTS).notNull(),

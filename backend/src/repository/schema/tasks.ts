@@ -21,6 +21,7 @@ export const tasks = pgTable(
   'tasks',
   {
     id: uuid().primaryKey().defaultRandom(),
+    position: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     familyId: uuid()
       .notNull()
       .references(() => families.id, CASCADE),
@@ -35,11 +36,19 @@ export const tasks = pgTable(
     weekdays: integer().array().notNull(),
     dueTime: text(),
     startDate: date().notNull(),
+    quietDay: date(),
     archived: boolean().notNull(),
+    /** Lets an index skip the archived tasks and past one-offs that pile up over the years. */
+    lastDay: date()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`case when archived then '-infinity'::date when recurrence = 'once' then start_date else 'infinity'::date end`,
+      ),
     createdAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
-    index('tasks_family').on(table.familyId, table.archived, table.createdAt),
+    index('tasks_family').on(table.familyId, table.position),
+    index('tasks_current').on(table.familyId, table.lastDay),
     oneOf('tasks_proof_type', table.proofType, PROOF_TYPES),
     oneOf('tasks_recurrence', table.recurrence, RECURRENCES),
     check('tasks_reward', sql`${table.rewardCents} >= 0`),

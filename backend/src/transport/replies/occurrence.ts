@@ -9,7 +9,7 @@ export const occurrenceReply = z
     taskId: z.uuid(),
     childId: z.uuid(),
     dueDate: z.iso.date(),
-    movedFrom: z.iso.date().nullable(),
+    postponedAt: z.iso.datetime().nullable().describe('When it was moved to a later day while due'),
     dueTime: z.string().nullable(),
     title: z.string(),
     notes: z.string(),

@@ -1,11 +1,10 @@
 import { createRoute } from '@hono/zod-openapi'
-import { dayField } from '@tidyjar/api/inputs/fields'
-import { submissionInput } from '@tidyjar/api/inputs/occurrence'
+import { occurrenceFilter, submissionInput } from '@tidyjar/api/inputs/occurrence'
 import { submitOccurrence, viewOccurrence, viewOccurrences } from '../../service/occurrences'
 import { forChildren, forMembers } from '../middleware/guards'
 import { occurrenceReply } from '../replies/occurrence'
 import { createRouter } from '../router'
-import { cursorQuery, idParams, listOf, ok, optionalBody } from '../shapes'
+import { idParams, listOf, ok, optionalBody } from '../shapes'
 
 export const occurrenceRoutes = createRouter()
 
@@ -17,7 +16,7 @@ occurrenceRoutes.openapi(
     summary: "A child's occurrences by due date; without dates, what My Tasks shows today",
     request: {
       params: idParams,
-      query: cursorQuery.extend({ from: dayField.optional(), to: dayField.optional() }),
+      query: occurrenceFilter,
     },
     responses: ok(listOf(occurrenceReply)),
   }),

@@ -1,16 +1,17 @@
 import { createRoute } from '@hono/zod-openapi'
-import { taskFields, taskInput } from '@tidyjar/api/inputs/task'
+import { taskFields, taskInput, taskPatch } from '@tidyjar/api/inputs/task'
 import { z } from 'zod'
 import { createTask, editTask, viewTask, viewTasks } from '../../service/tasks'
 import { forParents } from '../middleware/guards'
 import { createRouter } from '../router'
-import { body, created, idParams, listOf, ok } from '../shapes'
+import { body, created, cursorQuery, idParams, listOf, ok } from '../shapes'
 
 const taskReply = taskFields
   .extend({
     id: z.uuid(),
     familyId: z.uuid(),
     recurrenceSince: z.iso.date(),
+    quietDay: z.iso.date().nullable().describe('A day on which an edit added no occurrences'),
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'Task' })
@@ -34,11 +35,15 @@ taskRoutes.openapi(
     ...forParents,
     method: 'get',
     path: '/tasks',
-    summary: 'The active tasks, or the archived ones',
-    request: { query: z.object({ archived: z.enum(['true', 'false']).optional() }) },
+    summary:
+      'The tasks that can still come due; with `past`, the archived ones and earlier one-offs',
+    request: { query: cursorQuery.extend({ past: z.enum(['true', 'false']).optional() }) },
     responses: ok(listOf(taskReply)),
   }),
-  async (c) => c.json(await viewTasks(c.var.caller, c.req.valid('query').archived === 'true'), 200),
+  async (c) => {
+    const { past, cursor } = c.req.valid('query')
+    return c.json(await viewTasks(c.var.caller, { past: past === 'true', cursor }), 200)
+  },
 )
 
 taskRoutes.openapi(
@@ -59,7 +64,7 @@ taskRoutes.openapi(
     method: 'patch',
     path: '/tasks/{id}',
     summary: 'Edit or archive a task',
-    request: { params: idParams, body: body(taskFields.partial()) },
+    request: { params: idParams, body: body(taskPatch) },
     responses: ok(taskReply),
   }),
   async (c) =>

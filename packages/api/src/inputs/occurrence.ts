@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { idField, instantField } from './fields'
+import { dayField, idField, instantField } from './fields'
 
 export const OCCURRENCE_STATUSES = [
   'todo',
@@ -15,5 +15,16 @@ export const submissionInput = z.object({
   completedAt: instantField.nullish(),
 })
 
+export const occurrenceFilter = z.object({
+  from: dayField.optional(),
+  to: dayField.optional(),
+  ahead: z
+    .enum(['true', 'false'])
+    .optional()
+    .describe("Adds the days ahead to today's list, for working offline"),
+  cursor: z.string().optional(),
+})
+
+export type OccurrenceFilter = z.output<typeof occurrenceFilter>
 export type OccurrenceStatus = (typeof OCCURRENCE_STATUSES)[number]
 export type SubmissionInput = z.output<typeof submissionInput>

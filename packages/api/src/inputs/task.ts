@@ -42,7 +42,7 @@ export const taskFields = z.object({
     .array(idField)
     .max(100)
     .overwrite((ids) => [...new Set(ids)])
-    .refine((ids) => ids.length > 0, saying('tasks.chooseChild')),
+    .refine((ids) => ids.length > 0, saying('tasks.errors.CHILD_REQUIRED')),
   proofType: z.enum(PROOF_TYPES),
   recurrence: z.enum(RECURRENCES),
   weekdays: z.array(weekdayField).overwrite((days) => [...new Set(days)].sort((a, b) => a - b)),
@@ -60,6 +60,15 @@ export const taskInput = taskFields.partial({
   archived: true,
 })
 
+export const taskPatch = taskFields
+  .extend({
+    addsFromTomorrow: z
+      .boolean()
+      .describe('Gives no child a new occurrence today, and leaves those that exist'),
+  })
+  .partial()
+
+export type TaskPatch = z.output<typeof taskPatch>
 export type TaskFields = z.output<typeof taskFields>
 export type TaskInput = z.output<typeof taskInput>
 export type ProofType = TaskFields['proofType']
