@@ -10,6 +10,23 @@ CREATE TABLE "activity" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "allowances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"family_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"frequency" text NOT NULL,
+	"day_of_period" integer NOT NULL,
+	"last_paid_day" date,
+	"next_day" date,
+	"next_run_at" timestamp (3) with time zone,
+	CONSTRAINT "allowances_one_per_child" UNIQUE("family_id","child_id"),
+	CONSTRAINT "allowances_frequency" CHECK ("allowances"."frequency" in ('weekly', 'monthly')),
+	CONSTRAINT "allowances_amount" CHECK ("allowances"."amount_cents" > 0),
+	CONSTRAINT "allowances_day" CHECK ("allowances"."day_of_period" between 1 and case "allowances"."frequency" when 'weekly' then 7 else 28 end),
+	CONSTRAINT "allowances_next" CHECK (("allowances"."next_day" is null) = ("allowances"."next_run_at" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "children" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "children_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
@@ -123,6 +140,12 @@ CREATE TABLE "occurrences" (
 	CONSTRAINT "occurrences_submitted" CHECK ("occurrences"."status" <> 'submitted' or "occurrences"."submitted_at" is not null),
 	CONSTRAINT "occurrences_rejected" CHECK ("occurrences"."status" <> 'rejected' or "occurrences"."reject_reason" is not null),
 	CONSTRAINT "occurrences_excused" CHECK (("occurrences"."status" = 'excused') = ("occurrences"."excuse_cause" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "payment_handles" (
+	"child_id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"handles" "bytea" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "proofs" (
@@ -265,6 +288,7 @@ CREATE TABLE "tasks" (
 --> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allowances" ADD CONSTRAINT "allowances_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "children" ADD CONSTRAINT "children_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_codes" ADD CONSTRAINT "consent_codes_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_owner_parent_id_parents_id_fk" FOREIGN KEY ("owner_parent_id") REFERENCES "public"."parents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -275,6 +299,7 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_child" FOREIGN KEY ("family_
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_handles" ADD CONSTRAINT "payment_handles_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_occurrence_id_occurrences_id_fk" FOREIGN KEY ("occurrence_id") REFERENCES "public"."occurrences"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -292,6 +317,7 @@ ALTER TABLE "task_children" ADD CONSTRAINT "task_children_child" FOREIGN KEY ("f
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_by_family" ON "activity" USING btree ("family_id","position");--> statement-breakpoint
 CREATE INDEX "activity_by_child" ON "activity" USING btree ("child_id","position");--> statement-breakpoint
+CREATE INDEX "allowances_next_run" ON "allowances" USING btree ("next_run_at");--> statement-breakpoint
 CREATE INDEX "families_next_day" ON "families" USING btree ("next_day_at");--> statement-breakpoint
 CREATE INDEX "parents_family" ON "parents" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "invites_family" ON "invites" USING btree ("family_id");--> statement-breakpoint

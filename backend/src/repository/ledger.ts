@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { and, desc, eq, exists, getTableColumns, sql } from 'drizzle-orm'
 import { pageOf, readCursor, type Page } from './paging'
 import { children } from './schema/children'
 import { ledgerEntries } from './schema/ledger'
@@ -55,6 +55,16 @@ const taskEntry = prepared((db) =>
 
 export async function hasTaskEntry(store: FamilyStore, occurrenceId: string): Promise<boolean> {
   return (await taskEntry(store).execute({ familyId: store.familyId, occurrenceId })).length > 0
+}
+
+export async function familyHasEntries(store: FamilyStore): Promise<boolean> {
+  // The ledger's index starts with the child, so the search goes child by child.
+  const entries = store.db
+    .select({ id: ledgerEntries.id })
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.childId, children.id))
+  const hasEntries = and(eq(children.familyId, store.familyId), exists(entries))
+  return (await store.db.$count(children, hasEntries)) > 0
 }
 
 const newestFirst = prepared((db) =>

@@ -1,4 +1,5 @@
 import { createRouter } from '../router'
+import { allowanceRoutes } from './allowances'
 import { authRoutes } from './auth'
 import { childRoutes } from './children'
 import { coParentRoutes } from './co-parents'
@@ -6,10 +7,12 @@ import { decisionRoutes } from './decisions'
 import { familyRoutes } from './family'
 import { ledgerRoutes } from './ledger'
 import { occurrenceRoutes } from './occurrences'
+import { paymentHandleRoutes } from './payment-handles'
 import { serverInfoRoutes } from './server-info'
 import { taskRoutes } from './tasks'
 
 const RESOURCES = [
+  allowanceRoutes,
   authRoutes,
   childRoutes,
   coParentRoutes,
@@ -17,6 +20,7 @@ const RESOURCES = [
   familyRoutes,
   ledgerRoutes,
   occurrenceRoutes,
+  paymentHandleRoutes,
   serverInfoRoutes,
   taskRoutes,
 ]

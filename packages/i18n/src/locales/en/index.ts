@@ -1,4 +1,5 @@
 import account from './account.json' with { type: 'json' }
+import allowance from './allowance.json' with { type: 'json' }
 import auth from './auth.json' with { type: 'json' }
 import children from './children.json' with { type: 'json' }
 import coParent from './co-parent.json' with { type: 'json' }
@@ -6,7 +7,11 @@ import common from './common.json' with { type: 'json' }
 import dashboard from './dashboard.json' with { type: 'json' }
 import family from './family.json' with { type: 'json' }
 import fields from './fields.json' with { type: 'json' }
+import keypad from './keypad.json' with { type: 'json' }
+import ledger from './ledger.json' with { type: 'json' }
+import myMoney from './my-money.json' with { type: 'json' }
 import myTasks from './my-tasks.json' with { type: 'json' }
+import payout from './payout.json' with { type: 'json' }
 import privacy from './privacy.json' with { type: 'json' }
 import review from './review.json' with { type: 'json' }
 import tasks from './tasks.json' with { type: 'json' }
@@ -14,6 +19,7 @@ import uploads from './uploads.json' with { type: 'json' }
 
 export const en = {
   account,
+  allowance,
   auth,
   children,
   coParent,
@@ -21,7 +27,11 @@ export const en = {
   dashboard,
   family,
   fields,
+  keypad,
+  ledger,
+  myMoney,
   myTasks,
+  payout,
   privacy,
   review,
   tasks,
