@@ -1,0 +1,1 @@
+export { MyTasksScreen } from './ui/my-tasks-screen'
