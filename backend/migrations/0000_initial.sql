@@ -199,9 +199,11 @@ CREATE TABLE "paid_bonuses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"family_id" uuid NOT NULL,
 	"child_id" uuid NOT NULL,
-	"rule_id" uuid NOT NULL,
+	"rule_id" uuid,
+	"released_at" timestamp (3) with time zone,
 	"day" date NOT NULL,
-	"amount_cents" bigint NOT NULL
+	"amount_cents" bigint NOT NULL,
+	CONSTRAINT "paid_bonuses_released" CHECK (("paid_bonuses"."rule_id" is null) = ("paid_bonuses"."released_at" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "streak_days" (
@@ -223,6 +225,7 @@ CREATE TABLE "streak_rules" (
 	"days" integer NOT NULL,
 	"bonus_cents" bigint NOT NULL,
 	"repeatable" boolean NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
 	"counts_from" date NOT NULL,
 	CONSTRAINT "streak_rules_positive" CHECK ("streak_rules"."days" > 0 and "streak_rules"."bonus_cents" > 0)
 );

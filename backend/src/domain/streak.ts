@@ -7,6 +7,8 @@ export interface DayResult {
   day: Day
   anyMissed: boolean
   allApproved: boolean
+  /** Nothing is left for the child to do. */
+  allSent: boolean
 }
 
 /**
@@ -40,11 +42,17 @@ export function runAfter(last: StreakDay): Pick<StreakDay, 'runStart' | 'openDay
     : last
 }
 
+export function stateOf({ anyMissed, allApproved }: DayResult): StreakDay['state'] {
+  if (anyMissed) return 'missed'
+  return allApproved ? 'done' : 'open'
+}
+
 export function countStreak(unchanged: StreakDay, results: DayResult[]): StreakDay[] {
   let last = unchanged
-  return results.map(({ day, anyMissed, allApproved }) => {
+  return results.map((result) => {
+    const { day } = result
     const run = runAfter(last)
-    const state = anyMissed ? 'missed' : allApproved ? 'done' : 'open'
+    const state = stateOf(result)
     const openDay = run.openDay ?? (state === 'open' ? day : null)
     const length = run.length + (state === 'done' && !openDay ? 1 : 0)
     last = {

@@ -1,6 +1,11 @@
 import type { ActivityKind } from '@tidyjar/api/inputs/activity'
+import { and, desc, eq, lt } from 'drizzle-orm'
+import { pageOf, readCursor, type Page } from './paging'
 import { activity } from './schema/activity'
-import { sealText, type FamilyStore } from './store'
+import { children } from './schema/children'
+import { openText, sealText, type FamilyStore } from './store'
+
+const PAGE_SIZE = 50
 
 export interface Deed {
   kind: ActivityKind
@@ -23,4 +28,43 @@ export async function insertActivity(
     actorId,
     createdAt,
   })
+}
+
+export interface ActivityRecord extends Omit<
+  typeof activity.$inferSelect,
+  'familyId' | 'position' | 'subject'
+> {
+  subject: string | null
+  childName: string | null
+}
+
+/** Newest first: the whole family's, or what concerns one child. */
+export async function listActivity(
+  store: FamilyStore,
+  { childId, cursor }: { childId?: string; cursor?: string },
+): Promise<Page<ActivityRecord>> {
+  const place = readCursor(cursor)
+  const rows = await store.db
+    .select({ deed: activity, childName: children.displayName })
+    .from(activity)
+    .leftJoin(children, eq(children.id, activity.childId))
+    .where(
+      and(
+        eq(activity.familyId, store.familyId),
+        childId ? eq(activity.childId, childId) : undefined,
+        place && lt(activity.position, place.position),
+      ),
+    )
+    .orderBy(desc(activity.position))
+    .limit(PAGE_SIZE + 1)
+  return pageOf(
+    rows,
+    PAGE_SIZE,
+    ({ deed }) => ({ at: deed.createdAt, position: deed.position }),
+    ({ deed: { familyId: _familyId, position: _position, ...deed }, childName }) => ({
+      ...deed,
+      subject: openText(store, deed.subject),
+      childName: openText(store, childName),
+    }),
+  )
 }

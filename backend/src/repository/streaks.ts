@@ -1,9 +1,8 @@
 import type { Day } from '@tidyjar/dates'
-import { and, asc, between, desc, eq, gt, gte, lt, ne, sql } from 'drizzle-orm'
-import type { BonusRule, PaidBonus } from '../domain/bonus'
+import { and, asc, between, desc, eq, gte, lt, ne, sql } from 'drizzle-orm'
 import type { DayResult, StreakDay } from '../domain/streak'
 import { occurrences } from './schema/occurrences'
-import { paidBonuses, streakDays, streakRules } from './schema/streaks'
+import { streakDays } from './schema/streaks'
 import { prepared, type FamilyStore } from './store'
 
 const familyId = sql.placeholder('familyId')
@@ -16,6 +15,7 @@ const results = prepared((db) =>
       day: occurrences.dueDate,
       anyMissed: sql<boolean>`bool_or(${occurrences.status} = 'missed')`,
       allApproved: sql<boolean>`bool_and(${occurrences.status} = 'approved')`,
+      allSent: sql<boolean>`bool_and(${occurrences.status} in ('submitted', 'approved'))`,
     })
     .from(occurrences)
     .where(
@@ -84,77 +84,4 @@ export async function replaceStreakDays(
   await store.db
     .insert(streakDays)
     .values(days.map((day) => ({ ...day, familyId: store.familyId, childId: child })))
-}
-
-const rulesWithPayments = prepared((db) => {
-  const settledThrough = sql.placeholder('settledThrough')
-  const runStart = sql.placeholder('runStart')
-  const counted = and(
-    eq(paidBonuses.ruleId, streakRules.id),
-    eq(paidBonuses.childId, childId),
-    gte(paidBonuses.day, streakRules.countsFrom),
-  )
-  const lengthBeforeRule = db
-    .select({ length: streakDays.length })
-    .from(streakDays)
-    .where(
-      and(
-        ofChild,
-        between(streakDays.day, runStart, settledThrough),
-        lt(streakDays.day, streakRules.countsFrom),
-      ),
-    )
-    .orderBy(desc(streakDays.day))
-    .limit(1)
-  const paidLater = db
-    .select({
-      bonus: sql`json_build_object('id', ${paidBonuses.id}, 'day', ${paidBonuses.day}, 'amountCents', ${paidBonuses.amountCents})`,
-    })
-    .from(paidBonuses)
-    .where(and(counted, gt(paidBonuses.day, settledThrough)))
-    .orderBy(asc(paidBonuses.day))
-  return db
-    .select({
-      id: streakRules.id,
-      days: streakRules.days,
-      bonusCents: streakRules.bonusCents,
-      repeatable: streakRules.repeatable,
-      countsFrom: streakRules.countsFrom,
-      lengthBeforeRule: sql<number>`coalesce(${lengthBeforeRule}, 0)`,
-      paidEarlier: db.$count(
-        paidBonuses,
-        and(counted, between(paidBonuses.day, runStart, settledThrough)),
-      ),
-      paidLater: sql<PaidBonus[]>`array${paidLater}`,
-    })
-    .from(streakRules)
-    .where(eq(streakRules.familyId, familyId))
-    .orderBy(asc(streakRules.days))
-})
-
-/** Each rule, with what it has paid this child up to the unchanged day and after it. */
-export function listBonusRules(
-  store: FamilyStore,
-  child: string,
-  unchanged: StreakDay,
-): Promise<BonusRule[]> {
-  return rulesWithPayments(store).execute({
-    familyId: store.familyId,
-    childId: child,
-    runStart: unchanged.runStart,
-    settledThrough: unchanged.day,
-  })
-}
-
-export async function insertPaidBonus(
-  store: FamilyStore,
-  bonus: Omit<typeof paidBonuses.$inferInsert, 'familyId'>,
-): Promise<void> {
-  await store.db.insert(paidBonuses).values({ ...bonus, familyId: store.familyId })
-}
-
-export async function deletePaidBonus(store: FamilyStore, id: string): Promise<void> {
-  await store.db
-    .delete(paidBonuses)
-    .where(and(eq(paidBonuses.familyId, store.familyId), eq(paidBonuses.id, id)))
 }

@@ -1,41 +1,32 @@
-import type { DecisionInput, RejectionInput } from '@tidyjar/api/inputs/decision'
+import { UNFINISHED, type DecisionInput, type RejectionInput } from '@tidyjar/api/inputs/decision'
 import { endOfDay, shiftDay } from '@tidyjar/dates'
-import { translator } from '@tidyjar/i18n'
 import type { Occurrence } from '../domain/occurrence'
-import { Refusal } from '../domain/refusal'
+import { earlierStateOf } from '../domain/undo'
 import { hasTaskEntry } from '../repository/ledger'
 import { listSubmitted, updateOccurrence } from '../repository/occurrences'
 import type { Page } from '../repository/paging'
-import { listParents } from '../repository/parents'
 import type { ParentContext } from './access'
+import { checkDecidable } from './decision-checks'
 import { postEntry } from './ledger'
 import { viewOccurrence } from './occurrences'
+import { startDay } from './planning'
 import { settleStreak } from './streaks'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 type ParentChange = ParentContext & Change
 
-async function refuseDecision(
-  change: ParentChange,
-  { status, decidedBy }: Occurrence,
-): Promise<never> {
-  if (status === 'submitted') throw new Refusal('conflict', 'review.errors.AWAITING_REVIEW')
-  if (status === 'todo' || status === 'missed')
-    throw new Refusal('conflict', 'review.errors.NOT_SUBMITTED')
-  const decider = (await listParents(change)).find((parent) => parent.id === decidedBy)
-  const name = decider?.displayName ?? translator(change.language)('common.aParent')
-  throw new Refusal('conflict', `review.errors.${status}.ALREADY_DECIDED`, { values: { name } })
-}
-
-async function checkAwaitsReview(
-  change: ParentChange,
-  occurrence: Occurrence,
-  seen: DecisionInput,
-): Promise<void> {
-  if (occurrence.status !== 'submitted') await refuseDecision(change, occurrence)
-  if (seen.submittedAt && seen.submittedAt.getTime() !== occurrence.submittedAt?.getTime()) {
-    throw new Refusal('conflict', 'review.errors.SUBMISSION_REPLACED')
-  }
+export function changeOccurrence(
+  context: ParentContext,
+  id: string,
+  work: (change: ParentChange, occurrence: Occurrence) => Promise<Occurrence>,
+): Promise<Occurrence> {
+  return changeFamily(context, async (change) => {
+    // A streak must not be counted across days that the sweep has yet to close.
+    if (change.family.nextDayAt <= change.now) await startDay(change)
+    const occurrence = await viewOccurrence(change, id)
+    await touchChild(change, occurrence.childId)
+    return work(change, occurrence)
+  })
 }
 
 async function decide(
@@ -45,15 +36,8 @@ async function decide(
   outcome: Pick<Occurrence, 'status'> & Partial<Occurrence>,
 ): Promise<Occurrence> {
   const { id, childId, title, rewardCents } = occurrence
-  await touchChild(change, childId)
   const patch = { closedAt: null, ...outcome, decidedBy: change.actor.id, decidedAt: change.now }
-  const beforeDecision = {
-    status: occurrence.status,
-    decidedBy: occurrence.decidedBy,
-    decidedAt: occurrence.decidedAt?.toISOString(),
-    closedAt: occurrence.closedAt?.toISOString(),
-  }
-  await updateOccurrence(change, id, { ...patch, beforeDecision })
+  await updateOccurrence(change, id, { ...patch, beforeDecision: earlierStateOf(occurrence) })
 
   const pays = outcome.status === 'approved'
   if (pays) {
@@ -76,13 +60,9 @@ export function approve(
   id: string,
   seen: DecisionInput,
 ): Promise<Occurrence> {
-  return changeFamily(context, async (change) => {
-    const occurrence = await viewOccurrence(change, id)
-    if (occurrence.status === 'approved') {
-      change.touched.add(occurrence.childId)
-      return occurrence
-    }
-    await checkAwaitsReview(change, occurrence, seen)
+  return changeOccurrence(context, id, async (change, occurrence) => {
+    if (occurrence.status === 'approved') return occurrence
+    await checkDecidable(change, occurrence, ['submitted'], seen)
     return decide(change, occurrence, 'approved', { status: 'approved' })
   })
 }
@@ -92,14 +72,39 @@ export function reject(
   id: string,
   { reason, ...seen }: RejectionInput,
 ): Promise<Occurrence> {
-  return changeFamily(context, async (change) => {
-    const occurrence = await viewOccurrence(change, id)
-    await checkAwaitsReview(change, occurrence, seen)
+  return changeOccurrence(context, id, async (change, occurrence) => {
+    await checkDecidable(change, occurrence, ['submitted'], seen)
     const expiresAt = endOfDay(shiftDay(change.calendar.today, 1), change.family.timeZone)
     return decide(change, occurrence, 'rejected', {
       status: 'rejected',
       rejectReason: reason,
       expiresAt,
+    })
+  })
+}
+
+export function markDone(
+  context: ParentContext,
+  id: string,
+  seen: DecisionInput,
+): Promise<Occurrence> {
+  return changeOccurrence(context, id, async (change, occurrence) => {
+    await checkDecidable(change, occurrence, UNFINISHED, seen)
+    return decide(change, occurrence, 'markedDone', { status: 'approved' })
+  })
+}
+
+export function excuse(
+  context: ParentContext,
+  id: string,
+  seen: DecisionInput,
+): Promise<Occurrence> {
+  return changeOccurrence(context, id, async (change, occurrence) => {
+    await checkDecidable(change, occurrence, UNFINISHED, seen)
+    return decide(change, occurrence, 'excused', {
+      status: 'excused',
+      excuseCause: 'parent',
+      closedAt: change.now,
     })
   })
 }

@@ -1,49 +1,9 @@
 import type { Day } from '@tidyjar/dates'
-import { translator } from '@tidyjar/i18n'
-import { settleBonuses, type BonusRule, type StreakChange } from '../domain/bonus'
 import { BEFORE_ANY_DAY, countStreak, runAfter } from '../domain/streak'
 import { updateChild } from '../repository/children'
-import {
-  deletePaidBonus,
-  insertPaidBonus,
-  listBonusRules,
-  listDayResults,
-  listStreakDays,
-  replaceStreakDays,
-} from '../repository/streaks'
-import { postEntry } from './ledger'
-import { recordActivity, type Change } from './transaction'
-
-async function postBonus(
-  change: Change,
-  childId: string,
-  rule: BonusRule,
-  amountCents: number,
-): Promise<void> {
-  const byRule = { ...change, actor: null }
-  const note = translator(change.language)('children.streak', { count: rule.days })
-  await postEntry(byRule, { childId, type: 'bonus', amountCents, refId: rule.id, note })
-  await recordActivity(byRule, {
-    kind: amountCents > 0 ? 'bonusPaid' : 'bonusTakenBack',
-    childId,
-    subject: note,
-    amountCents,
-  })
-}
-
-async function payBonuses(change: Change, childId: string, streak: StreakChange): Promise<void> {
-  for (const rule of await listBonusRules(change, childId, streak.unchanged)) {
-    const { pay, takeBack } = settleBonuses(rule, streak)
-    for (const day of pay) {
-      await insertPaidBonus(change, { childId, ruleId: rule.id, day, amountCents: rule.bonusCents })
-      await postBonus(change, childId, rule, rule.bonusCents)
-    }
-    for (const bonus of takeBack) {
-      await deletePaidBonus(change, bonus.id)
-      await postBonus(change, childId, rule, -bonus.amountCents)
-    }
-  }
-}
+import { listDayResults, listStreakDays, replaceStreakDays } from '../repository/streaks'
+import { applyBonuses } from './bonuses'
+import type { Change } from './transaction'
 
 /** Recounts a child's streak from the first day that changed, and settles the bonuses. */
 export async function settleStreak(
@@ -51,7 +11,7 @@ export async function settleStreak(
   childId: string,
   firstDay: Day,
   cause: 'occurrence' | 'undo' | 'rule' = 'occurrence',
-): Promise<void> {
+): Promise<{ takenBackCents: number }> {
   change.touched.add(childId)
   const stored = await listStreakDays(change, childId, firstDay)
   const unchanged = stored.find(({ day }) => day < firstDay) ?? BEFORE_ANY_DAY
@@ -65,7 +25,7 @@ export async function settleStreak(
     before.every(
       ({ day, state }, index) => day === after[index]?.day && state === after[index].state,
     )
-  if (isSame && cause !== 'rule') return
+  if (isSame && cause !== 'rule') return { takenBackCents: 0 }
 
   await replaceStreakDays(change, childId, firstDay, after)
   const last = after.at(-1) ?? unchanged
@@ -75,5 +35,6 @@ export async function settleStreak(
     bestStreak: last.best,
     streakOpenDay: run.openDay,
   })
-  await payBonuses(change, childId, { unchanged, before, after, isUndo: cause === 'undo' })
+  const streak = { unchanged, before, after, isUndo: cause === 'undo' }
+  return { takenBackCents: await applyBonuses(change, childId, streak) }
 }

@@ -9,11 +9,12 @@ import {
   pgTable,
   primaryKey,
   text,
+  timestamp,
   uuid,
 } from 'drizzle-orm/pg-core'
 import { DAY_STATES } from '../../domain/streak'
 import { ofChild } from './children'
-import { CASCADE, CENTS, oneOf } from './columns'
+import { CASCADE, CENTS, INSTANT, oneOf } from './columns'
 import { families } from './families'
 
 export const streakRules = pgTable(
@@ -26,7 +27,9 @@ export const streakRules = pgTable(
     days: integer().notNull(),
     bonusCents: bigint(CENTS).notNull(),
     repeatable: boolean().notNull(),
-    /** The day on which the rule was made, or its number of days last changed. */
+    /** When the rule was made, or an edit last gave it new marks. */
+    startedAt: timestamp(INSTANT).notNull(),
+    /** The family's day at `startedAt`. */
     countsFrom: date().notNull(),
   },
   (table) => [
@@ -62,9 +65,9 @@ export const paidBonuses = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     familyId: uuid().notNull(),
     childId: uuid().notNull(),
-    ruleId: uuid()
-      .notNull()
-      .references(() => streakRules.id, CASCADE),
+    ruleId: uuid().references(() => streakRules.id, CASCADE),
+    /** When its rule was removed or started anew. It then only keeps its day from a second payment. */
+    releasedAt: timestamp(INSTANT),
     day: date().notNull(),
     amountCents: bigint(CENTS).notNull(),
   },
@@ -72,5 +75,9 @@ export const paidBonuses = pgTable(
     ofChild('paid_bonuses_child', table),
     index('paid_bonuses_by_rule').on(table.ruleId, table.childId, table.day),
     index('paid_bonuses_by_child').on(table.childId, table.day),
+    check(
+      'paid_bonuses_released',
+      sql`(${table.ruleId} is null) = (${table.releasedAt} is not null)`,
+    ),
   ],
 )

@@ -1,7 +1,8 @@
 import { createRoute } from '@hono/zod-openapi'
-import { decisionInput, rejectionInput } from '@tidyjar/api/inputs/decision'
+import { decisionInput, rejectionInput, undoInput } from '@tidyjar/api/inputs/decision'
 import { z } from 'zod'
-import { approve, reject, viewReviews } from '../../service/decisions'
+import { approve, excuse, markDone, reject, viewReviews } from '../../service/decisions'
+import { undo } from '../../service/undo'
 import { forParents } from '../middleware/guards'
 import { occurrenceReply } from '../replies/occurrence'
 import { createRouter } from '../router'
@@ -45,4 +46,42 @@ decisionRoutes.openapi(
   }),
   async (c) =>
     c.json(await reject(c.var.caller, c.req.valid('param').id, c.req.valid('json')), 200),
+)
+
+decisionRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'post',
+    path: '/occurrences/{id}/mark-done',
+    summary: 'Approve and pay a task that is to do, rejected or missed',
+    request: { params: idParams, body: optionalBody(decisionInput) },
+    responses: ok(occurrenceReply),
+  }),
+  async (c) =>
+    c.json(await markDone(c.var.caller, c.req.valid('param').id, c.req.valid('json')), 200),
+)
+
+decisionRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'post',
+    path: '/occurrences/{id}/excuse',
+    summary: 'Excuse a task: no pay, and no effect on the streak',
+    request: { params: idParams, body: optionalBody(decisionInput) },
+    responses: ok(occurrenceReply),
+  }),
+  async (c) =>
+    c.json(await excuse(c.var.caller, c.req.valid('param').id, c.req.valid('json')), 200),
+)
+
+decisionRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'post',
+    path: '/occurrences/{id}/undo',
+    summary: 'Undo the decision that stands, within 7 days',
+    request: { params: idParams, body: optionalBody(undoInput) },
+    responses: ok(occurrenceReply),
+  }),
+  async (c) => c.json(await undo(c.var.caller, c.req.valid('param').id, c.req.valid('json')), 200),
 )

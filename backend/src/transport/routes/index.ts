@@ -1,4 +1,5 @@
 import { createRouter } from '../router'
+import { activityRoutes } from './activity'
 import { allowanceRoutes } from './allowances'
 import { authRoutes } from './auth'
 import { childRoutes } from './children'
@@ -9,9 +10,11 @@ import { ledgerRoutes } from './ledger'
 import { occurrenceRoutes } from './occurrences'
 import { paymentHandleRoutes } from './payment-handles'
 import { serverInfoRoutes } from './server-info'
+import { streakRoutes } from './streaks'
 import { taskRoutes } from './tasks'
 
 const RESOURCES = [
+  activityRoutes,
   allowanceRoutes,
   authRoutes,
   childRoutes,
@@ -22,6 +25,7 @@ const RESOURCES = [
   occurrenceRoutes,
   paymentHandleRoutes,
   serverInfoRoutes,
+  streakRoutes,
   taskRoutes,
 ]
 

@@ -19,6 +19,7 @@ export const ACTIVITY_KINDS = [
   'streakRuleRemoved',
   'childAdded',
   'childChanged',
+  'childDeleted',
   'joinCodeMade',
   'deviceJoined',
   'deviceSignedOut',

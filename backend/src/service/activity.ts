@@ -1,0 +1,18 @@
+import { listActivity, type ActivityRecord } from '../repository/activity'
+import type { Page } from '../repository/paging'
+import { listParents } from '../repository/parents'
+import { checkChildVisible, type ParentContext } from './access'
+
+export async function viewActivity(
+  context: ParentContext,
+  query: { childId?: string; cursor?: string },
+): Promise<Page<ActivityRecord & { actorName: string | null }>> {
+  if (query.childId) await checkChildVisible(context, query.childId)
+  const [page, parents] = await Promise.all([listActivity(context, query), listParents(context)])
+
+  function actorNameOf({ actorId, childId, childName }: ActivityRecord): string | null {
+    if (actorId === childId) return childName
+    return parents.find((parent) => parent.id === actorId)?.displayName ?? null
+  }
+  return { ...page, items: page.items.map((item) => ({ ...item, actorName: actorNameOf(item) })) }
+}
