@@ -148,17 +148,28 @@ CREATE TABLE "payment_handles" (
 	"handles" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media_files" (
+	"storage_key" text PRIMARY KEY NOT NULL,
+	"proof_id" uuid,
+	"held_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "proofs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"family_id" uuid NOT NULL,
 	"child_id" uuid NOT NULL,
 	"occurrence_id" uuid NOT NULL,
 	"media_type" text NOT NULL,
+	"content_type" text NOT NULL,
 	"storage_key" text NOT NULL,
 	"wrapped_key" "bytea" NOT NULL,
+	"content_hash" "bytea" NOT NULL,
 	"size_bytes" integer NOT NULL,
+	"preview_bytes" integer,
 	"duration_sec" integer,
 	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "proofs_media_type" CHECK ("proofs"."media_type" in ('photo', 'video'))
 );
 --> statement-breakpoint
@@ -303,6 +314,7 @@ ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_task_id_tasks_id_fk" FOREI
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_handles" ADD CONSTRAINT "payment_handles_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_occurrence_id_occurrences_id_fk" FOREIGN KEY ("occurrence_id") REFERENCES "public"."occurrences"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -333,7 +345,11 @@ CREATE INDEX "occurrences_to_review" ON "occurrences" USING btree ("family_id","
 CREATE INDEX "occurrences_open" ON "occurrences" USING btree ("family_id","due_date") WHERE "occurrences"."status" in ('todo', 'rejected');--> statement-breakpoint
 CREATE INDEX "occurrences_expiring" ON "occurrences" USING btree ("expires_at") WHERE "occurrences"."status" in ('todo', 'rejected');--> statement-breakpoint
 CREATE INDEX "occurrences_by_proof" ON "occurrences" USING btree ("proof_id") WHERE "occurrences"."proof_id" is not null;--> statement-breakpoint
+CREATE INDEX "media_files_by_proof" ON "media_files" USING btree ("proof_id");--> statement-breakpoint
+CREATE INDEX "proofs_by_family" ON "proofs" USING btree ("family_id","content_hash");--> statement-breakpoint
+CREATE INDEX "proofs_by_child" ON "proofs" USING btree ("child_id","uploaded_at");--> statement-breakpoint
 CREATE INDEX "proofs_by_occurrence" ON "proofs" USING btree ("occurrence_id");--> statement-breakpoint
+CREATE INDEX "proofs_expiring" ON "proofs" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "join_attempts_tried" ON "join_attempts" USING btree ("tried_at");--> statement-breakpoint
 CREATE INDEX "sessions_parent" ON "sessions" USING btree ("parent_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint

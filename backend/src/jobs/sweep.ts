@@ -1,9 +1,16 @@
 import { payAllowances } from '../service/allowance'
 import { createContext, type Context, type Runtime } from '../service/context'
+import { expireMedia, removeDiscardedMedia } from '../service/media-retention'
 import { startDueDays } from '../service/planning'
 import { pruneSignIns } from '../service/sessions'
 
-const STEPS: ((context: Context) => Promise<void>)[] = [startDueDays, payAllowances, pruneSignIns]
+const STEPS: ((context: Context) => Promise<void>)[] = [
+  startDueDays,
+  payAllowances,
+  expireMedia,
+  removeDiscardedMedia,
+  pruneSignIns,
+]
 
 /** Does whatever has come due. Running it twice, late or on two servers gives the same result. */
 export async function sweep(runtime: Runtime): Promise<void> {

@@ -1,9 +1,8 @@
+import { MEDIA_TYPES } from '@tidyjar/api/inputs/proof'
 import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 import { ofChild } from './children'
-import { bytea, CASCADE, INSTANT, oneOf } from './columns'
+import { bytea, CASCADE, INSTANT, oneOf, SET_NULL } from './columns'
 import { occurrences } from './occurrences'
-
-const MEDIA_TYPES = ['photo', 'video'] as const
 
 export const proofs = pgTable(
   'proofs',
@@ -15,15 +14,41 @@ export const proofs = pgTable(
       .notNull()
       .references(() => occurrences.id, CASCADE),
     mediaType: text({ enum: MEDIA_TYPES }).notNull(),
+    contentType: text().notNull(),
     storageKey: text().notNull(),
     wrappedKey: bytea().notNull(),
+    /** A keyed hash of the file as it was sent. It matches only within one family. */
+    contentHash: bytea().notNull(),
     sizeBytes: integer().notNull(),
+    previewBytes: integer(),
     durationSec: integer(),
     uploadedAt: timestamp(INSTANT).notNull(),
+    /** The last decision on it. Its occurrence forgets that when it is sent again or missed. */
+    decidedAt: timestamp(INSTANT),
+    /** When the sweep deletes it, unless it then waits for review. */
+    expiresAt: timestamp(INSTANT).notNull(),
   },
   (table) => [
     ofChild('proofs_child', table),
+    index('proofs_by_family').on(table.familyId, table.contentHash),
+    index('proofs_by_child').on(table.childId, table.uploadedAt),
     index('proofs_by_occurrence').on(table.occurrenceId),
+    index('proofs_expiring').on(table.expiresAt),
     oneOf('proofs_media_type', table.mediaType, MEDIA_TYPES),
   ],
+)
+
+/**
+ * Everything that may be in the media store. A row comes before the first byte is written and goes
+ * after the last is removed. However a proof is deleted, its row here stays to tell the sweep.
+ */
+export const mediaFiles = pgTable(
+  'media_files',
+  {
+    storageKey: text().primaryKey(),
+    proofId: uuid().references(() => proofs.id, SET_NULL),
+    /** Set while the upload may still be running. */
+    heldUntil: timestamp(INSTANT),
+  },
+  (table) => [index('media_files_by_proof').on(table.proofId)],
 )

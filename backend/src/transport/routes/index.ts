@@ -9,6 +9,7 @@ import { familyRoutes } from './family'
 import { ledgerRoutes } from './ledger'
 import { occurrenceRoutes } from './occurrences'
 import { paymentHandleRoutes } from './payment-handles'
+import { proofRoutes } from './proofs'
 import { serverInfoRoutes } from './server-info'
 import { streakRoutes } from './streaks'
 import { taskRoutes } from './tasks'
@@ -24,6 +25,7 @@ const RESOURCES = [
   ledgerRoutes,
   occurrenceRoutes,
   paymentHandleRoutes,
+  proofRoutes,
   serverInfoRoutes,
   streakRoutes,
   taskRoutes,

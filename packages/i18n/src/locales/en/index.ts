@@ -13,6 +13,7 @@ import myMoney from './my-money.json' with { type: 'json' }
 import myTasks from './my-tasks.json' with { type: 'json' }
 import payout from './payout.json' with { type: 'json' }
 import privacy from './privacy.json' with { type: 'json' }
+import proofs from './proofs.json' with { type: 'json' }
 import review from './review.json' with { type: 'json' }
 import streaks from './streaks.json' with { type: 'json' }
 import tasks from './tasks.json' with { type: 'json' }
@@ -34,6 +35,7 @@ export const en = {
   myTasks,
   payout,
   privacy,
+  proofs,
   review,
   streaks,
   tasks,
