@@ -1,6 +1,7 @@
 import account from './account.json' with { type: 'json' }
 import allowance from './allowance.json' with { type: 'json' }
 import auth from './auth.json' with { type: 'json' }
+import capture from './capture.json' with { type: 'json' }
 import children from './children.json' with { type: 'json' }
 import coParent from './co-parent.json' with { type: 'json' }
 import common from './common.json' with { type: 'json' }
@@ -23,6 +24,7 @@ export const en = {
   account,
   allowance,
   auth,
+  capture,
   children,
   coParent,
   common,

@@ -27,11 +27,12 @@ export async function deliver(submission: Submission, onProgress: OnProgress): P
     await uploadAndSubmit(submission, onProgress)
   } catch (error) {
     if (!(error instanceof ApiError) || error.isTemporary || error.status === 401) throw error
-
-    if (error.code !== 'PROOF_GONE')
-      return updateSubmission(submission.id, { refusal: error.message })
-    // The old key would only bring back the id of the proof that is gone.
-    await updateSubmission(submission.id, { proofId: undefined, ...freshKeys() })
-    throw error
+    // A parent stopped asking for proof while this waited.
+    if (error.code === 'PROOF_NOT_NEEDED' && submission.proofType !== 'none')
+      return deliver({ ...submission, proofType: 'none' }, onProgress)
+    // Any next try starts over. The old key would only bring back a proof that is gone or unwanted.
+    const refusal = error.code === 'PROOF_GONE' ? undefined : error.message
+    await updateSubmission(submission.id, { refusal, proofId: undefined, ...freshKeys() })
+    if (refusal === undefined) throw error
   }
 }

@@ -1,7 +1,9 @@
+import type { MediaType } from '@tidyjar/api/inputs/proof'
+
 /** A photo or video that is ready to send. */
 export interface ProofFile {
   uri: string
-  mediaType: 'photo' | 'video'
+  mediaType: MediaType
 }
 
 /** What the device keeps of a submission. Any run of the app can go on from it. */
@@ -11,7 +13,7 @@ export interface Submission {
   memberId: string
   occurrenceId: string
   title: string
-  proofType: ProofFile['mediaType'] | 'none'
+  proofType: MediaType | 'none'
   completedAt: string
   uploadKey: string
   submitKey: string

@@ -1,0 +1,1 @@
+export { SubmitProofScreen as default } from '@/pages/submit-proof'

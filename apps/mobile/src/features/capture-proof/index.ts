@@ -1,0 +1,1 @@
+export { CaptureProof, useCaptureStartup } from './ui/capture-proof'

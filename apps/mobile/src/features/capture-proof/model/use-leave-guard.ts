@@ -1,0 +1,20 @@
+import type { MediaType } from '@tidyjar/api/inputs/proof'
+import { useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { t } from '@/shared/i18n'
+import { confirm } from '@/shared/ui/dialog'
+
+/** Asks before the screen closes on a photo or video that isn't in the queue yet. */
+export function useLeaveGuard(isUnsent: boolean, mediaType: MediaType): void {
+  const navigation = useNavigation()
+  usePreventRemove(isUnsent, async ({ data }) => {
+    const leaves = await confirm({
+      title: t('capture.leave.title'),
+      message: t(`capture.${mediaType}.leave`),
+      label: t('capture.leave.confirm'),
+      cancelLabel: t('capture.leave.cancel'),
+      variant: 'danger',
+    })
+    if (leaves) navigation.dispatch(data.action)
+  })
+}

@@ -1,0 +1,1 @@
+export { SubmitProofScreen } from './ui/submit-proof-screen'
