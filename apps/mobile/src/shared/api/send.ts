@@ -1,5 +1,6 @@
 import { ApiError } from '@tidyjar/api'
 import { language, t } from '../i18n'
+import { isFromServer, noteReached } from './connection'
 import { noteServerTime } from './server-clock'
 
 const TIMEOUT_MS = 15_000
@@ -16,11 +17,13 @@ export async function send(request: Request): Promise<Response> {
   try {
     const response = await fetch(request, { signal: timeout.signal })
     const { status, headers } = response
-    if (!headers.has('server-time')) throw unreachable()
+    if (!isFromServer(response)) throw unreachable()
     noteServerTime(response)
+    noteReached(true)
     // Read here, so that a reply that stalls halfway also times out.
     return new Response((await response.text()) || null, { status, headers })
   } catch {
+    noteReached(false)
     throw unreachable()
   } finally {
     clearTimeout(timer)

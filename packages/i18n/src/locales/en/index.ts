@@ -5,6 +5,7 @@ import capture from './capture.json' with { type: 'json' }
 import children from './children.json' with { type: 'json' }
 import coParent from './co-parent.json' with { type: 'json' }
 import common from './common.json' with { type: 'json' }
+import connection from './connection.json' with { type: 'json' }
 import dashboard from './dashboard.json' with { type: 'json' }
 import family from './family.json' with { type: 'json' }
 import fields from './fields.json' with { type: 'json' }
@@ -28,6 +29,7 @@ export const en = {
   children,
   coParent,
   common,
+  connection,
   dashboard,
   family,
   fields,
