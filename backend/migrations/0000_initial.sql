@@ -3,6 +3,7 @@ CREATE TABLE "activity" (
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "activity_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"family_id" uuid NOT NULL,
 	"child_id" uuid,
+	"task_id" uuid,
 	"actor_id" uuid,
 	"kind" text NOT NULL,
 	"subject" "bytea",
@@ -301,6 +302,7 @@ CREATE TABLE "tasks" (
 );
 --> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity" ADD CONSTRAINT "activity_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allowances" ADD CONSTRAINT "allowances_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "children" ADD CONSTRAINT "children_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +334,7 @@ ALTER TABLE "task_children" ADD CONSTRAINT "task_children_child" FOREIGN KEY ("f
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_by_family" ON "activity" USING btree ("family_id","position");--> statement-breakpoint
 CREATE INDEX "activity_by_child" ON "activity" USING btree ("child_id","position");--> statement-breakpoint
+CREATE INDEX "activity_by_task" ON "activity" USING btree ("task_id") WHERE "activity"."task_id" is not null;--> statement-breakpoint
 CREATE INDEX "allowances_next_run" ON "allowances" USING btree ("next_run_at");--> statement-breakpoint
 CREATE INDEX "families_next_day" ON "families" USING btree ("next_day_at");--> statement-breakpoint
 CREATE INDEX "parents_family" ON "parents" USING btree ("family_id");--> statement-breakpoint

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { ledgerOf, makeTask, occurrencesOf, submitNext } from '../support/chores'
 import { refusal } from '../support/client'
-import { makeFamily, standingOf } from '../support/family'
+import { addCoParent, makeFamily, standingOf } from '../support/family'
 import { useServer } from '../support/use-server'
 
 const server = useServer()
@@ -58,10 +58,49 @@ test('a rejection needs a reason, and the child can send again', async () => {
   expect(fromOldList).toMatchObject(refusal(409, 'SUBMISSION_REPLACED'))
 })
 
-test('rejecting what is approved says who decided', async () => {
+test('both parents approve both siblings at once', async () => {
+  const { parent, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
+  const other = await addCoParent(server, parent)
+  await makeTask(parent, children)
+  const sent = await Promise.all(children.map((child) => submitNext(child)))
+  await Promise.all(
+    [parent, other].flatMap((adult) =>
+      sent.map(({ id }) => adult.post(`/occurrences/${id}/approve`)),
+    ),
+  )
+  for (const child of children) expect(await ledgerOf(child)).toMatchObject([{ amountCents: 200 }])
+})
+
+test('marking done pays and excusing does not; neither overrules a submission or a decision', async () => {
   const { parent, child, path } = await familyWithSubmission()
+  await server.goTo('2027-01-06')
+  const [missed, todo] = (await occurrencesOf(child, '2027-01-05', '2027-01-06')).map(
+    ({ id }) => `/occurrences/${id}`,
+  )
+  expect(await parent.post(`${missed}/mark-done`)).toMatchObject({
+    status: 'approved',
+    decidedBy: parent.id,
+  })
+  expect(await parent.post(`${todo}/excuse`)).toMatchObject({ status: 'excused' })
+
+  for (const action of ['mark-done', 'excuse']) {
+    expect(await parent.send('POST', `${path}/${action}`)).toMatchObject(
+      refusal(409, 'AWAITING_REVIEW'),
+    )
+    for (const decided of [missed, todo]) {
+      expect(await parent.send('POST', `${decided}/${action}`)).toMatchObject(
+        refusal(409, 'ALREADY_DECIDED'),
+      )
+    }
+  }
+  expect(await ledgerOf(child)).toMatchObject([{ type: 'task', amountCents: 200 }])
+})
+
+test('a rejection from an old list says who approved', async () => {
+  const { parent, child, path } = await familyWithSubmission()
+  const other = await addCoParent(server, parent)
   await parent.post(`${path}/approve`)
-  const reply = await parent.send('POST', `${path}/reject`, { reason: 'No' })
+  const reply = await other.send('POST', `${path}/reject`, { reason: 'No' })
   expect(reply).toMatchObject({
     status: 409,
     body: { code: 'ALREADY_DECIDED', message: 'Sam already approved this.' },

@@ -66,6 +66,7 @@ test('after any history, streak and bonuses are what a count of the whole histor
       const actor = action === 'submit' ? child : parent
       const { status } = await actor.send('POST', `/occurrences/${row.id}/${action}`, {
         completedAt,
+        reason: 'Try again',
       })
       expect([200, 409]).toContain(status)
       await compare(action === 'undo' && status === 200 ? row.dueDate : undefined)

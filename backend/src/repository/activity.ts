@@ -10,6 +10,8 @@ const PAGE_SIZE = 50
 export interface Deed {
   kind: ActivityKind
   childId?: string
+  /** Deletes the record with its task, whose title may name a child. */
+  taskId?: string
   /** What it was done to, in the family's words: a task's title, a note. */
   subject?: string
   amountCents?: number
@@ -32,7 +34,7 @@ export async function insertActivity(
 
 export interface ActivityRecord extends Omit<
   typeof activity.$inferSelect,
-  'familyId' | 'position' | 'subject'
+  'familyId' | 'taskId' | 'position' | 'subject'
 > {
   subject: string | null
   childName: string | null
@@ -61,7 +63,10 @@ export async function listActivity(
     rows,
     PAGE_SIZE,
     ({ deed }) => ({ at: deed.createdAt, position: deed.position }),
-    ({ deed: { familyId: _familyId, position: _position, ...deed }, childName }) => ({
+    ({
+      deed: { familyId: _familyId, taskId: _taskId, position: _position, ...deed },
+      childName,
+    }) => ({
       ...deed,
       subject: openText(store, deed.subject),
       childName: openText(store, childName),

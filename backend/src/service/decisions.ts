@@ -9,7 +9,7 @@ import type { ParentContext } from './access'
 import { checkDecidable } from './decision-checks'
 import { postEntry } from './ledger'
 import { viewOccurrence } from './occurrences'
-import { startDay } from './planning'
+import { catchUpDay } from './planning'
 import { settleStreak } from './streaks'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
@@ -22,7 +22,7 @@ export function changeOccurrence(
 ): Promise<Occurrence> {
   return changeFamily(context, async (change) => {
     // A streak must not be counted across days that the sweep has yet to close.
-    if (change.family.nextDayAt <= change.now) await startDay(change)
+    await catchUpDay(change)
     const occurrence = await viewOccurrence(change, id)
     await touchChild(change, occurrence.childId)
     return work(change, occurrence)

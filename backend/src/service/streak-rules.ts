@@ -9,7 +9,7 @@ import type { Page } from '../repository/paging'
 import { deleteStreakRule, listStreakRules, saveStreakRule } from '../repository/streak-rules'
 import type { ParentContext } from './access'
 import { ruleName } from './bonuses'
-import { startDay } from './planning'
+import { catchUpDay } from './planning'
 import { settleStreak } from './streaks'
 import { changeFamily, recordActivity, type Change } from './transaction'
 
@@ -36,7 +36,7 @@ async function putInForce(
     subject: ruleName(change, rule),
     amountCents: rule.bonusCents,
   })
-  if (change.family.nextDayAt <= change.now) await startDay(change)
+  await catchUpDay(change)
   // Today may already be done, and be a mark of this rule.
   for (const child of await listChildren(change, today))
     await settleStreak(change, child.id, today, 'rule')

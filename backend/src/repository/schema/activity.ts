@@ -1,8 +1,10 @@
 import { ACTIVITY_KINDS } from '@tidyjar/api/inputs/activity'
+import { isNotNull } from 'drizzle-orm'
 import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 import { ofChild } from './children'
 import { bytea, CASCADE, CENTS, INSTANT } from './columns'
 import { families } from './families'
+import { tasks } from './tasks'
 
 export const activity = pgTable(
   'activity',
@@ -13,6 +15,7 @@ export const activity = pgTable(
       .notNull()
       .references(() => families.id, CASCADE),
     childId: uuid(),
+    taskId: uuid().references(() => tasks.id, CASCADE),
     /** The parent or child who acted; null for the server. */
     actorId: uuid(),
     kind: text({ enum: ACTIVITY_KINDS }).notNull(),
@@ -24,5 +27,6 @@ export const activity = pgTable(
     ofChild('activity_child', table),
     index('activity_by_family').on(table.familyId, table.position),
     index('activity_by_child').on(table.childId, table.position),
+    index('activity_by_task').on(table.taskId).where(isNotNull(table.taskId)),
   ],
 )
