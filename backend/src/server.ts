@@ -2,6 +2,7 @@ import type { Hono } from 'hono'
 import type { VersionedKey } from './crypto/cipher'
 import { sweep } from './jobs/sweep'
 import { startWorker } from './jobs/worker'
+import { openChangeFeed } from './repository/changes'
 import { openDatabase } from './repository/database'
 import { createContext, type Parts, type Runtime } from './service/context'
 import { deliverMail } from './service/mail'
@@ -27,7 +28,8 @@ export async function startServer({
   ...parts
 }: ServerOptions): Promise<Server> {
   const database = await openDatabase(databaseUrl, masterKey, parts.logger)
-  const runtime = { ...parts, database }
+  const changes = await openChangeFeed(databaseUrl, parts.logger)
+  const runtime = { ...parts, database, changes }
   const worker = await startWorker(runtime)
   return {
     api: createApi(runtime),
@@ -37,6 +39,7 @@ export async function startServer({
       await deliverMail(createContext(runtime))
     },
     async stop(): Promise<void> {
+      await changes.close()
       await worker.stop()
       await database.pool.end()
     },

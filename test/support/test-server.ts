@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises'
+import { mkdir, mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { createLogger } from '@tidyjar/backend/logger'
@@ -39,8 +39,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
     sql,
     goTo,
     async reset() {
-      for (const table of ['families', 'parents', 'join_attempts', 'saved_replies'])
-        await sql(`delete from ${table}`)
+      const tables = await sql(
+        `select tablename from pg_tables where schemaname = 'public' and tablename <> 'server_key' order by tablename <> 'families'`,
+      )
+      for (const { tablename } of tables) await sql(`delete from ${tablename}`)
+      await rm(mediaDir, { recursive: true })
+      await mkdir(mediaDir)
       await goTo(MONDAY)
       server.outbox.items.length = 0
     },

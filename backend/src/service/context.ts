@@ -4,6 +4,7 @@ import { calendarAt, type Calendar } from '../domain/calendar'
 import type { Limits } from '../domain/limits'
 import type { Mailer, SmsSender } from '../mail/mailer'
 import type { MediaStore } from '../media/media-store'
+import type { ChangeFeed } from '../repository/changes'
 import type { Database } from '../repository/database'
 import type { OpenFamily } from '../repository/families'
 import type { KeyedRequest } from '../repository/saved-replies'
@@ -27,6 +28,7 @@ export interface Parts {
 
 export interface Runtime extends Parts {
   database: Database
+  changes: ChangeFeed
 }
 
 /** The first argument of a use case. It is also the `Store` that the use case's queries take. */

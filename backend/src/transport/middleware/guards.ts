@@ -1,4 +1,4 @@
-import type { MiddlewareHandler } from 'hono'
+import type { HonoRequest, MiddlewareHandler } from 'hono'
 import { createMiddleware } from 'hono/factory'
 import {
   asAccount,
@@ -20,14 +20,17 @@ interface Guard<Caller> {
   middleware: MiddlewareHandler<CallerEnv<Caller>>
 }
 
+export function bearerToken(request: HonoRequest): string {
+  return /^bearer +(.+)/i.exec(request.header('authorization') ?? '')?.[1] ?? ''
+}
+
 /** Spread into a route. It runs before validation, and gives the handler `c.var.caller`. */
 function guard<Caller>(access: string, admit: (context: SignedInContext) => Caller): Guard<Caller> {
   return {
     security: [{ bearer: [] }],
     'x-access': access,
     middleware: createMiddleware<CallerEnv<Caller>>(async (c, next) => {
-      const token = /^bearer +(.+)/i.exec(c.req.header('authorization') ?? '')?.[1] ?? ''
-      const context = await authenticate(c.var.visitor, token)
+      const context = await authenticate(c.var.visitor, bearerToken(c.req))
       if (c.req.method === 'POST') context.request = await keyedRequest(c.req, context.actor.id)
       c.set('caller', admit(context))
       await next()

@@ -1,15 +1,28 @@
 import type { ReactNode } from 'react'
 import { FamilyGate } from '@/entities/family'
+import { useMyOccurrences } from '@/entities/occurrence'
 import { useMember } from '@/entities/session'
+import { useUploadQueue } from '@/entities/submission'
+import { useCaptureStartup } from '@/features/capture-proof'
 import { ScreenStack } from '@/shared/ui/screen-stack'
+
+function ChildScreens(): ReactNode {
+  useCaptureStartup()
+  return <ScreenStack />
+}
+
+function ChildArea({ childId }: { childId: string }): ReactNode {
+  useUploadQueue()
+  // Asked for here, so that it loads beside the family and not after it.
+  useMyOccurrences(childId)
+  return (
+    <FamilyGate>
+      <ChildScreens />
+    </FamilyGate>
+  )
+}
 
 export function ChildLayout(): ReactNode {
   const member = useMember()
-  return (
-    member?.role === 'child' && (
-      <FamilyGate key={member.memberId}>
-        <ScreenStack />
-      </FamilyGate>
-    )
-  )
+  return member?.role === 'child' && <ChildArea key={member.memberId} childId={member.memberId} />
 }

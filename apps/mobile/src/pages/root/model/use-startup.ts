@@ -1,6 +1,8 @@
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
+import { watchConnection } from '@/shared/api/connection'
+import { restoreCache } from '@/shared/api/saved-cache'
 import { restoreServerClock } from '@/shared/api/server-clock'
 import { restoreSignIn } from '@/shared/api/session'
 import { FONTS } from '@/shared/config/fonts'
@@ -13,8 +15,11 @@ export function useStartup(): boolean {
   const [isRestored, setIsRestored] = useState(false)
   const isReady = isRestored && (hasFonts || fontError !== null)
   useEffect(() => {
-    void Promise.allSettled([restoreSignIn(), restoreServerClock()]).then(() => setIsRestored(true))
+    void Promise.allSettled([restoreSignIn().finally(restoreCache), restoreServerClock()]).then(
+      () => setIsRestored(true),
+    )
   }, [])
+  useEffect(() => watchConnection(), [])
   useEffect(() => {
     if (isReady) SplashScreen.hide()
   }, [isReady])

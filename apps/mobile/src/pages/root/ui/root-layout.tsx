@@ -8,6 +8,7 @@ import { secureStorage } from '@/shared/lib/secure-storage'
 import { DialogHost } from '@/shared/ui/dialog'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { ToastHost } from '@/shared/ui/toast'
+import { ConnectionPill } from '@/widgets/connection'
 import { useStartup } from '../model/use-startup'
 import { GuardedRoutes } from './guarded-routes'
 
@@ -26,6 +27,7 @@ export function RootLayout(): ReactNode {
               message={t('common.insecure.message')}
             />
           )}
+          <ConnectionPill />
           <ToastHost />
           <DialogHost />
         </View>

@@ -5,9 +5,8 @@ import { LOCALE, t } from '../../i18n'
 /** The form holds the text; its output is minor units. */
 export function amountField(
   currency: string,
-  { allowZero = false } = {},
+  { allowZero = false, limitCents = limitCentsOf(currency) } = {},
 ): z.ZodType<number, string> {
-  const limitCents = limitCentsOf(currency)
   const hints = {
     example: decimalText(250, currency),
     limit: amountText(limitCents, currency, LOCALE),

@@ -4,20 +4,40 @@ import { useFormState, type Control, type FieldValues } from 'react-hook-form'
 import { t } from '../../i18n'
 import { confirm } from '../dialog'
 
+function useHasUnsavedInput<Values extends FieldValues, Output>(
+  control: Control<Values, unknown, Output>,
+): boolean {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control })
+  return isDirty && !isSubmitting && !isSubmitSuccessful
+}
+
+function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    label: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    variant: 'danger',
+  })
+}
+
 /** Asks before the screen closes on what was typed and not saved. */
 export function useDiscardGuard<Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
 ): void {
   const navigation = useNavigation()
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control })
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, async ({ data }) => {
-    const discards = await confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      label: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      variant: 'danger',
-    })
-    if (discards) navigation.dispatch(data.action)
+  usePreventRemove(useHasUnsavedInput(control), async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action)
   })
+}
+
+/** The same for a sheet: gives the function to pass as its `onClose`. */
+export function useCloseGuard<Values extends FieldValues, Output>(
+  control: Control<Values, unknown, Output>,
+  onClose: () => void,
+): () => void {
+  const hasUnsavedInput = useHasUnsavedInput(control)
+  return async () => {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose()
+  }
 }

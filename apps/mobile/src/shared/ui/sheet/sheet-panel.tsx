@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
-import type { PropsWithChildren, ReactNode } from 'react'
+import { useRef, type PropsWithChildren, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -24,6 +24,14 @@ export default function SheetPanel({
   children,
 }: PropsWithChildren<{ onClose: () => void }>): ReactNode {
   const { top, bottom } = useSafeAreaInsets()
+  const sheet = useRef<BottomSheet>(null)
+
+  function handleSwipedAway(): void {
+    onClose()
+    // If the owner keeps the sheet, to ask about unsaved input, it must come back into view.
+    sheet.current?.expand()
+  }
+
   return (
     <GestureHandlerRootView>
       <Pressable
@@ -43,7 +51,8 @@ export default function SheetPanel({
         animationConfigs={SLIDE}
         handleComponent={Handle}
         backgroundComponent={Background}
-        onClose={onClose}
+        ref={sheet}
+        onClose={handleSwipedAway}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
