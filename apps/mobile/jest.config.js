@@ -6,6 +6,7 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/../../test/app/setup.js'],
     transform: {

@@ -4,7 +4,10 @@ import { z } from 'zod'
 import { listDemoMembers, signInDemoMember } from '../demo/logins'
 import type { DevTools } from './dev-server'
 
-export function createDevRoutes({ runtime, outbox, moveClock }: DevTools): Hono {
+export function createDevRoutes(
+  { runtime, outbox, moveClock }: DevTools,
+  saveClock: () => Promise<void>,
+): Hono {
   return new Hono()
     .get('/clock', (c) => c.json({ now: runtime.clock.now() }))
     .post('/clock', async (c) => {
@@ -15,6 +18,7 @@ export function createDevRoutes({ runtime, outbox, moveClock }: DevTools): Hono 
           422,
         )
       await moveClock(input.data.now)
+      await saveClock()
       return c.json({ now: runtime.clock.now() })
     })
     .get('/outbox', (c) => c.json({ items: outbox.items }))

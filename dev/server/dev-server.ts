@@ -56,7 +56,7 @@ export async function startDevServer({
     runtime: server.runtime,
     outbox,
     async moveClock(instant): Promise<void> {
-      await clock.moveTo(new Date(instant))
+      clock.moveTo(new Date(instant))
       await server.catchUp()
     },
   }
@@ -73,7 +73,7 @@ export async function startDevServer({
   })
   const app = new Hono<ApiEnv>()
   app.use((c, next) => (c.req.header('origin') ? allowBundler(c, next) : next()))
-  app.route('/dev', createDevRoutes(tools))
+  app.route('/dev', createDevRoutes(tools, clock.save))
   app.route('/', server.api)
   if (site) app.route('/', site)
 

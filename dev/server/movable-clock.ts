@@ -3,7 +3,8 @@ import { Pool } from 'pg'
 export interface MovableClock {
   now: () => Date
   /** The clock runs on from there. */
-  moveTo: (instant: Date) => Promise<void>
+  moveTo: (instant: Date) => void
+  save: () => Promise<void>
   close: () => Promise<void>
 }
 
@@ -20,9 +21,11 @@ export async function openMovableClock(databaseUrl: string): Promise<MovableCloc
   let offsetMs = saved.rows[0]?.offset_ms ?? 0
   return {
     now: () => new Date(Date.now() + offsetMs),
-    async moveTo(instant): Promise<void> {
-      await pool.query('update dev.clock set offset_ms = $1', [instant.getTime() - Date.now()])
+    moveTo(instant): void {
       offsetMs = instant.getTime() - Date.now()
+    },
+    async save(): Promise<void> {
+      await pool.query('update dev.clock set offset_ms = $1', [offsetMs])
     },
     close: () => pool.end(),
   }

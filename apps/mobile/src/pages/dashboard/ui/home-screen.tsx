@@ -39,8 +39,23 @@ export function HomeScreen(): ReactNode {
           <View className="flex-row flex-wrap justify-around">
             <Button
               variant="plain"
+              icon="calendar"
+              label={t('dashboard.allowance')}
+              className="gap-1.5 px-0.5"
+              onPress={() => router.push('/allowance')}
+            />
+            <Button
+              variant="plain"
+              icon="pulse"
+              label={t('dashboard.activity')}
+              className="gap-1.5 px-0.5"
+              onPress={() => router.push('/activity')}
+            />
+            <Button
+              variant="plain"
               icon="person-add"
               label={t('dashboard.addChild')}
+              className="gap-1.5 px-0.5"
               onPress={handleAddChild}
             />
           </View>

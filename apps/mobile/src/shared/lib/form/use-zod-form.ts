@@ -19,19 +19,27 @@ z.config({ customError: (issue) => issueText(issue, t), jitless: true })
 interface FormOptions<Values, Output> {
   schema: z.ZodType<Output, Values>
   defaultValues: DefaultValues<NoInfer<Values>>
-  /** If this throws, the server's message appears beside its field, or else in `FormError`. */
+  /** Newer data for the fields that the user hasn't changed. */
+  values?: NoInfer<Values>
+  /** If this throws, the server's message appears beside its field, or else above the `SubmitButton`. */
   onSubmit: (output: NoInfer<Output>) => Promise<unknown>
 }
 
 export function useZodForm<Values extends FieldValues, Output>({
   schema,
   defaultValues,
+  values,
   onSubmit,
 }: FormOptions<Values, Output>): {
   form: UseFormReturn<Values, unknown, Output>
   submit: () => void
 } {
-  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues })
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    values,
+    resetOptions: values && { keepDirtyValues: true },
+  })
   const isBusy = useRef(false)
 
   function showFailure(error: unknown): void {

@@ -6,9 +6,10 @@ import { confirm } from '../dialog'
 
 function useHasUnsavedInput<Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
+  isSaved?: boolean,
 ): boolean {
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control })
-  return isDirty && !isSubmitting && !isSubmitSuccessful
+  return isDirty && !isSubmitting && !(isSaved ?? isSubmitSuccessful)
 }
 
 function confirmDiscard(): Promise<boolean> {
@@ -24,9 +25,11 @@ function confirmDiscard(): Promise<boolean> {
 /** Asks before the screen closes on what was typed and not saved. */
 export function useDiscardGuard<Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
+  /** For a form whose submit can succeed without saving. */
+  isSaved?: boolean,
 ): void {
   const navigation = useNavigation()
-  usePreventRemove(useHasUnsavedInput(control), async ({ data }) => {
+  usePreventRemove(useHasUnsavedInput(control, isSaved), async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action)
   })
 }

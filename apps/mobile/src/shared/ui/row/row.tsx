@@ -14,10 +14,19 @@ interface Props {
   leading?: ReactNode
   /** A chevron by default, if the row can be pressed. */
   trailing?: ReactNode
+  disabled?: boolean
   onPress?: () => void
 }
 
-export function Row({ title, caption, tone, leading, trailing, onPress }: Props): ReactNode {
+export function Row({
+  title,
+  caption,
+  tone,
+  leading,
+  trailing,
+  disabled,
+  onPress,
+}: Props): ReactNode {
   const content = (
     <>
       {leading}
@@ -31,7 +40,7 @@ export function Row({ title, caption, tone, leading, trailing, onPress }: Props)
     </>
   )
   return onPress ? (
-    <Pressable className={ROW} onPress={onPress}>
+    <Pressable className={ROW} disabled={disabled} onPress={onPress}>
       {content}
     </Pressable>
   ) : (

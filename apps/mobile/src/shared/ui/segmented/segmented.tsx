@@ -8,6 +8,7 @@ interface Props<Value> {
   label: string
   options: readonly { value: Value; label: string }[]
   value: Value
+  disabled?: boolean
   onChange: (value: Value) => void
 }
 
@@ -15,6 +16,7 @@ export function Segmented<Value extends string | number>({
   label,
   options,
   value,
+  disabled,
   onChange,
 }: Props<Value>): ReactNode {
   return (
@@ -30,6 +32,7 @@ export function Segmented<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={checked}
+            disabled={disabled}
             className={twMerge(
               'min-h-11 min-w-16 grow items-center justify-center rounded-[14px] px-2',
               checked && 'bg-card shadow-card',
