@@ -1,46 +1,48 @@
-import { dataOf } from '@tidyjar/api'
-import type { TaskInput } from '@tidyjar/api/inputs/task'
 import { findParentByEmail } from '@tidyjar/backend/repository/parents'
+import { after, dayAt, instantAt, shiftDay, zoneName, type WallTime } from '@tidyjar/dates'
 import type { DevServer } from '../server/dev-server'
+import { approveAll, doChores, payOut } from './daily-life'
+import { gatherHousehold, setUpChores } from './household'
 import { DEMO_PARENT } from './logins'
-import { addJoinedChild, foundFamily } from './members'
 
+const HISTORY_DAYS = 42
+const PHOTO_DAYS = 4
+
+/** Lives six weeks as a family would, through the real API, and then puts the clock back. */
 export async function seedDemoFamily(server: Omit<DevServer, 'stop'>): Promise<void> {
-  if (await findParentByEmail(server.runtime.database, DEMO_PARENT.email)) return
-  const sam = await foundFamily(server, DEMO_PARENT, {
-    name: 'The Riveras',
-    currency: 'USD',
-    timeZone: 'America/New_York',
-  })
-  const maya = await addJoinedChild(server.url, sam, { displayName: 'Maya' })
-  const theo = await addJoinedChild(server.url, sam, { displayName: 'Theo' })
-  const ivy = await addJoinedChild(server.url, sam, { displayName: 'Ivy' })
-  const tasks: TaskInput[] = [
-    {
-      title: 'Make your bed',
-      icon: 'bed',
-      rewardCents: 50,
-      childIds: [maya.id, theo.id, ivy.id],
-      proofType: 'photo',
-      recurrence: 'daily',
-    },
-    {
-      title: 'Walk the dog',
-      icon: 'paw',
-      rewardCents: 150,
-      childIds: [maya.id],
-      proofType: 'photo',
-      recurrence: 'daily',
-      dueTime: '18:00',
-    },
-    {
-      title: 'Read 20 minutes',
-      icon: 'book',
-      rewardCents: 25,
-      childIds: [maya.id, theo.id],
-      proofType: 'none',
-      recurrence: 'daily',
-    },
-  ]
-  for (const body of tasks) await dataOf(sam.api.POST('/tasks', { body }))
+  const { database, clock } = server.runtime
+  if (await findParentByEmail(database, DEMO_PARENT.email)) return
+
+  const offsetMs = clock.now().getTime() - Date.now()
+  const timeZone = zoneName(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC'
+  const today = dayAt(clock.now(), timeZone)
+  const goTo = (daysAgo: number, time: WallTime): Promise<void> =>
+    server.moveClock(instantAt(shiftDay(today, -daysAgo), time, timeZone))
+
+  await goTo(HISTORY_DAYS, '09:00')
+  const household = await gatherHousehold(server, timeZone)
+  const { sam, alex, maya, theo, ivy } = household
+  await setUpChores(household, shiftDay(today, -PHOTO_DAYS))
+
+  const lazyDays = new Map([
+    [maya, [7, 30]],
+    [theo, [3, 16, 17, 33]],
+    [ivy, [12, 25]],
+  ])
+  for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo--) {
+    await goTo(daysAgo, `17:${10 + ((daysAgo * 7) % 50)}`)
+    const sent = await Promise.all(
+      [...lazyDays].map(([child, days]) => doChores(child, () => !days.includes(daysAgo))),
+    )
+    await approveAll(daysAgo % 3 === 0 ? alex : sam, sent.flat())
+    if (daysAgo === 20) await payOut(sam, maya, 1200, 'Cinema')
+    if (daysAgo === 9) await payOut(alex, theo, 1500, 'Football cards')
+    if (daysAgo === 2) await payOut(sam, ivy, 200, 'Stickers')
+  }
+
+  await server.moveClock(after(new Date(), offsetMs))
+  await approveAll(sam, await doChores(ivy, () => true))
+  await doChores(maya, ({ icon }) => icon !== 'paw')
+  await doChores(theo, ({ icon }) => icon === 'bed')
+  server.outbox.items.length = 0
 }
