@@ -2,7 +2,6 @@ import type { MediaType } from '@tidyjar/api/inputs/proof'
 import { useCallback, useEffect, useState } from 'react'
 import type { ProofFile } from '@/entities/submission'
 import { t } from '@/shared/i18n'
-import { useStore } from '@/shared/lib/store'
 import { draftFiles } from '../lib/files'
 import { CaptureProblem, type Capture } from './capture'
 import { prepare } from './prepare'
@@ -40,12 +39,16 @@ export function useDraft(occurrenceId: string, mediaType: MediaType): Draft {
     [mediaType],
   )
 
-  const recovered = useStore(recoveredPick)
   useEffect(() => {
-    if (recovered?.occurrenceId !== occurrenceId) return
-    recoveredPick.set(undefined)
-    void take(Promise.resolve(recovered.capture))
-  }, [recovered, occurrenceId, take])
+    function claim(): void {
+      const pick = recoveredPick.get()
+      if (pick?.occurrenceId !== occurrenceId) return
+      recoveredPick.set(undefined)
+      void take(Promise.resolve(pick.capture))
+    }
+    claim()
+    return recoveredPick.subscribe(claim)
+  }, [occurrenceId, take])
 
   const { file } = state
   useEffect(() => file && (() => draftFiles.discard(file.uri)), [file])
