@@ -1,6 +1,7 @@
 import { ApiError, dataOf, type Schemas } from '@tidyjar/api'
 import { withAccessToken } from '@/shared/api/access-token'
 import { api } from '@/shared/api/client'
+import { noteReached } from '@/shared/api/connection'
 import { unreachable } from '@/shared/api/send'
 import { currentMember } from '@/shared/api/session'
 import { SERVER_URL } from '@/shared/config/server-url'
@@ -38,6 +39,9 @@ async function transfer(
     // A proxy's or a Wi-Fi login page's answer says nothing about the proof.
     if (!reply.header('server-time')) throw unreachable()
     return reply
+  } catch {
+    noteReached(false)
+    throw unreachable()
   } finally {
     clearTimeout(stall)
     stopWatchingSignIn()
