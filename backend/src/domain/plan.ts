@@ -1,7 +1,8 @@
+import { isDueOn } from '@tidyjar/api/inputs/task'
 import { dayAt, endOfDay, type Day } from '@tidyjar/dates'
 import type { Calendar } from './calendar'
 import type { Occurrence } from './occurrence'
-import { isDueOn, type Task } from './schedule'
+import type { Task } from './schedule'
 
 export type PlannedOccurrence = Pick<
   Occurrence,

@@ -1,5 +1,5 @@
 import type { TaskFields } from '@tidyjar/api/inputs/task'
-import { weekdayOf, type Day } from '@tidyjar/dates'
+import type { Day } from '@tidyjar/dates'
 
 export interface Task extends TaskFields {
   id: string
@@ -8,18 +8,6 @@ export interface Task extends TaskFields {
   /** A day on which an edit, saved at bedtime, gives nobody a new occurrence. */
   quietDay: Day | null
   createdAt: Date
-}
-
-export function isDueOn(task: Task, day: Day): boolean {
-  if (task.archived || day < task.startDate) return false
-  switch (task.recurrence) {
-    case 'once':
-      return day === task.startDate
-    case 'daily':
-      return true
-    case 'weekdays':
-      return task.weekdays.includes(weekdayOf(day))
-  }
 }
 
 /** Whether the task can still come due. */

@@ -53,6 +53,7 @@ async function applyTask(change: Change, task: Task, before?: Task): Promise<Tas
   await recordActivity(change, {
     kind,
     childId,
+    taskId: task.id,
     subject: task.title,
     amountCents: task.rewardCents,
   })

@@ -1,3 +1,4 @@
+import { weekdayOf, type Day } from '@tidyjar/dates'
 import { z } from 'zod'
 import { dayField, idField, timeField, typedText, weekdayField } from './fields'
 import { saying } from './issues'
@@ -73,3 +74,18 @@ export type TaskFields = z.output<typeof taskFields>
 export type TaskInput = z.output<typeof taskInput>
 export type ProofType = TaskFields['proofType']
 export type TaskIcon = TaskFields['icon']
+
+type Schedule = Pick<TaskFields, 'recurrence' | 'weekdays' | 'startDate'> & { archived?: boolean }
+
+/** The server plans by this, and the editor previews by it. */
+export function isDueOn(task: Schedule, day: Day): boolean {
+  if (task.archived || day < task.startDate) return false
+  switch (task.recurrence) {
+    case 'once':
+      return day === task.startDate
+    case 'daily':
+      return true
+    case 'weekdays':
+      return task.weekdays.includes(weekdayOf(day))
+  }
+}

@@ -7,6 +7,7 @@ import coParent from './co-parent.json' with { type: 'json' }
 import common from './common.json' with { type: 'json' }
 import connection from './connection.json' with { type: 'json' }
 import dashboard from './dashboard.json' with { type: 'json' }
+import dateTime from './date-time.json' with { type: 'json' }
 import family from './family.json' with { type: 'json' }
 import fields from './fields.json' with { type: 'json' }
 import keypad from './keypad.json' with { type: 'json' }
@@ -18,6 +19,7 @@ import privacy from './privacy.json' with { type: 'json' }
 import proofs from './proofs.json' with { type: 'json' }
 import review from './review.json' with { type: 'json' }
 import streaks from './streaks.json' with { type: 'json' }
+import taskIcons from './task-icons.json' with { type: 'json' }
 import tasks from './tasks.json' with { type: 'json' }
 import uploads from './uploads.json' with { type: 'json' }
 
@@ -31,6 +33,7 @@ export const en = {
   common,
   connection,
   dashboard,
+  dateTime,
   family,
   fields,
   keypad,
@@ -42,6 +45,7 @@ export const en = {
   proofs,
   review,
   streaks,
+  taskIcons,
   tasks,
   uploads,
 }

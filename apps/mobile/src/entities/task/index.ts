@@ -1,0 +1,1 @@
+export { useCreateTask, useEditTask, useTask, useTasks, type Task } from './model/use-tasks'

@@ -1,0 +1,2 @@
+export { EditTaskScreen } from './ui/edit-task-screen'
+export { NewTaskScreen } from './ui/new-task-screen'

@@ -1,0 +1,18 @@
+import { TASK_ICONS, type TaskIcon } from '@tidyjar/api/inputs/task'
+import { t } from '@/shared/i18n'
+
+/** The last telling word decides, since a title names its object last: "Water the flowers". */
+export function suggestIcon(title: string): TaskIcon {
+  const iconByWord = new Map(
+    TASK_ICONS.flatMap((icon) =>
+      t(`taskIcons.words.${icon}`)
+        .split(' ')
+        .map((word) => [word, icon] as const),
+    ),
+  )
+  const icons = title
+    .toLowerCase()
+    .split(/\P{L}+/u)
+    .flatMap((word) => iconByWord.get(word) ?? iconByWord.get(word.replace(/s$/, '')) ?? [])
+  return icons.at(-1) ?? 'sparkles'
+}

@@ -1,0 +1,97 @@
+import { useEffect, useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import type { Task } from '@/entities/task'
+import { t } from '@/shared/i18n'
+import { useZodForm } from '@/shared/lib/form'
+import { useFormat } from '@/shared/lib/format'
+import { goBack } from '@/shared/lib/go-back'
+import { DateTimeField } from '@/shared/ui/date-time'
+import { KEYBOARDS, SubmitButton, TextField, useDiscardGuard } from '@/shared/ui/form'
+import { Screen } from '@/shared/ui/screen'
+import { showToast } from '@/shared/ui/toast'
+import { taskSchema, type TaskValues } from '../model/schema'
+import { useSaveTask } from '../model/use-save-task'
+import { ArchiveButton } from './archive-button'
+import { ChildrenField } from './fields/children-field'
+import { NotesField } from './fields/notes-field'
+import { ProofField } from './fields/proof-field'
+import { RepeatField } from './fields/repeat-field'
+import { StartField } from './fields/start-field'
+import { TitleField } from './fields/title-field'
+import { Outlook } from './outlook'
+
+interface Props {
+  title: string
+  values: TaskValues
+  /** The task to change. Without one, saving makes a new task. */
+  task?: Task
+}
+
+export function TaskForm({ title, values, task }: Props): ReactNode {
+  const { currency } = useFormat()
+  const save = useSaveTask(task)
+  const [isFinished, setIsFinished] = useState(false)
+  const { form, submit } = useZodForm({
+    schema: taskSchema(currency),
+    defaultValues: values,
+    values,
+    async onSubmit(draft) {
+      if (!(await save(draft))) return
+      showToast({ message: t('tasks.saved') })
+      setIsFinished(true)
+    },
+  })
+  const { control } = form
+  useDiscardGuard(control, isFinished)
+  // In an effect, so that the guard has let go by then.
+  useEffect(() => {
+    if (isFinished) goBack()
+  }, [isFinished])
+
+  return (
+    <Screen
+      exit="close"
+      title={title}
+      action={
+        task &&
+        !task.archived && <ArchiveButton task={task} onArchived={() => setIsFinished(true)} />
+      }
+      footer={
+        <>
+          <Outlook control={control} task={task} />
+          <SubmitButton
+            control={control}
+            disabled={isFinished}
+            label={t(task?.archived ? 'tasks.restore' : 'tasks.save')}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <TitleField control={control} autoFocus={values.title === ''} />
+      <ChildrenField control={control} />
+      <RepeatField control={control} />
+      <View className="flex-row flex-wrap gap-3">
+        <TextField
+          control={control}
+          name="rewardCents"
+          label={t('tasks.reward', { currency })}
+          className="min-w-28 flex-1"
+          {...KEYBOARDS.amount}
+          onSubmitEditing={submit}
+        />
+        <DateTimeField
+          optional
+          control={control}
+          name="dueTime"
+          mode="time"
+          label={t('tasks.dueTime')}
+          className="min-w-48 flex-1"
+        />
+      </View>
+      <ProofField control={control} />
+      <StartField control={control} task={task} />
+      <NotesField control={control} />
+    </Screen>
+  )
+}
