@@ -110,6 +110,20 @@ CREATE TABLE "ledger_entries" (
 	CONSTRAINT "ledger_task_ref" CHECK ("ledger_entries"."type" <> 'task' or "ledger_entries"."ref_id" is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "notification_settings" (
+	"parent_id" uuid PRIMARY KEY NOT NULL,
+	"email_enabled" boolean DEFAULT true NOT NULL,
+	"push_enabled" boolean DEFAULT true NOT NULL,
+	"push_token" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "review_reminders" (
+	"family_id" uuid PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"latest_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "occurrences" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "occurrences_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -312,6 +326,8 @@ ALTER TABLE "families" ADD CONSTRAINT "families_consented_by_parents_id_fk" FORE
 ALTER TABLE "parents" ADD CONSTRAINT "parents_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reminders" ADD CONSTRAINT "review_reminders_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -342,6 +358,7 @@ CREATE INDEX "invites_family" ON "invites" USING btree ("family_id");--> stateme
 CREATE INDEX "invites_expiry" ON "invites" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "ledger_by_time" ON "ledger_entries" USING btree ("child_id","created_at","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_one_task_entry" ON "ledger_entries" USING btree ("ref_id") WHERE "ledger_entries"."type" = 'task';--> statement-breakpoint
+CREATE INDEX "review_reminders_due" ON "review_reminders" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "occurrences_by_day" ON "occurrences" USING btree ("child_id","due_date","position");--> statement-breakpoint
 CREATE INDEX "occurrences_by_submission" ON "occurrences" USING btree ("child_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "occurrences_to_review" ON "occurrences" USING btree ("family_id","submitted_at","position") WHERE "occurrences"."status" = 'submitted';--> statement-breakpoint

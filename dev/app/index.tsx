@@ -3,12 +3,13 @@ import './global.css'
 import { registerRootComponent } from 'expo'
 import type { ReactNode } from 'react'
 import { Root } from '@/root'
+import { localNotifier } from './local-notifier'
 import { DevFrame } from './panel/dev-frame'
 
 function DevApp(): ReactNode {
   return (
     <DevFrame>
-      <Root />
+      <Root notifier={localNotifier} />
     </DevFrame>
   )
 }

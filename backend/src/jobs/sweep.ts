@@ -2,11 +2,13 @@ import { payAllowances } from '../service/allowance'
 import { createContext, type Context, type Runtime } from '../service/context'
 import { expireMedia, removeDiscardedMedia } from '../service/media-retention'
 import { startDueDays } from '../service/planning'
+import { mailReviewReminders } from '../service/review-reminders'
 import { pruneSignIns } from '../service/sessions'
 
 const STEPS: ((context: Context) => Promise<void>)[] = [
   startDueDays,
   payAllowances,
+  mailReviewReminders,
   expireMedia,
   removeDiscardedMedia,
   pruneSignIns,

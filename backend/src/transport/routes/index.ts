@@ -7,6 +7,7 @@ import { coParentRoutes } from './co-parents'
 import { decisionRoutes } from './decisions'
 import { familyRoutes } from './family'
 import { ledgerRoutes } from './ledger'
+import { notificationRoutes } from './notifications'
 import { occurrenceRoutes } from './occurrences'
 import { paymentHandleRoutes } from './payment-handles'
 import { proofRoutes } from './proofs'
@@ -23,6 +24,7 @@ const RESOURCES = [
   decisionRoutes,
   familyRoutes,
   ledgerRoutes,
+  notificationRoutes,
   occurrenceRoutes,
   paymentHandleRoutes,
   proofRoutes,

@@ -14,6 +14,7 @@ import keypad from './keypad.json' with { type: 'json' }
 import ledger from './ledger.json' with { type: 'json' }
 import myMoney from './my-money.json' with { type: 'json' }
 import myTasks from './my-tasks.json' with { type: 'json' }
+import notifications from './notifications.json' with { type: 'json' }
 import payout from './payout.json' with { type: 'json' }
 import privacy from './privacy.json' with { type: 'json' }
 import proofs from './proofs.json' with { type: 'json' }
@@ -40,6 +41,7 @@ export const en = {
   ledger,
   myMoney,
   myTasks,
+  notifications,
   payout,
   privacy,
   proofs,

@@ -1,0 +1,1 @@
+export { ProofPreview } from './ui/proof-preview'

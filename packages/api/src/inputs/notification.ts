@@ -1,0 +1,14 @@
+import { z } from 'zod'
+
+/** The longest that a working event stream stays silent. */
+export const HEARTBEAT_MS = 20_000
+
+export const notificationPatch = z
+  .object({
+    emailEnabled: z.boolean(),
+    pushEnabled: z.boolean(),
+    pushToken: z.string().min(1).max(4096).nullable(),
+  })
+  .partial()
+
+export type NotificationPatch = z.output<typeof notificationPatch>
