@@ -5,6 +5,7 @@ import { earlierStateOf } from '../domain/undo'
 import { hasTaskEntry } from '../repository/ledger'
 import { listSubmitted, updateOccurrence } from '../repository/occurrences'
 import type { Page } from '../repository/paging'
+import { markProofDecided } from '../repository/proofs'
 import type { ParentContext } from './access'
 import { checkDecidable } from './decision-checks'
 import { postEntry } from './ledger'
@@ -38,6 +39,7 @@ async function decide(
   const { id, childId, title, rewardCents } = occurrence
   const patch = { closedAt: null, ...outcome, decidedBy: change.actor.id, decidedAt: change.now }
   await updateOccurrence(change, id, { ...patch, beforeDecision: earlierStateOf(occurrence) })
+  if (occurrence.proofId) await markProofDecided(change, occurrence.proofId, change.now)
 
   const pays = outcome.status === 'approved'
   if (pays) {

@@ -1,7 +1,9 @@
 import account from './account.json' with { type: 'json' }
+import activity from './activity.json' with { type: 'json' }
 import allowance from './allowance.json' with { type: 'json' }
 import auth from './auth.json' with { type: 'json' }
 import capture from './capture.json' with { type: 'json' }
+import childDetail from './child-detail.json' with { type: 'json' }
 import children from './children.json' with { type: 'json' }
 import coParent from './co-parent.json' with { type: 'json' }
 import common from './common.json' with { type: 'json' }
@@ -26,9 +28,11 @@ import uploads from './uploads.json' with { type: 'json' }
 
 export const en = {
   account,
+  activity,
   allowance,
   auth,
   capture,
+  childDetail,
   children,
   coParent,
   common,

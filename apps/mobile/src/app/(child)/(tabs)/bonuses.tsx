@@ -1,0 +1,1 @@
+export { BonusesScreen as default } from '@/pages/bonuses'

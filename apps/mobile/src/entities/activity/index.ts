@@ -1,0 +1,1 @@
+export { useActivity, type Activity } from './model/use-activity'

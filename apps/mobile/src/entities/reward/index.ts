@@ -1,0 +1,1 @@
+export { fetchRewardsSince, type Reward } from './model/rewards'

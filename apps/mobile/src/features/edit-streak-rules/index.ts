@@ -1,0 +1,1 @@
+export { StreakRulesSection } from './ui/streak-rules-section'
