@@ -1,7 +1,10 @@
+import type { TaskIcon } from '@tidyjar/api/inputs/task'
 import { and, desc, eq, exists, getTableColumns, sql } from 'drizzle-orm'
 import { pageOf, readCursor, type Page } from './paging'
 import { children } from './schema/children'
 import { ledgerEntries } from './schema/ledger'
+import { occurrences } from './schema/occurrences'
+import { tasks } from './schema/tasks'
 import { only, openText, prepared, sealText, type FamilyStore } from './store'
 
 const PAGE_SIZE = 50
@@ -11,6 +14,7 @@ type EntryRow = typeof ledgerEntries.$inferSelect
 export type LedgerEntry = Omit<EntryRow, 'familyId' | 'position' | 'note'> & { note: string }
 export type NewEntry = Pick<LedgerEntry, 'childId' | 'type' | 'amountCents' | 'note'> &
   Partial<LedgerEntry>
+export type ListedEntry = LedgerEntry & { icon: TaskIcon | null }
 
 const { placeholder } = sql
 const { familyId: _, ...columns } = getTableColumns(ledgerEntries)
@@ -67,9 +71,14 @@ export async function familyHasEntries(store: FamilyStore): Promise<boolean> {
   return (await store.db.$count(children, hasEntries)) > 0
 }
 
-const newestFirst = prepared((db) =>
-  db
-    .select(columns)
+const newestFirst = prepared((db) => {
+  const taskIcon = db
+    .select({ icon: tasks.icon })
+    .from(occurrences)
+    .innerJoin(tasks, eq(tasks.id, occurrences.taskId))
+    .where(eq(occurrences.id, ledgerEntries.refId))
+  return db
+    .select({ ...columns, icon: sql<TaskIcon | null>`${taskIcon}` })
     .from(ledgerEntries)
     .where(
       and(
@@ -79,20 +88,20 @@ const newestFirst = prepared((db) =>
       ),
     )
     .orderBy(desc(ledgerEntries.createdAt), desc(ledgerEntries.position))
-    .limit(PAGE_SIZE + 1),
-)
+    .limit(PAGE_SIZE + 1)
+})
 
 export async function listEntries(
   store: FamilyStore,
   childId: string,
   cursor?: string,
-): Promise<Page<LedgerEntry>> {
+): Promise<Page<ListedEntry>> {
   const start = readCursor(cursor) ?? { at: 'infinity', position: 0 }
   const rows = await newestFirst(store).execute({ familyId: store.familyId, childId, ...start })
   return pageOf(
     rows,
     PAGE_SIZE,
     (row) => ({ at: row.createdAt, position: row.position }),
-    (row) => openEntry(store, row),
+    (row) => ({ ...openEntry(store, row), icon: row.icon }),
   )
 }

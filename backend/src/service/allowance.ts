@@ -1,6 +1,6 @@
 import type { AllowanceInput } from '@tidyjar/api/inputs/allowance'
-import { paydayAfter, paydayInZone } from '../domain/payday'
 import { checkAmount } from '../domain/limits'
+import { paydayAfter, paydayInZone } from '../domain/payday'
 import {
   listAllowances,
   listFamiliesOwingAllowance,
@@ -36,8 +36,11 @@ async function payDueRuns(change: Change): Promise<void> {
     const { id, childId, amountCents } = allowance
     while (allowance.nextRunAt && allowance.nextRunAt <= change.now) {
       const run = { ...change, actor: null, now: allowance.nextRunAt }
-      await postEntry(run, { type: 'allowance', childId, amountCents, refId: id, note: '' })
-      await recordActivity(run, { kind: 'allowancePaid', childId, amountCents })
+      // While collecting is stopped for a child, their paydays pass and are not made up later.
+      if ((await touchChild(change, childId)).active) {
+        await postEntry(run, { type: 'allowance', childId, amountCents, refId: id, note: '' })
+        await recordActivity(run, { kind: 'allowancePaid', childId, amountCents })
+      }
       const paid = { ...allowance, lastPaidDay: allowance.nextDay }
       const payday = paydayAfter(paid, run.now, change.family.timeZone)
       allowance = await saveAllowance(change, { ...paid, ...payday })

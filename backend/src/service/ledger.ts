@@ -2,7 +2,13 @@ import type { AdjustmentInput, PayoutInput } from '@tidyjar/api/inputs/ledger'
 import { amountText, limitCentsOf } from '@tidyjar/money'
 import { checkAmount } from '../domain/limits'
 import { Refusal } from '../domain/refusal'
-import { appendEntry, listEntries, type LedgerEntry, type NewEntry } from '../repository/ledger'
+import {
+  appendEntry,
+  listEntries,
+  type LedgerEntry,
+  type ListedEntry,
+  type NewEntry,
+} from '../repository/ledger'
 import type { Page } from '../repository/paging'
 import { checkChildVisible, type MemberContext, type ParentContext } from './access'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
@@ -63,7 +69,7 @@ export async function viewLedger(
   context: MemberContext,
   childId: string,
   cursor?: string,
-): Promise<Page<LedgerEntry>> {
+): Promise<Page<ListedEntry>> {
   await checkChildVisible(context, childId)
   return listEntries(context, childId, cursor)
 }

@@ -1,4 +1,5 @@
 import { ENTRY_TYPES, PAYOUT_METHODS } from '@tidyjar/api/inputs/ledger'
+import { TASK_ICONS } from '@tidyjar/api/inputs/task'
 import { z } from 'zod'
 
 export const ledgerEntryReply = z
@@ -10,6 +11,7 @@ export const ledgerEntryReply = z
     refId: z.uuid().nullable(),
     method: z.enum(PAYOUT_METHODS).nullable(),
     note: z.string(),
+    icon: z.enum(TASK_ICONS).nullish().describe("In a list, the icon of the entry's task"),
     createdBy: z.uuid().nullable().describe('The parent, or null for an entry that a rule wrote'),
     createdAt: z.iso.datetime(),
   })

@@ -1,0 +1,1 @@
+export { MyMoneyScreen as default } from '@/pages/my-money'

@@ -1,0 +1,1 @@
+export { useAllowances, useSetAllowance, type AllowanceRule } from './model/use-allowances'

@@ -1,0 +1,1 @@
+export { AdjustmentSheet } from './ui/adjustment-sheet'

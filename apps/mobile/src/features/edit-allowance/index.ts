@@ -1,0 +1,1 @@
+export { AllowanceCard } from './ui/allowance-card'

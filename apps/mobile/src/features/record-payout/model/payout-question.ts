@@ -1,0 +1,46 @@
+import { currentMember } from '@/shared/api/session'
+import { secureStorage } from '@/shared/lib/secure-storage'
+import { createStore } from '@/shared/lib/store'
+import type { AppMethod } from './payment-apps'
+
+export type LinkTrouble = 'missing' | 'blocked' | undefined
+
+/** A payment that was started in another app, and is written only if the parent confirms it. */
+export interface PayoutQuestion {
+  /** The payout's `Idempotency-Key`, so that answering twice writes it once. */
+  key: string
+  childId: string
+  amountCents: number
+  method: AppMethod
+  advance: boolean
+  handle: string
+}
+
+/** The signed-in parent's unanswered question. */
+export const openQuestion = createStore<PayoutQuestion | null>(null)
+
+/** While a payout sheet is open it does the asking, since iOS shows a modal only from the top one. */
+export const isSheetOpen = createStore(false)
+
+/** The key of a question that was put off until the next start or the next payout. */
+export const postponedKey = createStore<string | null>(null)
+
+function storageName(): string {
+  return `payout-question.${currentMember.get()?.memberId}`
+}
+
+export async function keepQuestion(question: PayoutQuestion | null): Promise<void> {
+  await secureStorage.write(storageName(), question && JSON.stringify(question))
+  openQuestion.set(question)
+}
+
+export async function restoreQuestion(): Promise<void> {
+  const name = storageName()
+  const saved = await secureStorage.read(name)
+  if (name === storageName()) openQuestion.set(JSON.parse(saved ?? 'null') as PayoutQuestion | null)
+}
+
+currentMember.subscribe(() => openQuestion.set(null))
+secureStorage.onOutsideWrite?.((name) => {
+  if (name === storageName()) void restoreQuestion()
+})

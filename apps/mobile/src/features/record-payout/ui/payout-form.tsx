@@ -1,0 +1,94 @@
+import { PAYOUT_METHODS, type PayoutMethod } from '@tidyjar/api/inputs/ledger'
+import { readAmount } from '@tidyjar/money'
+import { useState, type PropsWithChildren, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import type { Child } from '@/entities/child'
+import { LOCALE, t } from '@/shared/i18n'
+import { useFormat } from '@/shared/lib/format'
+import { Avatar } from '@/shared/ui/avatar'
+import { Chip } from '@/shared/ui/chip'
+import { SubmitButton, TextField, useCloseGuard } from '@/shared/ui/form'
+import { AmountKeypad, typedAmount } from '@/shared/ui/keypad'
+import { Pressable } from '@/shared/ui/pressable'
+import { Segmented } from '@/shared/ui/segmented'
+import { Sheet } from '@/shared/ui/sheet'
+import { PAYMENT_APPS } from '../model/payment-apps'
+import { usePayoutForm } from '../model/use-payout-form'
+
+type Props = PropsWithChildren<{ child: Child; onClose: () => void }>
+
+export function PayoutForm({ child, onClose, children }: Props): ReactNode {
+  const { currency, amount } = useFormat()
+  const [method, setMethod] = useState<PayoutMethod>('cash')
+  const { form, submit } = usePayoutForm(child, method, onClose)
+  const { control } = form
+  const { cents = 0 } = readAmount(useWatch({ control, name: 'amountCents' }), currency, LOCALE)
+  const leftCents = child.balanceCents - cents
+  const isAdvance = cents > 0 && leftCents < 0
+
+  function handlePayAll(): void {
+    form.setValue('amountCents', typedAmount(child.balanceCents, currency), {
+      shouldValidate: true,
+    })
+  }
+
+  return (
+    <Sheet
+      title={t('payout.title', { name: child.displayName })}
+      caption={t('ledger.balance', { amount: amount(child.balanceCents) })}
+      leading={<Avatar person={child} size={40} />}
+      action={
+        child.balanceCents > 0 && (
+          <Pressable className="min-h-11 justify-center" onPress={handlePayAll}>
+            <Chip label={t('payout.payAll')} />
+          </Pressable>
+        )
+      }
+      onClose={useCloseGuard(control, onClose)}
+    >
+      {children}
+      <AmountKeypad
+        control={control}
+        name="amountCents"
+        caption={t(isAdvance ? 'payout.over' : 'payout.left', { amount: amount(leftCents) })}
+        captionTone={isAdvance ? 'warning' : 'soft'}
+        onSubmit={submit}
+      >
+        <Segmented
+          label={t('payout.method')}
+          options={PAYOUT_METHODS.map((value) => ({ value, label: t(`payout.methods.${value}`) }))}
+          value={method}
+          onChange={setMethod}
+        />
+        {method === 'cash' && (
+          <TextField
+            control={control}
+            name="note"
+            label={t('payout.note')}
+            onSubmitEditing={submit}
+          />
+        )}
+        {method !== 'cash' && (
+          <TextField
+            control={control}
+            name="handle"
+            label={t(`payout.handles.${method}`)}
+            hint={t(PAYMENT_APPS[method].about(currency))}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            onSubmitEditing={submit}
+          />
+        )}
+      </AmountKeypad>
+      <SubmitButton
+        control={control}
+        icon={method === 'cash' ? 'cash-outline' : 'open-outline'}
+        label={t(method === 'cash' ? 'payout.recordCash' : 'payout.open', {
+          app: t(`payout.methods.${method}`),
+        })}
+        onPress={submit}
+      />
+    </Sheet>
+  )
+}

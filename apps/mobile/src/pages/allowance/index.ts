@@ -1,0 +1,1 @@
+export { AllowanceScreen } from './ui/allowance-screen'

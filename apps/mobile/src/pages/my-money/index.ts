@@ -1,0 +1,1 @@
+export { MyMoneyScreen } from './ui/my-money-screen'

@@ -1,0 +1,76 @@
+import { useRef, useState, type ReactNode } from 'react'
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
+import { View, type TextInput } from 'react-native'
+import { useFormat } from '../../lib/format'
+import { Text } from '../text'
+import type { Tone } from '../tone'
+import { AmountInput } from './amount-input'
+import { Keys } from './keys'
+import { afterKey, notationOf } from './notation'
+
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>
+  name: FieldPath<Values>
+  /** The line under the amount. An error takes its place. */
+  caption: string
+  captionTone?: Tone
+  /** The form's other fields, which go between the amount and the keys. */
+  children: ReactNode
+  onSubmit: () => void
+}
+
+export function AmountKeypad<Values extends FieldValues, Output>({
+  control,
+  name,
+  caption,
+  captionTone,
+  children,
+  onSubmit,
+}: Props<Values, Output>): ReactNode {
+  const notation = notationOf(useFormat().currency)
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ control, name })
+  const input = useRef<TextInput>(null)
+  const [lastTyped, setLastTyped] = useState('')
+  // Typing replaces an amount that the form filled in.
+  const isFilledIn = field.value !== lastTyped
+
+  function handleText(text: string): void {
+    setLastTyped(text)
+    field.onChange(text)
+  }
+
+  function handleKey(key: string): void {
+    handleText(afterKey(isFilledIn && key !== 'erase' ? '' : field.value, key, notation))
+    input.current?.focus()
+  }
+
+  return (
+    <>
+      <View className="-my-1">
+        <AmountInput
+          ref={input}
+          aria-invalid={Boolean(error)}
+          notation={notation}
+          value={field.value}
+          selectTextOnFocus={isFilledIn}
+          onChangeText={handleText}
+          onSubmitEditing={onSubmit}
+        />
+        <Text
+          role={error && 'alert'}
+          aria-live="polite"
+          variant="caption"
+          tone={error ? 'danger' : captionTone}
+          className="text-center"
+        >
+          {error?.message ?? caption}
+        </Text>
+      </View>
+      {children}
+      <Keys mark={notation.mark} onKey={handleKey} />
+    </>
+  )
+}

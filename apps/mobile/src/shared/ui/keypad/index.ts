@@ -1,0 +1,2 @@
+export { AmountKeypad } from './amount-keypad'
+export { typedAmount } from './notation'
