@@ -1,5 +1,8 @@
 import type { Client } from './client'
 
+export const TUESDAY = '2027-01-05'
+export const WEDNESDAY = '2027-01-06'
+
 /** Daily, worth 2.00 and without proof, unless `fields` says otherwise. */
 export function makeTask(parent: Client, children: Client[], fields: Record<string, unknown> = {}) {
   return parent.post('/tasks', {
@@ -29,4 +32,16 @@ export async function submitNext(child: Client) {
 
 export async function ledgerOf(child: Client): Promise<any[]> {
   return (await child.get(`/children/${child.id}/ledger`)).items
+}
+
+/** All of a child's occurrences, by due date. */
+export function historyOf(child: Client) {
+  return occurrencesOf(child, '2026-01-01', '2028-12-31')
+}
+
+/** The due dates of all of a child's occurrences, or of those with this status. */
+export async function daysOf(child: Client, status?: string): Promise<string[]> {
+  return (await historyOf(child))
+    .filter((occurrence) => !status || occurrence.status === status)
+    .map((occurrence) => occurrence.dueDate)
 }
