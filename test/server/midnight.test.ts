@@ -1,7 +1,15 @@
 import { createLogger } from '@tidyjar/backend/logger'
 import { after, dayRange, MINUTE_MS } from '@tidyjar/dates'
 import { expect, test } from 'vitest'
-import { daysOf, historyOf, makeTask, occurrencesOf, submitNext, TUESDAY, WEDNESDAY } from '../support/chores'
+import {
+  daysOf,
+  historyOf,
+  makeTask,
+  occurrencesOf,
+  submitNext,
+  TUESDAY,
+  WEDNESDAY,
+} from '../support/chores'
 import { makeFamily } from '../support/family'
 import { MONDAY } from '../support/test-server'
 import { useServer } from '../support/use-server'
@@ -17,11 +25,17 @@ test.each([
   ['at a quarter-hour offset', 'Asia/Kathmandu', '2027-06-01', '2027-06-01T18:15Z'],
   ['far behind UTC', 'Pacific/Pago_Pago', '2027-12-31', '2028-01-01T11:00Z'],
 ])("a day %s ends at the family's midnight", async (_kind, timeZone, day, midnight) => {
-  const moveBy = (minutes: number) => server.moveClock(after(new Date(midnight), minutes * MINUTE_MS))
+  const moveBy = (minutes: number) =>
+    server.moveClock(after(new Date(midnight), minutes * MINUTE_MS))
   await moveBy(-600)
   const { parent, child } = await makeFamily(server, { timeZone })
   await makeTask(parent, [child])
-  for (const [minutes, missed] of [[-30, []], [-1, []], [0, [day]], [65, [day]]] as const) {
+  for (const [minutes, missed] of [
+    [-30, []],
+    [-1, []],
+    [0, [day]],
+    [65, [day]],
+  ] as const) {
     await moveBy(minutes)
     expect(await daysOf(child, 'missed')).toEqual(missed)
     expect(await daysOf(child, 'todo')).toHaveLength(8)
@@ -70,7 +84,8 @@ test("one family's failure stops no other, and it catches up once mended", async
   }
   const { task, child } = families.shift()!
   const [{ title }] = await server.sql('select title from tasks where id = $1', [task.id])
-  const setTitle = (sealed: Buffer) => server.sql('update tasks set title = $2 where id = $1', [task.id, sealed])
+  const setTitle = (sealed: Buffer) =>
+    server.sql('update tasks set title = $2 where id = $1', [task.id, sealed])
 
   await setTitle(Buffer.alloc(40))
   await server.goTo(TUESDAY)

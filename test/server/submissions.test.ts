@@ -26,7 +26,10 @@ test("Monday's photo arrives on Tuesday, and its approval restores the streak", 
   const proof = await uploadProof(child, id, await makePhoto())
   await submit({ proofId: proof.id, completedAt: MONDAY_EVENING })
   expect((await parent.get('/reviews')).items).toMatchObject([{ id, arrivedLate: true }])
-  expect(await occurrencesOf(child)).toMatchObject([{ id, status: 'submitted' }, { dueDate: TUESDAY }])
+  expect(await occurrencesOf(child)).toMatchObject([
+    { id, status: 'submitted' },
+    { dueDate: TUESDAY },
+  ])
   expect(await standingOf(child)).toMatchObject({ streakOpenDay: MONDAY })
 
   await parent.post(`/occurrences/${id}/approve`)
@@ -40,24 +43,35 @@ test.each([
   [TUESDAY, '10:00', `${TUESDAY}T00:00:00-05:00`, 'missed'],
   [TUESDAY, '10:00', '2027-01-03T23:59:59-05:00', 'missed'],
   [TUESDAY, '10:00', undefined, 'missed'],
-])('arriving on %s at %s, a missed task completed at %s is %s', async (day, time, completedAt, status) => {
-  const { child, submit } = await mondaysTask()
-  await server.goTo(TUESDAY, '00:00')
-  await server.goTo(day, time)
-  expect(await submit({ completedAt })).toMatchObject({ status: status === 'missed' ? 409 : 200 })
-  expect(await occurrencesOf(child, MONDAY)).toMatchObject([{ status }])
-})
+])(
+  'arriving on %s at %s, a missed task completed at %s is %s',
+  async (day, time, completedAt, status) => {
+    const { child, submit } = await mondaysTask()
+    await server.goTo(TUESDAY, '00:00')
+    await server.goTo(day, time)
+    expect(await submit({ completedAt })).toMatchObject({ status: status === 'missed' ? 409 : 200 })
+    expect(await occurrencesOf(child, MONDAY)).toMatchObject([{ status }])
+  },
+)
 
-test.each(['1970-01-01T00:00:00Z', '2031-01-01T00:00:00Z'])("neither the due time nor a device's clock at %s stops an open task", async (completedAt) => {
-  const { submit } = await mondaysTask({ dueTime: '08:00' })
-  expect((await submit({ completedAt })).body).toMatchObject({ status: 'submitted', arrivedLate: false })
-})
+test.each(['1970-01-01T00:00:00Z', '2031-01-01T00:00:00Z'])(
+  "neither the due time nor a device's clock at %s stops an open task",
+  async (completedAt) => {
+    const { submit } = await mondaysTask({ dueTime: '08:00' })
+    expect((await submit({ completedAt })).body).toMatchObject({
+      status: 'submitted',
+      arrivedLate: false,
+    })
+  },
+)
 
 test("tomorrow's task can't be sent, whatever the device claims", async () => {
   const { child } = await mondaysTask()
   const [{ id }] = await occurrencesOf(child, TUESDAY)
   const completedAt = `${TUESDAY}T12:00:00-05:00`
-  expect(await child.send('POST', `/occurrences/${id}/submit`, { completedAt })).toMatchObject(refusal(409, 'NOT_DUE_YET'))
+  expect(await child.send('POST', `/occurrences/${id}/submit`, { completedAt })).toMatchObject(
+    refusal(409, 'NOT_DUE_YET'),
+  )
 })
 
 test('a submission is taken once, waits for as long as it takes, and blocks no later day', async () => {
@@ -66,7 +80,10 @@ test('a submission is taken once, waits for as long as it takes, and blocks no l
   expect(second.body).toEqual(first.body)
   await server.goTo('2027-02-01')
   await submitNext(child)
-  expect((await parent.get('/reviews')).items).toMatchObject([first.body, { dueDate: '2027-02-01' }])
+  expect((await parent.get('/reviews')).items).toMatchObject([
+    first.body,
+    { dueDate: '2027-02-01' },
+  ])
 })
 
 test('a second try made in time can also arrive late', async () => {
@@ -75,17 +92,23 @@ test('a second try made in time can also arrive late', async () => {
   await parent.post(`/occurrences/${id}/reject`, { reason: 'Bed not made' })
   await server.goTo(WEDNESDAY)
   expect(await submit()).toMatchObject(refusal(409, 'TOO_LATE'))
-  expect((await submit({ completedAt: `${TUESDAY}T20:00:00-05:00` })).body).toMatchObject({ status: 'submitted', arrivedLate: true, rejectReason: null })
+  expect((await submit({ completedAt: `${TUESDAY}T20:00:00-05:00` })).body).toMatchObject({
+    status: 'submitted',
+    arrivedLate: true,
+    rejectReason: null,
+  })
 })
 
 test("a photo task is refused with no proof, a sibling's or another task's", async () => {
   const { parent, child, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
-  for (const title of ['Bed', 'Dishes']) await makeTask(parent, children, { title, proofType: 'photo' })
+  for (const title of ['Bed', 'Dishes'])
+    await makeTask(parent, children, { title, proofType: 'photo' })
   const [bed, dishes] = await occurrencesOf(child)
   const [siblingsBed] = await occurrencesOf(children[1]!)
   const siblings = await uploadProof(children[1]!, siblingsBed.id, await makePhoto())
   const ofDishes = await uploadProof(child, dishes.id, await makePhoto())
-  const submit = (id: string, proofId?: string) => child.send('POST', `/occurrences/${id}/submit`, { proofId })
+  const submit = (id: string, proofId?: string) =>
+    child.send('POST', `/occurrences/${id}/submit`, { proofId })
 
   expect(await submit(bed.id)).toMatchObject(refusal(422, 'PROOF_REQUIRED'))
   expect(await submit(bed.id, ofDishes.id)).toMatchObject(refusal(422, 'PROOF_REQUIRED'))

@@ -1,7 +1,16 @@
 import { shiftDay } from '@tidyjar/dates'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { daysOf, historyOf, ledgerOf, makeTask, occurrencesOf, submitNext, TUESDAY, WEDNESDAY } from '../support/chores'
+import {
+  daysOf,
+  historyOf,
+  ledgerOf,
+  makeTask,
+  occurrencesOf,
+  submitNext,
+  TUESDAY,
+  WEDNESDAY,
+} from '../support/chores'
 import { refusal } from '../support/client'
 import { makeChild, makeFamily, standingOf } from '../support/family'
 import { MONDAY } from '../support/test-server'
@@ -22,7 +31,10 @@ test('an edit changes only what is still to do, and keeps the ids', async () => 
   await submitNext(child)
   const [monday, , wednesday] = await historyOf(child)
   await edit({ title: 'Tidy up', recurrence: 'weekdays', weekdays: [3], dueTime: '18:00' })
-  expect(await historyOf(child)).toEqual([monday, { ...wednesday, title: 'Tidy up', dueTime: '18:00' }])
+  expect(await historyOf(child)).toEqual([
+    monday,
+    { ...wednesday, title: 'Tidy up', dueTime: '18:00' },
+  ])
 })
 
 test('a submission is paid the reward that it was sent for', async () => {
@@ -97,7 +109,9 @@ test("a moved one-off keeps its id, and can't be done before its new day", async
   await edit({ startDate: '2027-02-01' })
   await server.goTo(MONDAY, '12:00')
   for (const body of [{}, { completedAt: `${MONDAY}T11:59:00-05:00` }]) {
-    expect(await child.send('POST', `/occurrences/${id}/submit`, body)).toMatchObject(refusal(409, 'NOT_DUE_YET'))
+    expect(await child.send('POST', `/occurrences/${id}/submit`, body)).toMatchObject(
+      refusal(409, 'NOT_DUE_YET'),
+    )
   }
   await server.goTo('2027-02-01')
   expect(await historyOf(child)).toMatchObject([{ id, dueDate: '2027-02-01', status: 'todo' }])
@@ -124,7 +138,8 @@ test('however a one-off is edited, each child has one of it', async () => {
   await fc.assert(
     fc.asyncProperty(fc.boolean(), fc.array(step, { maxLength: 6 }), async (isSent, patches) => {
       const task = await makeTask(parent, children, { recurrence: 'once' })
-      const own = async (child: any) => (await historyOf(child)).filter(({ taskId }) => taskId === task.id)
+      const own = async (child: any) =>
+        (await historyOf(child)).filter(({ taskId }) => taskId === task.id)
       if (isSent) await children[0]!.post(`/occurrences/${(await own(children[0]))[0].id}/submit`)
       for (const patch of [...patches, { archived: false, childIds: ids, startDate: WEDNESDAY }])
         await parent.patch(`/tasks/${task.id}`, patch)
@@ -146,16 +161,19 @@ test('a daily task that becomes a one-off keeps one occurrence to do', async () 
   ])
 })
 
-test.each(['daily', 'once'])("adding a sibling to an approved %s task doesn't pay the first child again", async (recurrence) => {
-  const { parent, child, edit, finish } = await familyWithTask({ recurrence })
-  const sibling = await makeChild(parent, 'Theo')
-  await finish()
-  await edit({ childIds: [sibling.id] })
-  await edit({ childIds: [child.id, sibling.id] })
-  expect(await occurrencesOf(child)).toMatchObject([{ status: 'approved' }])
-  expect(await occurrencesOf(sibling)).toMatchObject([{ status: 'todo' }])
-  expect(await ledgerOf(child)).toHaveLength(1)
-})
+test.each(['daily', 'once'])(
+  "adding a sibling to an approved %s task doesn't pay the first child again",
+  async (recurrence) => {
+    const { parent, child, edit, finish } = await familyWithTask({ recurrence })
+    const sibling = await makeChild(parent, 'Theo')
+    await finish()
+    await edit({ childIds: [sibling.id] })
+    await edit({ childIds: [child.id, sibling.id] })
+    expect(await occurrencesOf(child)).toMatchObject([{ status: 'approved' }])
+    expect(await occurrencesOf(sibling)).toMatchObject([{ status: 'todo' }])
+    expect(await ledgerOf(child)).toHaveLength(1)
+  },
+)
 
 test('a sibling added at bedtime can start tomorrow, while the first child keeps today', async () => {
   const { parent, child, edit } = await familyWithTask()
@@ -176,7 +194,8 @@ test('a task restored at bedtime can start tomorrow', async () => {
 test("a deleted child's task leaves nothing in the activity or in a saved reply", async () => {
   const { parent, child, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
   const task = await makeTask(parent, children, { title: "Maya's piano" })
-  const copy = () => parent.send('POST', '/tasks', { ...task, title: 'Dishes' }, { 'idempotency-key': task.id })
+  const copy = () =>
+    parent.send('POST', '/tasks', { ...task, title: 'Dishes' }, { 'idempotency-key': task.id })
   await copy()
   await parent.patch(`/tasks/${task.id}`, { childIds: [child.id] })
   await parent.delete(`/children/${child.id}`)

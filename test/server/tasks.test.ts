@@ -7,7 +7,9 @@ import { makeFamily } from '../support/family'
 import { MONDAY } from '../support/test-server'
 import { useServer } from '../support/use-server'
 
-const server = useServer({ limits: { ...DEFAULT_LIMITS, throttleRequests: false, tasksPerFamily: 3 } })
+const server = useServer({
+  limits: { ...DEFAULT_LIMITS, throttleRequests: false, tasksPerFamily: 3 },
+})
 
 test.each([
   [{}, dayRange(MONDAY, '2027-01-11')],
@@ -35,10 +37,14 @@ test('a far one-off appears once, a week before its day', async () => {
 test("today's list brings the days ahead only when asked", async () => {
   const { parent, child } = await makeFamily(server)
   await makeTask(parent, [child], { notes: 'Pillow on top', icon: 'bed', dueTime: '08:00' })
-  expect(await occurrencesOf(child)).toMatchObject([{ dueDate: MONDAY, status: 'todo', notes: 'Pillow on top', icon: 'bed', dueTime: '08:00' }])
+  expect(await occurrencesOf(child)).toMatchObject([
+    { dueDate: MONDAY, status: 'todo', notes: 'Pillow on top', icon: 'bed', dueTime: '08:00' },
+  ])
   const path = `/children/${child.id}/occurrences`
   expect((await child.get(`${path}?ahead=true`)).items).toHaveLength(8)
-  expect(await child.send('GET', `${path}?from=${TUESDAY}&to=${MONDAY}`)).toMatchObject(refusal(422, 'RANGE_REVERSED'))
+  expect(await child.send('GET', `${path}?from=${TUESDAY}&to=${MONDAY}`)).toMatchObject(
+    refusal(422, 'RANGE_REVERSED'),
+  )
 })
 
 test('bad input names its field and changes nothing', async () => {
@@ -83,7 +89,8 @@ test("a task can't be given to another family's child", async () => {
 test('only tasks that can still come due count toward the limit', async () => {
   const { parent, child } = await makeFamily(server)
   const shelved = await makeTask(parent, [child], { archived: true })
-  for (const recurrence of ['daily', 'daily', 'once']) await makeTask(parent, [child], { recurrence })
+  for (const recurrence of ['daily', 'daily', 'once'])
+    await makeTask(parent, [child], { recurrence })
   const restore = () => parent.send('PATCH', `/tasks/${shelved.id}`, { archived: false })
 
   await expect(makeTask(parent, [child])).rejects.toThrow('TOO_MANY_TASKS')

@@ -13,7 +13,9 @@ async function familyIn(timeZone: string, fields = {}) {
   const moveTo = (zone: string) => parent.patch('/family', { timeZone: zone })
   async function expectMissedAt(day: string, instant: string) {
     await server.moveClock(after(new Date(instant), -MINUTE_MS))
-    expect(await occurrencesOf(child)).toContainEqual(expect.objectContaining({ dueDate: day, status: 'todo' }))
+    expect(await occurrencesOf(child)).toContainEqual(
+      expect.objectContaining({ dueDate: day, status: 'todo' }),
+    )
     await server.moveClock(instant)
     expect(await occurrencesOf(child, day)).toMatchObject([{ status: 'missed' }])
   }
@@ -25,12 +27,15 @@ test.each([
   ['Europe/Berlin', `${TUESDAY}T05:00Z`, `${TUESDAY}T23:00Z`],
   // It is already Tuesday there, so that day has begun too.
   ['Pacific/Auckland', `${TUESDAY}T05:00Z`, `${WEDNESDAY}T05:00Z`],
-])("from New York to %s, today's tasks keep the later midnight", async (zone, mondayEnds, tuesdayEnds) => {
-  const { moveTo, expectMissedAt } = await familyIn(ZONE)
-  await moveTo(zone)
-  await expectMissedAt(MONDAY, mondayEnds)
-  await expectMissedAt(TUESDAY, tuesdayEnds)
-})
+])(
+  "from New York to %s, today's tasks keep the later midnight",
+  async (zone, mondayEnds, tuesdayEnds) => {
+    const { moveTo, expectMissedAt } = await familyIn(ZONE)
+    await moveTo(zone)
+    await expectMissedAt(MONDAY, mondayEnds)
+    await expectMissedAt(TUESDAY, tuesdayEnds)
+  },
+)
 
 test('a move that skips a whole day misses nothing at once', async () => {
   await server.moveClock(`${MONDAY}T23:30-11:00`)
@@ -67,11 +72,14 @@ test('a rejected task keeps the whole of its extra day', async () => {
   expect(await occurrencesOf(child)).toMatchObject([{ expiresAt: `${WEDNESDAY}T08:00:00.000Z` }])
 })
 
-test.each(['daily', 'once'])('edits reach a %s task that a move left open from yesterday', async (recurrence) => {
-  const { parent, child, task, moveTo } = await familyIn(ZONE, { recurrence })
-  await moveTo('Pacific/Auckland')
-  await parent.patch(`/tasks/${task.id}`, { title: 'Tidy up' })
-  expect(await occurrencesOf(child, MONDAY)).toMatchObject([{ title: 'Tidy up', status: 'todo' }])
-  await parent.patch(`/tasks/${task.id}`, { archived: true })
-  expect(await occurrencesOf(child, MONDAY)).toMatchObject([{ status: 'excused' }])
-})
+test.each(['daily', 'once'])(
+  'edits reach a %s task that a move left open from yesterday',
+  async (recurrence) => {
+    const { parent, child, task, moveTo } = await familyIn(ZONE, { recurrence })
+    await moveTo('Pacific/Auckland')
+    await parent.patch(`/tasks/${task.id}`, { title: 'Tidy up' })
+    expect(await occurrencesOf(child, MONDAY)).toMatchObject([{ title: 'Tidy up', status: 'todo' }])
+    await parent.patch(`/tasks/${task.id}`, { archived: true })
+    expect(await occurrencesOf(child, MONDAY)).toMatchObject([{ status: 'excused' }])
+  },
+)

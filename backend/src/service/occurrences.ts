@@ -13,6 +13,7 @@ import {
 import type { Page } from '../repository/paging'
 import { findProof } from '../repository/proofs'
 import { checkChildVisible, isVisible, type ChildContext, type MemberContext } from './access'
+import { scheduleReviewReminder } from './review-reminders'
 import { settleStreak } from './streaks'
 import { changeFamily, recordActivity, touchChild } from './transaction'
 
@@ -86,6 +87,7 @@ export function submitOccurrence(
       decidedAt: null,
     } as const
     await updateOccurrence(change, id, { ...patch, beforeDecision: null })
+    await scheduleReviewReminder(change)
     await recordActivity(change, { kind: 'submitted', childId, subject: title })
     // Only a late arrival changes its day, which was missed or excused and is now open.
     if (timing.arrivedLate) await settleStreak(change, childId, occurrence.dueDate)
