@@ -1,3 +1,20 @@
+CREATE TABLE "account_codes" (
+	"parent_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"sent_to" "bytea" NOT NULL,
+	"code_hash" "bytea" NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "account_codes_parent_id_purpose_pk" PRIMARY KEY("parent_id","purpose"),
+	CONSTRAINT "account_codes_purpose" CHECK ("account_codes"."purpose" in ('reset', 'email'))
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "activity" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "activity_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -315,6 +332,7 @@ CREATE TABLE "tasks" (
 	CONSTRAINT "tasks_due_time" CHECK ("tasks"."due_time" ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$')
 );
 --> statement-breakpoint
+ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity" ADD CONSTRAINT "activity_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -348,6 +366,7 @@ ALTER TABLE "queued_mail" ADD CONSTRAINT "queued_mail_child_id_children_id_fk" F
 ALTER TABLE "task_children" ADD CONSTRAINT "task_children_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_children" ADD CONSTRAINT "task_children_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "account_codes_expiry" ON "account_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "activity_by_family" ON "activity" USING btree ("family_id","position");--> statement-breakpoint
 CREATE INDEX "activity_by_child" ON "activity" USING btree ("child_id","position");--> statement-breakpoint
 CREATE INDEX "activity_by_task" ON "activity" USING btree ("task_id") WHERE "activity"."task_id" is not null;--> statement-breakpoint

@@ -18,7 +18,7 @@ async function main(): Promise<void> {
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(settings.SMTP_URL, sender),
     mediaStore: createFolderStore(settings.MEDIA_DIR),
-    limits: DEFAULT_LIMITS,
+    limits: { ...DEFAULT_LIMITS, trustedProxies: settings.TRUSTED_PROXIES },
     logger,
     publicUrl: settings.PUBLIC_URL,
     operatorContact: settings.OPERATOR_CONTACT ?? sender,
@@ -27,7 +27,11 @@ async function main(): Promise<void> {
   logger.info({ port: listener.port }, 'listening')
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void listener.close(SHUTDOWN_GRACE_MS).then(server.stop))
+    process.once(signal, () => {
+      // Ends the event streams, which would otherwise use up the whole grace.
+      void server.runtime.changes.close()
+      void listener.close(SHUTDOWN_GRACE_MS).then(server.stop)
+    })
   }
 }
 

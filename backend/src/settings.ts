@@ -28,6 +28,11 @@ const settingsSchema = z.object({
   MEDIA_DIR: z.string().default('.data/media'),
   HOST: z.string().optional(),
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXIES: z.coerce
+    .number('the number of proxies in front of the server, like 1')
+    .int()
+    .min(0)
+    .default(0),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'debug, info, warn, error or silent')
     .default('info'),

@@ -4,6 +4,8 @@ import { Refusal } from './refusal'
 export interface Limits {
   /** Whether request rates are limited. The lockouts on codes and PINs apply either way. */
   throttleRequests: boolean
+  /** How many proxies in front of the server add to `X-Forwarded-For`. With 0 it is ignored. */
+  trustedProxies: number
   jsonBodyBytes: number
   childrenPerFamily: number
   /** Archived tasks don't count. */
@@ -13,6 +15,7 @@ export interface Limits {
 
 export const DEFAULT_LIMITS: Limits = {
   throttleRequests: true,
+  trustedProxies: 0,
   jsonBodyBytes: 64 * 1024,
   childrenPerFamily: 30,
   tasksPerFamily: 1000,

@@ -1,3 +1,4 @@
+import { pruneAccountCodes } from '../service/account-codes'
 import { payAllowances } from '../service/allowance'
 import { createContext, type Context, type Runtime } from '../service/context'
 import { expireMedia, removeDiscardedMedia } from '../service/media-retention'
@@ -12,6 +13,7 @@ const STEPS: ((context: Context) => Promise<void>)[] = [
   expireMedia,
   removeDiscardedMedia,
   pruneSignIns,
+  pruneAccountCodes,
 ]
 
 /** Does whatever has come due. Running it twice, late or on two servers gives the same result. */

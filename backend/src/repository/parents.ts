@@ -1,7 +1,7 @@
-import { and, asc, eq } from 'drizzle-orm'
+import { asc, eq } from 'drizzle-orm'
+import { DatabaseError } from 'pg'
 import { seal, unseal } from '../crypto/cipher'
 import { parents } from './schema/families'
-import { queuedMail, savedReplies } from './schema/system'
 import type { FamilyStore, Store } from './store'
 
 type ParentRow = typeof parents.$inferSelect
@@ -19,6 +19,10 @@ function openParent({ keys }: Store, { emailHash: _, ...row }: ParentRow): Paren
   }
 }
 
+function sealEmail({ keys }: Store, email: string): Pick<ParentRow, 'email' | 'emailHash'> {
+  return { email: seal(keys.accounts, email), emailHash: keys.hash('email', email) }
+}
+
 /** Gives nothing if the address already has an account. */
 export async function insertParent(
   store: Store,
@@ -28,8 +32,7 @@ export async function insertParent(
     .insert(parents)
     .values({
       ...parent,
-      emailHash: store.keys.hash('email', parent.email),
-      email: seal(store.keys.accounts, parent.email),
+      ...sealEmail(store, parent.email),
       displayName: seal(store.keys.accounts, parent.displayName),
     })
     .onConflictDoNothing()
@@ -72,11 +75,26 @@ export async function setParentFamily(
   await store.db.update(parents).set({ familyId }).where(eq(parents.id, id))
 }
 
-/** Also drops the unsent mail and the saved replies in which the parent could still read of the family. */
-export async function detachParent(store: FamilyStore, id: string): Promise<void> {
-  await setParentFamily(store, id, null)
-  await store.db.delete(savedReplies).where(eq(savedReplies.memberId, id))
+export async function updateParent(
+  store: Store,
+  id: string,
+  patch: Partial<Pick<Parent, 'displayName' | 'passwordHash'>>,
+): Promise<void> {
+  const displayName = patch.displayName ? seal(store.keys.accounts, patch.displayName) : undefined
   await store.db
-    .delete(queuedMail)
-    .where(and(eq(queuedMail.familyId, store.familyId), eq(queuedMail.parentId, id)))
+    .update(parents)
+    .set({ ...patch, displayName })
+    .where(eq(parents.id, id))
+}
+
+/** Says no if the address has another account. The transaction must then be undone. */
+export async function setParentEmail(store: Store, id: string, email: string): Promise<boolean> {
+  try {
+    await store.db.update(parents).set(sealEmail(store, email)).where(eq(parents.id, id))
+    return true
+  } catch (error) {
+    const cause = error instanceof Error && error.cause
+    if (cause instanceof DatabaseError && cause.constraint === 'parents_email') return false
+    throw error
+  }
 }

@@ -1,8 +1,16 @@
-import type { SignInInput, SignUpInput } from '@tidyjar/api/inputs/auth'
+import type { ProfileInput, SignInInput, SignUpInput } from '@tidyjar/api/inputs/auth'
 import { hashSecret, secretMatches } from '../crypto/secrets'
-import { Refusal } from '../domain/refusal'
-import { findParent, findParentByEmail, insertParent } from '../repository/parents'
+import { notFound, Refusal } from '../domain/refusal'
+import {
+  findParent,
+  findParentByEmail,
+  insertParent,
+  lockParent,
+  updateParent,
+  type Parent,
+} from '../repository/parents'
 import type { AccountContext } from './access'
+import { viewParent, type ParentView } from './co-parents'
 import type { Context } from './context'
 import { startSession, type SignIn } from './sessions'
 import { transact } from './transaction'
@@ -27,8 +35,13 @@ export async function signUp(
 export async function signIn(context: Context, { email, password }: SignInInput): Promise<SignIn> {
   const parent = await findParentByEmail(context, email)
   const matches = await secretMatches(parent?.passwordHash, password)
-  if (!parent || !matches) throw new Refusal('unauthenticated', 'auth.errors.INVALID_CREDENTIALS')
-  return startSession(context, { parentId: parent.id })
+  const refusal = new Refusal('unauthenticated', 'auth.errors.INVALID_CREDENTIALS')
+  if (!parent || !matches) throw refusal
+  return transact(context, async (inner) => {
+    // A reset during the slow check above must not leave a sign-in by the old password behind.
+    if ((await lockParent(inner, parent.id))?.passwordHash !== parent.passwordHash) throw refusal
+    return startSession(inner, { parentId: parent.id })
+  })
 }
 
 /** Guards a weighty action. A wrong password is no 401, which the app takes for an old token. */
@@ -36,4 +49,21 @@ export async function checkPassword(context: AccountContext, password: string): 
   const parent = await findParent(context, context.actor.id)
   if (await secretMatches(parent?.passwordHash, password)) return
   throw new Refusal('forbidden', 'auth.errors.WRONG_PASSWORD', { field: 'password' })
+}
+
+export async function lockCaller(context: AccountContext): Promise<Parent> {
+  return (await lockParent(context, context.actor.id)) ?? notFound()
+}
+
+export async function viewAccount(context: AccountContext): Promise<ParentView> {
+  const parent = (await findParent(context, context.actor.id)) ?? notFound()
+  return viewParent(parent, context.membership?.family)
+}
+
+export async function editProfile(
+  context: AccountContext,
+  profile: ProfileInput,
+): Promise<ParentView> {
+  await updateParent(context, context.actor.id, profile)
+  return viewAccount(context)
 }

@@ -2,7 +2,9 @@ import { notFound, Refusal } from '../domain/refusal'
 import { listChildren } from '../repository/children'
 import { updateFamily, type Family } from '../repository/families'
 import { deleteJoinCode } from '../repository/join-codes'
-import { detachParent, listParents, type Parent } from '../repository/parents'
+import { listParents, setParentFamily, type Parent } from '../repository/parents'
+import { deleteFamilyMailTo } from '../repository/queued-mail'
+import { deleteRepliesOf } from '../repository/saved-replies'
 import type { ParentContext } from './access'
 import { mailParent } from './mail'
 import { changeFamily, recordActivity, type Change } from './transaction'
@@ -50,7 +52,9 @@ export async function releaseParent(
   if (!staying) throw new Refusal('conflict', 'coParent.errors.LAST_PARENT')
 
   await updateFamily(change, { ownerParentId: staying.id })
-  await detachParent(change, parentId)
+  await setParentFamily(change, parentId, null)
+  await deleteRepliesOf(change, [parentId])
+  await deleteFamilyMailTo(change, parentId)
   await recordActivity(change, { kind: 'parentLeft' })
   return { leaving, staying }
 }

@@ -1,18 +1,20 @@
 import { after, DAY_MS } from '@tidyjar/dates'
 import { firstRefreshToken, nextRefreshToken, signAccessToken } from '../crypto/tokens'
 import { Refusal } from '../domain/refusal'
+import { publishSignOut } from '../repository/changes'
 import { deleteAttemptsBefore } from '../repository/join-codes'
 import { deleteRepliesBefore } from '../repository/saved-replies'
 import {
   deleteSession,
   deleteSessionsIdleSince,
+  deleteSessionsOf,
   insertSession,
   lockSessionOf,
   renewSession,
   type Actor,
   type SessionOwner,
 } from '../repository/sessions'
-import type { SignedInContext } from './access'
+import type { AccountContext, SignedInContext } from './access'
 import type { Context } from './context'
 import { transact } from './transaction'
 
@@ -59,6 +61,19 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
 
 export function endSession(context: SignedInContext): Promise<void> {
   return transact(context, (inner) => deleteSession(inner, context.actor.sessionId))
+}
+
+export async function endSessionsOf(
+  context: Context,
+  parentId: string,
+  exceptSessionId?: string,
+): Promise<void> {
+  await deleteSessionsOf(context, { parentId }, exceptSessionId)
+  await publishSignOut(context, parentId)
+}
+
+export function endAllSessions(context: AccountContext): Promise<void> {
+  return endSessionsOf(context, context.actor.id)
 }
 
 export async function pruneSignIns(context: Context): Promise<void> {

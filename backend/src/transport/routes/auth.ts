@@ -1,8 +1,15 @@
 import { createRoute } from '@hono/zod-openapi'
-import { joinInput, signInInput, signUpInput } from '@tidyjar/api/inputs/auth'
+import {
+  joinInput,
+  resetInput,
+  resetRequestInput,
+  signInInput,
+  signUpInput,
+} from '@tidyjar/api/inputs/auth'
 import { z } from 'zod'
 import { signIn, signUp } from '../../service/accounts'
 import { joinFamily } from '../../service/join'
+import { requestReset, resetPassword } from '../../service/passwords'
 import { endSession, refreshSession } from '../../service/sessions'
 import { forSignedIn } from '../middleware/guards'
 import { signInReply } from '../replies/sign-in'
@@ -67,4 +74,29 @@ authRoutes.openapi(
     await endSession(c.var.caller)
     return c.body(null, 204)
   },
+)
+
+authRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/auth/forgot-password',
+    summary: 'Mail a reset code, if the address has an account',
+    request: { body: body(resetRequestInput) },
+    responses: noContent,
+  }),
+  async (c) => {
+    await requestReset(c.var.visitor, c.req.valid('json').email)
+    return c.body(null, 204)
+  },
+)
+
+authRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/auth/reset-password',
+    summary: 'Set a password by the mailed code, sign in, and end all other sign-ins',
+    request: { body: body(resetInput) },
+    responses: ok(signInReply),
+  }),
+  async (c) => c.json(await resetPassword(c.var.visitor, c.req.valid('json')), 200),
 )

@@ -1,7 +1,8 @@
 import { createRoute } from '@hono/zod-openapi'
 import { consentInput, familyInput, familyPatch } from '@tidyjar/api/inputs/family'
+import { z } from 'zod'
 import { giveConsent, resendConsentCode } from '../../service/consent'
-import { createFamily, editFamily } from '../../service/families'
+import { createFamily, editFamily, viewCurrency } from '../../service/families'
 import { viewFamily } from '../../service/family-view'
 import { forAccounts, forMembers, forParents } from '../middleware/guards'
 import { familyReply } from '../replies/family'
@@ -69,4 +70,15 @@ familyRoutes.openapi(
     await resendConsentCode(c.var.caller)
     return c.body(null, 204)
   },
+)
+
+familyRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'get',
+    path: '/family/currency',
+    summary: 'The currency, and whether a ledger entry has fixed it',
+    responses: ok(z.object({ currency: z.string(), fixed: z.boolean() })),
+  }),
+  async (c) => c.json(await viewCurrency(c.var.caller), 200),
 )

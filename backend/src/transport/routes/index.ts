@@ -7,6 +7,7 @@ import { coParentRoutes } from './co-parents'
 import { decisionRoutes } from './decisions'
 import { familyRoutes } from './family'
 import { ledgerRoutes } from './ledger'
+import { meRoutes } from './me'
 import { notificationRoutes } from './notifications'
 import { occurrenceRoutes } from './occurrences'
 import { paymentHandleRoutes } from './payment-handles'
@@ -24,6 +25,7 @@ const RESOURCES = [
   decisionRoutes,
   familyRoutes,
   ledgerRoutes,
+  meRoutes,
   notificationRoutes,
   occurrenceRoutes,
   paymentHandleRoutes,

@@ -21,9 +21,10 @@ export const familyInput = familyFields.extend({
   currency: familyFields.shape.currency.default(DEFAULT_CURRENCY),
 })
 
-export const familyPatch = familyFields
-  .extend({ mediaRetentionDays: z.literal(RETENTION_DAYS) })
-  .partial()
+// Without `enum`, the OpenAPI file would list only the first value.
+const retentionField = z.literal(RETENTION_DAYS).meta({ enum: [...RETENTION_DAYS] })
+
+export const familyPatch = familyFields.extend({ mediaRetentionDays: retentionField }).partial()
 
 export const consentInput = z.object({ code: mailedCodeField })
 

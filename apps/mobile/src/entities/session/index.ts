@@ -1,1 +1,11 @@
-export { useJoin, useMember, useSignIn, useSignOut, useSignUp } from './model/use-session'
+export { typedEmail } from './model/typed-email'
+export {
+  useJoin,
+  useMember,
+  useRequestReset,
+  useResetPassword,
+  useSignIn,
+  useSignOut,
+  useSignOutEverywhere,
+  useSignUp,
+} from './model/use-session'

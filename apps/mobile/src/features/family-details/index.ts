@@ -1,2 +1,2 @@
-export { deviceZone } from './model/options'
+export { deviceZone, zonePlace } from './model/zone-options'
 export { FamilyFields } from './ui/family-fields'

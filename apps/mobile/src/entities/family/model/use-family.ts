@@ -1,6 +1,8 @@
 import {
+  hashKey,
   useMutation,
   useQuery,
+  type QueryFunctionContext,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
@@ -21,14 +23,27 @@ export function useFamily(): Family {
   return family
 }
 
-/** The data is null for a parent who has no family yet. */
+async function loadFamily({ client, queryKey }: QueryFunctionContext): Promise<Family | null> {
+  try {
+    return await dataOf(api.GET('/family'))
+  } catch (error) {
+    if (!hasCode(error, 'NO_FAMILY')) throw error
+    // A parent who has left or been removed keeps none of the family's data on the device.
+    if (client.getQueryData(queryKey))
+      client.removeQueries({ predicate: (query) => query.queryHash !== hashKey(queryKey) })
+    return null
+  }
+}
+
+/** The data is null for a parent who has no family. */
 export function useFamilyQuery(): UseQueryResult<Family | null> {
+  return useQuery({ queryKey: ['family'], queryFn: loadFamily })
+}
+
+export function useIsCurrencyFixed(): UseQueryResult<boolean> {
   return useQuery({
-    queryKey: ['family'],
-    queryFn: () =>
-      dataOf(api.GET('/family')).catch((error: unknown) =>
-        hasCode(error, 'NO_FAMILY') ? null : Promise.reject(error),
-      ),
+    queryKey: ['currency-fixed'],
+    queryFn: async () => (await dataOf(api.GET('/family/currency'))).fixed,
   })
 }
 

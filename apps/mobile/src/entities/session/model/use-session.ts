@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { dataOf } from '@tidyjar/api'
-import type { JoinInput, SignInInput, SignUpInput } from '@tidyjar/api/inputs/auth'
+import type { JoinInput, ResetInput, SignInInput, SignUpInput } from '@tidyjar/api/inputs/auth'
 import { api } from '@/shared/api/client'
 import { currentMember, updateSignIn, type Member, type SignIn } from '@/shared/api/session'
 import { getDeviceId } from '@/shared/lib/device-id'
@@ -24,6 +24,16 @@ export function useSignIn(): UseMutationResult<void, Error, SignInInput> {
   return useMutation({ mutationFn: (body) => dataOf(api.POST('/auth/login', { body })).then(keep) })
 }
 
+export function useRequestReset(): UseMutationResult<undefined, Error, { email: string }> {
+  return useMutation({ mutationFn: (body) => dataOf(api.POST('/auth/forgot-password', { body })) })
+}
+
+export function useResetPassword(): UseMutationResult<void, Error, ResetInput> {
+  return useMutation({
+    mutationFn: (body) => dataOf(api.POST('/auth/reset-password', { body })).then(keep),
+  })
+}
+
 export function useJoin(): UseMutationResult<void, Error, Omit<JoinInput, 'deviceId'>> {
   return useMutation({
     mutationFn: async (input) =>
@@ -40,5 +50,11 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
       await api.POST('/auth/logout').catch(() => undefined)
       await updateSignIn(() => null)
     },
+  })
+}
+
+export function useSignOutEverywhere(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => dataOf(api.DELETE('/me/sign-ins')).then(() => updateSignIn(() => null)),
   })
 }

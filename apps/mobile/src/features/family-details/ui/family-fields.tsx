@@ -1,15 +1,19 @@
 import type { FamilyInput } from '@tidyjar/api/inputs/family'
-import type { ReactNode } from 'react'
-import type { Control } from 'react-hook-form'
+import { useState, type ReactNode } from 'react'
+import { useWatch, type Control } from 'react-hook-form'
 import { t } from '@/shared/i18n'
 import { SelectField, TextField } from '@/shared/ui/form'
-import { CURRENCY_OPTIONS, zoneOptions } from '../model/options'
+import { currencyOptions } from '../model/currency-options'
+import { useZoneOptions } from '../model/zone-options'
 
-export function FamilyFields({
-  control,
-}: {
+interface Props {
   control: Control<FamilyInput, unknown, FamilyInput>
-}): ReactNode {
+  isCurrencyFixed?: boolean
+}
+
+export function FamilyFields({ control, isCurrencyFixed }: Props): ReactNode {
+  const [currencies] = useState(currencyOptions)
+  const zones = useZoneOptions(useWatch({ control, name: 'timeZone' }))
   return (
     <>
       <TextField
@@ -23,14 +27,16 @@ export function FamilyFields({
         control={control}
         name="currency"
         label={t('family.currency')}
-        options={CURRENCY_OPTIONS}
+        hint={t(isCurrencyFixed ? 'family.errors.CURRENCY_FIXED' : 'family.currencyHint')}
+        disabled={isCurrencyFixed}
+        options={currencies}
       />
       <SelectField
         control={control}
         name="timeZone"
         label={t('family.timeZone')}
-        hint={t('family.create.intro')}
-        options={zoneOptions()}
+        hint={t('family.timeZoneHint')}
+        options={zones}
       />
     </>
   )

@@ -1,18 +1,19 @@
 import { DEFAULT_CURRENCY, familyFields } from '@tidyjar/api/inputs/family'
 import { Redirect } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
+import { AccountCard } from '@/entities/account'
 import { useCreateFamily, useFamilyQuery } from '@/entities/family'
-import { useSignOut } from '@/entities/session'
 import { deviceZone, FamilyFields } from '@/features/family-details'
 import { t } from '@/shared/i18n'
 import { useZodForm } from '@/shared/lib/form'
 import { Button } from '@/shared/ui/button'
 import { SubmitButton } from '@/shared/ui/form'
 import { Screen } from '@/shared/ui/screen'
+import { AcceptInviteSheet } from './accept-invite-sheet'
 
 export function CreateFamilyScreen(): ReactNode {
   const family = useFamilyQuery()
-  const signOut = useSignOut()
+  const [hasInvite, setHasInvite] = useState(false)
   const { form, submit } = useZodForm({
     schema: familyFields,
     defaultValues: { name: '', currency: DEFAULT_CURRENCY, timeZone: deviceZone() },
@@ -23,12 +24,18 @@ export function CreateFamilyScreen(): ReactNode {
   const footer = (
     <>
       <SubmitButton control={form.control} label={t('family.create.submit')} onPress={submit} />
-      <Button variant="plain" label={t('auth.signOut.action')} onPress={() => signOut.mutate()} />
+      <Button
+        variant="plain"
+        label={t('coParent.accept.action')}
+        onPress={() => setHasInvite(true)}
+      />
     </>
   )
   return (
     <Screen title={t('family.create.title')} footer={footer}>
       <FamilyFields control={form.control} />
+      <AccountCard />
+      {hasInvite && <AcceptInviteSheet onClose={() => setHasInvite(false)} />}
     </Screen>
   )
 }

@@ -1,7 +1,7 @@
 import { signInInput } from '@tidyjar/api/inputs/auth'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useSignIn } from '@/entities/session'
+import { typedEmail, useSignIn } from '@/entities/session'
 import { t } from '@/shared/i18n'
 import { useZodForm } from '@/shared/lib/form'
 import { Button } from '@/shared/ui/button'
@@ -15,6 +15,12 @@ export function SignInScreen(): ReactNode {
     onSubmit: useSignIn().mutateAsync,
   })
   const { control, setFocus } = form
+
+  function handleForgot(): void {
+    typedEmail.set(form.getValues('email'))
+    router.push('/forgot-password')
+  }
+
   const footer = (
     <>
       <SubmitButton control={control} label={t('auth.signIn.submit')} onPress={submit} />
@@ -41,6 +47,12 @@ export function SignInScreen(): ReactNode {
         label={t('auth.password')}
         {...KEYBOARDS.password}
         onSubmitEditing={submit}
+      />
+      <Button
+        variant="plain"
+        className="-mt-2 self-end"
+        label={t('auth.signIn.forgot')}
+        onPress={handleForgot}
       />
     </Screen>
   )

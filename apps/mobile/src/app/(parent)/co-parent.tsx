@@ -1,0 +1,1 @@
+export { CoParentScreen as default } from '@/pages/co-parent'

@@ -1,0 +1,1 @@
+export { FamilySettingsScreen as default } from '@/pages/family-settings'

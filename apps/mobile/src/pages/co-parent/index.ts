@@ -1,0 +1,1 @@
+export { CoParentScreen } from './ui/co-parent-screen'

@@ -1,0 +1,1 @@
+export { FamilySettingsScreen } from './ui/family-settings-screen'

@@ -1,0 +1,1 @@
+export { MailedNote } from './mailed-note'
