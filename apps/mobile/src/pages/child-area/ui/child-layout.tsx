@@ -4,15 +4,23 @@ import { useMyOccurrences } from '@/entities/occurrence'
 import { useMember } from '@/entities/session'
 import { useUploadQueue } from '@/entities/submission'
 import { useCaptureStartup } from '@/features/capture-proof'
+import { useLiveUpdates } from '@/features/live-updates'
 import { ScreenStack } from '@/shared/ui/screen-stack'
+import { Celebration } from '@/widgets/celebration'
 
 function ChildScreens(): ReactNode {
   useCaptureStartup()
-  return <ScreenStack />
+  return (
+    <>
+      <ScreenStack />
+      <Celebration />
+    </>
+  )
 }
 
 function ChildArea({ childId }: { childId: string }): ReactNode {
   useUploadQueue()
+  useLiveUpdates()
   // Asked for here, so that it loads beside the family and not after it.
   useMyOccurrences(childId)
   return (

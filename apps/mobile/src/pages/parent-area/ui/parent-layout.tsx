@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react'
 import { FamilyGate } from '@/entities/family'
+import { usePushNotices } from '@/entities/notification'
 import { useReviews } from '@/entities/review'
 import { useMember } from '@/entities/session'
+import { useLiveUpdates } from '@/features/live-updates'
 import { ScreenStack } from '@/shared/ui/screen-stack'
 
 function ParentScreens(): ReactNode {
+  useLiveUpdates()
+  usePushNotices()
   // Asked for here, so that it loads beside the family and not after it.
   useReviews()
   return (
