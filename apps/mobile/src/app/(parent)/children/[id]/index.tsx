@@ -1,0 +1,1 @@
+export { ChildDetailScreen as default } from '@/pages/child-detail'

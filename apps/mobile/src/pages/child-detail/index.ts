@@ -1,0 +1,1 @@
+export { ChildDetailScreen } from './ui/child-detail-screen'

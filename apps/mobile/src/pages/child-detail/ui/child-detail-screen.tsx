@@ -1,0 +1,64 @@
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useFamily } from '@/entities/family'
+import { LedgerList } from '@/entities/ledger'
+import { AllowanceCard } from '@/features/edit-allowance'
+import { t } from '@/shared/i18n'
+import { Avatar } from '@/shared/ui/avatar'
+import { Card } from '@/shared/ui/card'
+import { IconButton } from '@/shared/ui/icon-button'
+import { IconTile } from '@/shared/ui/icon-tile'
+import { NotFoundScreen } from '@/shared/ui/not-found'
+import { Row } from '@/shared/ui/row'
+import { Screen } from '@/shared/ui/screen'
+import { Section } from '@/shared/ui/section'
+import { BalanceCard } from './balance-card'
+import { TasksByDay } from './tasks-by-day'
+
+export function ChildDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const child = useFamily().children.find((other) => other.id === id)
+  if (!child) return <NotFoundScreen />
+
+  const name = child.displayName
+  const handleSettings = (): void => router.push(`/children/${id}/settings`)
+  return (
+    <Screen
+      scroll={false}
+      exit="back"
+      title={name}
+      leading={<Avatar person={child} size={40} />}
+      action={
+        <IconButton
+          icon="settings-outline"
+          label={t('childDetail.settings', { name })}
+          className="-mr-2.5"
+          onPress={handleSettings}
+        />
+      }
+    >
+      <LedgerList
+        childId={id}
+        header={
+          <View className="gap-4">
+            {child.deviceIds.length === 0 && (
+              <Card className="bg-primary-tint">
+                <Row
+                  title={t('childDetail.noDevice.title')}
+                  caption={t('childDetail.noDevice.message', { name })}
+                  leading={<IconTile name="phone-portrait" tone="onPrimary" />}
+                  onPress={handleSettings}
+                />
+              </Card>
+            )}
+            <BalanceCard child={child} />
+            <AllowanceCard child={child} />
+            <TasksByDay child={child} />
+            <Section title={t('childDetail.history')} />
+          </View>
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,1 @@
+export { ReviewScreen } from './ui/review-screen'

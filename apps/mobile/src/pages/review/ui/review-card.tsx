@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useFamily } from '@/entities/family'
+import type { Occurrence } from '@/entities/occurrence'
+import { ProofPreview } from '@/entities/proof'
+import { ReviewButtons } from '@/features/decide'
+import { t } from '@/shared/i18n'
+import { useFormat } from '@/shared/lib/format'
+import { useOnline } from '@/shared/lib/use-online'
+import { Avatar } from '@/shared/ui/avatar'
+import { Card } from '@/shared/ui/card'
+import { Chip } from '@/shared/ui/chip'
+import { Text } from '@/shared/ui/text'
+
+interface Props {
+  occurrence: Occurrence
+  onApprove: () => void
+  onReject: () => void
+}
+
+export function ReviewCard({ occurrence, ...handlers }: Props): ReactNode {
+  const format = useFormat()
+  const isOnline = useOnline()
+  const { title, proofId, proofType, submittedAt, dueDate, arrivedLate } = occurrence
+  const child = useFamily().children.find(({ id }) => id === occurrence.childId)
+  if (!child || !submittedAt) return null
+
+  const name = child.displayName
+  const isForAnotherDay = dueDate !== format.dayOf(submittedAt)
+  return (
+    <Card role="group" aria-label={title} className="gap-0 p-0">
+      {proofType !== 'none' && (
+        <View className="aspect-[6/5] w-full overflow-hidden rounded-t-3xl bg-muted">
+          {/* The list reuses cards, and one must never show the picture of the last. */}
+          <ProofPreview
+            key={proofId}
+            proofId={proofId}
+            proofType={proofType}
+            label={t('review.proofLabel', { name, title })}
+          />
+        </View>
+      )}
+      <View className="gap-3 p-4">
+        <View className="flex-row items-center gap-3">
+          <Avatar person={child} size={40} />
+          <View className="flex-1">
+            <Text variant="strong" className="text-lg leading-snug">
+              {title}
+            </Text>
+            <Text variant="caption">
+              {t('review.byline', { name, when: format.instant(submittedAt) })}
+            </Text>
+          </View>
+          <Text variant="strong" className="text-lg">
+            {format.amount(occurrence.rewardCents)}
+          </Text>
+        </View>
+        {(arrivedLate || isForAnotherDay) && (
+          <View className="flex-row flex-wrap gap-2">
+            {arrivedLate && <Chip icon="time" tone="warning" label={t('review.arrivedLate')} />}
+            <Chip
+              icon="calendar"
+              tone="soft"
+              label={t('review.dueOn', { day: format.relativeDay(dueDate) })}
+            />
+          </View>
+        )}
+        <ReviewButtons disabled={!isOnline} {...handlers} />
+      </View>
+    </Card>
+  )
+}
