@@ -5,7 +5,7 @@ process.env.TZ = 'Pacific/Kiritimati'
 
 export default defineConfig({
   test: {
-    include: ['{backend,packages}/**/*.test.ts', 'test/{server,simulation}/**/*.test.ts'],
+    include: ['{backend,packages}/**/*.test.ts', 'test/{app,server,simulation}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -4,6 +4,7 @@ import { usePushNotices } from '@/entities/notification'
 import { useReviews } from '@/entities/review'
 import { useMember } from '@/entities/session'
 import { useLiveUpdates } from '@/features/live-updates'
+import { OpenPayoutQuestion } from '@/features/record-payout'
 import { ScreenStack } from '@/shared/ui/screen-stack'
 
 function ParentScreens(): ReactNode {
@@ -14,6 +15,7 @@ function ParentScreens(): ReactNode {
   return (
     <FamilyGate>
       <ScreenStack />
+      <OpenPayoutQuestion />
     </FamilyGate>
   )
 }

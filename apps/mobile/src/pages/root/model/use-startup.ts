@@ -5,6 +5,7 @@ import { watchConnection } from '@/shared/api/connection'
 import { restoreCache } from '@/shared/api/saved-cache'
 import { restoreServerClock } from '@/shared/api/server-clock'
 import { restoreSignIn } from '@/shared/api/session'
+import { restoreAppearance } from '@/shared/config/appearance'
 import { FONTS } from '@/shared/config/fonts'
 
 void SplashScreen.preventAutoHideAsync()
@@ -15,9 +16,11 @@ export function useStartup(): boolean {
   const [isRestored, setIsRestored] = useState(false)
   const isReady = isRestored && (hasFonts || fontError !== null)
   useEffect(() => {
-    void Promise.allSettled([restoreSignIn().finally(restoreCache), restoreServerClock()]).then(
-      () => setIsRestored(true),
-    )
+    void Promise.allSettled([
+      restoreSignIn().finally(restoreCache),
+      restoreServerClock(),
+      restoreAppearance(),
+    ]).then(() => setIsRestored(true))
   }, [])
   useEffect(() => watchConnection(), [])
   useEffect(() => {
