@@ -228,6 +228,7 @@ CREATE TABLE "sessions" (
 	"parent_id" uuid,
 	"child_id" uuid,
 	"device_id" text,
+	"device_kind" text,
 	"chain_hash" "bytea" NOT NULL,
 	"refresh_hash" "bytea" NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,

@@ -76,6 +76,12 @@ export async function saveDeviceAttempts(
     .where(eq(joinAttempts.deviceHash, store.keys.hash('device', deviceId)))
 }
 
+export async function deleteDeviceAttempts(store: Store, deviceId: string): Promise<void> {
+  await store.db
+    .delete(joinAttempts)
+    .where(eq(joinAttempts.deviceHash, store.keys.hash('device', deviceId)))
+}
+
 export async function deleteAttemptsBefore(store: Store, instant: Date): Promise<void> {
   await store.db.delete(joinAttempts).where(lte(joinAttempts.triedAt, instant))
 }

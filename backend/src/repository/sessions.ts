@@ -1,5 +1,6 @@
-import { and, eq, lte, ne, sql } from 'drizzle-orm'
+import { and, desc, eq, lte, ne, sql } from 'drizzle-orm'
 import { chainOf } from '../crypto/tokens'
+import { publishSignOut } from './changes'
 import { openFamily, type OpenFamily } from './families'
 import { children } from './schema/children'
 import { families, parents } from './schema/families'
@@ -13,7 +14,14 @@ export interface Actor {
   sessionId: string
 }
 
-export type SessionOwner = { parentId: string } | { childId: string; deviceId: string }
+export type Device = Pick<
+  typeof sessions.$inferSelect,
+  'deviceKind' | 'lastUsedAt' | 'createdAt'
+> & { deviceId: string }
+
+export type SessionOwner =
+  | { parentId: string }
+  | { childId: string; deviceId: string; deviceKind?: Device['deviceKind'] }
 
 const actorColumns = {
   role: sql<Actor['role']>`case when ${sessions.parentId} is null then 'child' else 'parent' end`,
@@ -94,11 +102,16 @@ export async function renewSession(
 
 /** Also ends the join code that the device used, which it could otherwise repeat. */
 export async function deleteSession(store: Store, sessionId: string): Promise<void> {
-  const [ended] = await store.db.delete(sessions).where(eq(sessions.id, sessionId)).returning()
-  if (!ended?.childId || !ended.deviceId) return
+  const [ended] = await store.db
+    .delete(sessions)
+    .where(eq(sessions.id, sessionId))
+    .returning({ memberId: actorColumns.id, deviceId: sessions.deviceId })
+  if (!ended) return
+  await publishSignOut(store, ended.memberId)
+  if (!ended.deviceId) return
   await store.db
     .delete(joinCodes)
-    .where(and(eq(joinCodes.childId, ended.childId), eq(joinCodes.deviceId, ended.deviceId)))
+    .where(and(eq(joinCodes.childId, ended.memberId), eq(joinCodes.deviceId, ended.deviceId)))
 }
 
 export async function deleteSessionsIdleSince(store: Store, instant: Date): Promise<void> {
@@ -121,4 +134,27 @@ export async function deleteSessionsOf(
         exceptSessionId ? ne(sessions.id, exceptSessionId) : undefined,
       ),
     )
+  await publishSignOut(store, 'parentId' in owner ? owner.parentId : owner.childId)
+}
+
+/** The most recently used first. */
+export function listDevices(store: Store, childId: string): Promise<Device[]> {
+  const { deviceKind, lastUsedAt, createdAt } = sessions
+  return store.db
+    .select({ deviceId: sql<string>`${sessions.deviceId}`, deviceKind, lastUsedAt, createdAt })
+    .from(sessions)
+    .where(eq(sessions.childId, childId))
+    .orderBy(desc(lastUsedAt))
+}
+
+export async function findDeviceSessionId(
+  store: Store,
+  childId: string,
+  deviceId: string,
+): Promise<string | undefined> {
+  const [row] = await store.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(eq(sessions.childId, childId), eq(sessions.deviceId, deviceId)))
+  return row?.id
 }

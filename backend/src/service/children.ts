@@ -1,30 +1,17 @@
-import { JOIN_CODE_LENGTH } from '@tidyjar/api/inputs/auth'
-import { unusedColor, type ChildInput } from '@tidyjar/api/inputs/child'
-import { after, DAY_MS } from '@tidyjar/dates'
-import { hashSecret, randomCode } from '../crypto/secrets'
+import { unusedColor, type ChildInput, type ChildPatch } from '@tidyjar/api/inputs/child'
+import { hashSecret } from '../crypto/secrets'
 import { notFound, Refusal } from '../domain/refusal'
-import { insertChild, listChildren, type Child } from '../repository/children'
-import { replaceJoinCode } from '../repository/join-codes'
+import { insertChild, listChildren, updateChild, type Child } from '../repository/children'
+import { deleteJoinCode } from '../repository/join-codes'
+import { deleteSessionsOf } from '../repository/sessions'
 import type { ParentContext } from './access'
 import type { FamilyContext } from './context'
+import { issueJoinCode, type FreshCode } from './join-codes'
+import { replanChild } from './planning'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
-
-const JOIN_CODE_MS = 7 * DAY_MS
-
-interface FreshCode {
-  code: string
-  expiresAt: Date
-}
 
 export async function viewChild(context: FamilyContext, childId: string): Promise<Child> {
   return (await listChildren(context, context.calendar.today, childId))[0] ?? notFound()
-}
-
-async function issueJoinCode(change: Change, childId: string): Promise<FreshCode> {
-  await touchChild(change, childId)
-  const fresh = { code: randomCode(JOIN_CODE_LENGTH), expiresAt: after(change.now, JOIN_CODE_MS) }
-  const isUnique = await replaceJoinCode(change, childId, fresh.code, fresh.expiresAt)
-  return isUnique ? fresh : issueJoinCode(change, childId)
 }
 
 export async function addChild(
@@ -51,10 +38,33 @@ export async function addChild(
   })
 }
 
-export function renewJoinCode(context: ParentContext, childId: string): Promise<FreshCode> {
+async function setCollecting(change: Change, childId: string, active: boolean): Promise<void> {
+  await updateChild(change, childId, { active })
+  if (!active) {
+    await deleteSessionsOf(change, { childId })
+    await deleteJoinCode(change, childId)
+  }
+  await replanChild(change, childId)
+  await recordActivity(change, {
+    kind: active ? 'collectingResumed' : 'collectingStopped',
+    childId,
+  })
+}
+
+export async function editChild(
+  context: ParentContext,
+  childId: string,
+  { active, pin, ...profile }: ChildPatch,
+): Promise<Child> {
+  const details = { ...profile, pinHash: pin && (await hashSecret(pin)) }
   return changeFamily(context, async (change) => {
-    const fresh = await issueJoinCode(change, childId)
-    await recordActivity(change, { kind: 'joinCodeMade', childId })
-    return fresh
+    const before = await touchChild(change, childId)
+    if (Object.values(details).some((value) => value !== undefined)) {
+      await updateChild(change, childId, details)
+      await recordActivity(change, { kind: 'childChanged', childId })
+    }
+    if (active !== undefined && active !== before.active)
+      await setCollecting(change, childId, active)
+    return viewChild(change, childId)
   })
 }

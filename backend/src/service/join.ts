@@ -4,6 +4,7 @@ import { afterFailure, lockEnd, type Attempts } from '../domain/lockout'
 import { Refusal } from '../domain/refusal'
 import type { ChildRecord } from '../repository/children'
 import {
+  deleteDeviceAttempts,
   deleteJoinCode,
   findJoinCode,
   lockDeviceAttempts,
@@ -57,7 +58,7 @@ async function announceDevice(change: Change, child: ChildRecord): Promise<void>
 
 async function redeemCode(
   change: Change,
-  { code, pin, deviceId }: JoinInput,
+  { code, pin, deviceId, deviceKind }: JoinInput,
 ): Promise<SignIn | Refusal> {
   // Read again, now under the family's lock.
   const joinCode = await findJoinCode(change, code)
@@ -82,10 +83,10 @@ async function redeemCode(
     }
   }
 
-  await saveDeviceAttempts(change, deviceId, { failedAttempts: 0, lockedUntil: null })
+  await deleteDeviceAttempts(change, deviceId)
   await updateJoinCode(change, child.id, { deviceId })
   if (!joinCode.deviceId) await announceDevice(change, child)
-  return startSession(change, { childId: child.id, deviceId })
+  return startSession(change, { childId: child.id, deviceId, deviceKind })
 }
 
 export async function joinFamily(context: Context, input: JoinInput): Promise<SignIn> {

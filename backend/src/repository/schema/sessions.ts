@@ -1,3 +1,4 @@
+import { DEVICE_KINDS } from '@tidyjar/api/inputs/auth'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core'
 import { children, ofChild } from './children'
@@ -12,6 +13,7 @@ export const sessions = pgTable(
     parentId: uuid().references(() => parents.id, CASCADE),
     childId: uuid().references(() => children.id, CASCADE),
     deviceId: text(),
+    deviceKind: text({ enum: DEVICE_KINDS }),
     chainHash: bytea().notNull().unique('sessions_chain'),
     refreshHash: bytea().notNull(),
     lastUsedAt: timestamp(INSTANT).notNull(),

@@ -5,12 +5,14 @@ import { authRoutes } from './auth'
 import { childRoutes } from './children'
 import { coParentRoutes } from './co-parents'
 import { decisionRoutes } from './decisions'
+import { deviceRoutes } from './devices'
 import { familyRoutes } from './family'
 import { ledgerRoutes } from './ledger'
 import { meRoutes } from './me'
 import { notificationRoutes } from './notifications'
 import { occurrenceRoutes } from './occurrences'
 import { paymentHandleRoutes } from './payment-handles'
+import { privacyRoutes } from './privacy'
 import { proofRoutes } from './proofs'
 import { serverInfoRoutes } from './server-info'
 import { streakRoutes } from './streaks'
@@ -23,12 +25,14 @@ const RESOURCES = [
   childRoutes,
   coParentRoutes,
   decisionRoutes,
+  deviceRoutes,
   familyRoutes,
   ledgerRoutes,
   meRoutes,
   notificationRoutes,
   occurrenceRoutes,
   paymentHandleRoutes,
+  privacyRoutes,
   proofRoutes,
   serverInfoRoutes,
   streakRoutes,

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { pinField } from './auth'
-import { typedText } from './fields'
+import { joinInput, pinField } from './auth'
+import { emailField, typedText } from './fields'
 import { saying } from './issues'
 
 /** The colors that the app offers. White text keeps a contrast of 4.5 on each. */
@@ -34,4 +34,30 @@ export const childInput = z.object({
   pin: pinField.optional(),
 })
 
+export const childPatch = childInput.partial().extend({
+  pin: pinField.nullish().describe('Null removes the PIN'),
+  active: z.boolean().optional().describe('False stops collecting, and true resumes it'),
+})
+
+/** In international form, however it is spaced. `+44 (0)20` has a zero that is not dialed. */
+export const phoneField = z
+  .string()
+  .overwrite((phone) =>
+    phone
+      .normalize('NFKC')
+      .replace(/\(0\)|[\s()./\p{Pd}\p{Cf}]/gu, '')
+      .replace(/^00/, '+'),
+  )
+  .refine((phone) => /^\+[1-9]\d{6,14}$/.test(phone), saying('children.send.phoneProblem'))
+
+export const codeDelivery = z
+  .object({
+    code: joinInput.shape.code,
+    email: emailField.optional(),
+    phone: phoneField.optional(),
+  })
+  .refine(({ email, phone }) => email ?? phone, { ...saying('fields.required'), path: ['email'] })
+
+export type ChildPatch = z.output<typeof childPatch>
+export type CodeDelivery = z.output<typeof codeDelivery>
 export type ChildInput = z.output<typeof childInput>

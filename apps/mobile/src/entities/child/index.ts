@@ -1,3 +1,12 @@
-export { useAddChild, useRenewJoinCode, type Child, type JoinCode } from './model/use-children'
+export {
+  useAddChild,
+  useDeleteChild,
+  useEditChild,
+  useRenewJoinCode,
+  useSendJoinCode,
+  type Child,
+  type JoinCode,
+} from './model/use-children'
+export { useDevices, useSignOutDevice, type Device } from './model/use-devices'
 export { ChildPill } from './ui/child-pill'
 export { ChildPicker } from './ui/child-picker'

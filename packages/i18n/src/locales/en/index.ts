@@ -9,7 +9,9 @@ import coParent from './co-parent.json' with { type: 'json' }
 import common from './common.json' with { type: 'json' }
 import connection from './connection.json' with { type: 'json' }
 import dashboard from './dashboard.json' with { type: 'json' }
+import dataExport from './data-export.json' with { type: 'json' }
 import dateTime from './date-time.json' with { type: 'json' }
+import deletion from './deletion.json' with { type: 'json' }
 import family from './family.json' with { type: 'json' }
 import fields from './fields.json' with { type: 'json' }
 import keypad from './keypad.json' with { type: 'json' }
@@ -39,7 +41,9 @@ export const en = {
   common,
   connection,
   dashboard,
+  dataExport,
   dateTime,
+  deletion,
   family,
   fields,
   keypad,

@@ -13,6 +13,7 @@ const ICONS = {
   use: 'lock-closed',
   keep: 'hourglass',
   rights: 'hand-left',
+  contact: 'mail',
 } as const
 
 export function PrivacyNotice(): ReactNode {

@@ -1,23 +1,44 @@
-import * as Clipboard from 'expo-clipboard'
-import type { ReactNode } from 'react'
-import { Share, View } from 'react-native'
-import { useRenewJoinCode, type Child, type JoinCode } from '@/entities/child'
+import { lazy, Suspense, type ReactNode } from 'react'
+import { View } from 'react-native'
+import type { Child, JoinCode } from '@/entities/child'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
-import { Avatar } from '@/shared/ui/avatar'
+import { useOnline } from '@/shared/lib/use-online'
+import { Banner } from '@/shared/ui/banner'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
+import { IconTile } from '@/shared/ui/icon-tile'
+import { Row } from '@/shared/ui/row'
+import { Spinner } from '@/shared/ui/spinner'
 import { Text } from '@/shared/ui/text'
-import { showError, showToast } from '@/shared/ui/toast'
+import { useJoinCode } from '../model/use-join-code'
+import { ShareButtons } from './share-buttons'
 
-async function copy(code: string): Promise<void> {
-  await Clipboard.setStringAsync(code)
-  showToast({ message: t('children.joinCode.copied') })
-}
+const QrCode = lazy(() => import('./qr-code'))
 
-async function share(code: string): Promise<void> {
-  // Most desktop browsers have no share sheet.
-  await Share.share({ message: t('children.joinCode.shareText', { code }) }).catch(() => copy(code))
+function CodePanel({ code, expiresAt }: JoinCode): ReactNode {
+  const format = useFormat()
+  return (
+    <View className="items-center gap-1 rounded-2xl bg-primary-tint px-2 py-4">
+      <View className="mb-1 min-h-54 justify-center">
+        <Suspense fallback={<Spinner />}>
+          <QrCode text={code} />
+        </Suspense>
+      </View>
+      <Text
+        selectable
+        testID="join-code"
+        variant="title"
+        tone="primary"
+        className="text-center tracking-wider"
+      >
+        {code.replace(/.{4}/, '$&-')}
+      </Text>
+      <Text variant="caption" className="text-center">
+        {t('children.joinCode.validUntil', { day: format.day(format.dayOf(expiresAt), 'short') })}
+      </Text>
+    </View>
+  )
 }
 
 export function JoinCodeCard({
@@ -27,63 +48,29 @@ export function JoinCodeCard({
   child: Child
   firstCode?: JoinCode
 }): ReactNode {
-  const format = useFormat()
-  const renewal = useRenewJoinCode()
-  const joinCode = renewal.data ?? firstCode
+  const isOnline = useOnline()
+  const { joinCode, isUsed, isRenewing, renew } = useJoinCode(child, firstCode)
   const name = child.displayName
   return (
-    <Card className="items-center p-5">
-      <Avatar person={child} size={64} />
-      <Text variant="section" className="text-center">
-        {t('children.joinCode.heading', { name })}
-      </Text>
-      <Text tone="soft" className="text-center">
-        {t(joinCode ? 'children.joinCode.steps' : 'children.joinCode.hidden', { name })}
-      </Text>
-      {joinCode && (
-        <>
-          <View className="items-center gap-1 self-stretch rounded-2xl bg-primary-tint px-2 py-4">
-            <Text
-              selectable
-              testID="join-code"
-              variant="title"
-              tone="primary"
-              className="tracking-widest"
-            >
-              {joinCode.code.replace(/.{4}/, '$&-')}
-            </Text>
-            <Text variant="caption">
-              {t('children.joinCode.validUntil', {
-                day: format.day(format.dayOf(joinCode.expiresAt), 'short'),
-              })}
-            </Text>
-          </View>
-          <View className="flex-row gap-3 self-stretch">
-            <Button
-              small
-              variant="secondary"
-              icon="copy-outline"
-              label={t('children.joinCode.copy')}
-              className="flex-1"
-              onPress={() => copy(joinCode.code)}
-            />
-            <Button
-              small
-              variant="secondary"
-              icon="share-outline"
-              label={t('children.joinCode.share')}
-              className="flex-1"
-              onPress={() => share(joinCode.code)}
-            />
-          </View>
-        </>
+    <Card>
+      <Row
+        leading={<IconTile name="key" />}
+        title={t('children.joinCode.heading', { name })}
+        caption={t(joinCode ? 'children.joinCode.steps' : 'children.joinCode.hidden', { name })}
+      />
+      {isUsed && (
+        <Banner tone="success" icon="checkmark-circle" message={t('children.joinCode.joined')} />
       )}
+      {joinCode && <CodePanel {...joinCode} />}
+      {joinCode && <ShareButtons childId={child.id} code={joinCode.code} />}
       <Button
-        variant={joinCode ? 'plain' : 'primary'}
+        small
+        variant={joinCode ? 'plain' : 'secondary'}
         icon="refresh"
         label={t('children.joinCode.make')}
-        loading={renewal.isPending}
-        onPress={() => renewal.mutate(child.id, { onError: showError })}
+        loading={isRenewing}
+        disabled={!isOnline}
+        onPress={renew}
       />
     </Card>
   )

@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useAddChild } from '@/entities/child'
 import { useFamily } from '@/entities/family'
@@ -10,7 +11,7 @@ import { ConsentStep } from './consent-step'
 import { DetailsStep } from './details-step'
 
 export function AddChildScreen(): ReactNode {
-  const { consentedAt } = useFamily()
+  const { consentedAt, children } = useFamily()
   const { data: added, mutateAsync: addChild } = useAddChild()
   if (!consentedAt) return <ConsentStep />
   if (!added) return <DetailsStep onSubmit={addChild} />
@@ -18,9 +19,21 @@ export function AddChildScreen(): ReactNode {
     <Screen
       exit="close"
       title={t('children.joinCode.title')}
-      footer={<Button label={t('common.done')} onPress={goBack} />}
+      footer={
+        <>
+          <Button
+            icon="add"
+            label={t('children.add.firstTask')}
+            onPress={() => router.replace(`/tasks/new?childId=${added.id}`)}
+          />
+          <Button variant="plain" label={t('common.done')} onPress={goBack} />
+        </>
+      }
     >
-      <JoinCodeCard child={added} firstCode={added.joinCode} />
+      <JoinCodeCard
+        child={children.find(({ id }) => id === added.id) ?? added}
+        firstCode={added.joinCode}
+      />
     </Screen>
   )
 }

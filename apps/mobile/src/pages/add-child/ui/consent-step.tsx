@@ -1,26 +1,20 @@
 import { consentInput } from '@tidyjar/api/inputs/family'
 import type { ReactNode } from 'react'
-import { useGiveConsent, useResendConsentCode } from '@/entities/family'
+import { useGiveConsent } from '@/entities/family'
 import { PrivacyNotice } from '@/entities/server'
 import { t } from '@/shared/i18n'
 import { useZodForm } from '@/shared/lib/form'
-import { Button } from '@/shared/ui/button'
 import { KEYBOARDS, SubmitButton, TextField } from '@/shared/ui/form'
 import { Screen } from '@/shared/ui/screen'
 import { Text } from '@/shared/ui/text'
-import { showError, showToast } from '@/shared/ui/toast'
+import { MailedCodeCard } from './mailed-code-card'
 
 export function ConsentStep(): ReactNode {
-  const resend = useResendConsentCode()
   const { form, submit } = useZodForm({
     schema: consentInput,
     defaultValues: { code: '' },
     onSubmit: useGiveConsent().mutateAsync,
   })
-
-  function handleResend(): void {
-    resend.mutateAsync().then(() => showToast({ message: t('privacy.consent.resent') }), showError)
-  }
 
   const footer = (
     <>
@@ -39,13 +33,8 @@ export function ConsentStep(): ReactNode {
   return (
     <Screen exit="close" title={t('privacy.consent.title')} footer={footer}>
       <Text tone="soft">{t('privacy.consent.intro')}</Text>
+      <MailedCodeCard />
       <PrivacyNotice />
-      <Button
-        variant="plain"
-        label={t('privacy.consent.resend')}
-        loading={resend.isPending}
-        onPress={handleResend}
-      />
     </Screen>
   )
 }

@@ -11,7 +11,9 @@ import { KEYBOARDS, SubmitButton, TextField } from '@/shared/ui/form'
 import { IconTile } from '@/shared/ui/icon-tile'
 import { Screen } from '@/shared/ui/screen'
 import { Text } from '@/shared/ui/text'
+import { deviceKind } from '../model/device-kind'
 import { useLockout } from '../model/use-lockout'
+import { ScanButton } from './scan-button'
 
 const schema = z.object({ code: joinInput.shape.code, pin: blankOr(pinField) })
 
@@ -29,8 +31,15 @@ export function JoinScreen(): ReactNode {
   const { form, submit } = useZodForm({
     schema,
     defaultValues: { code: '', pin: '' },
-    onSubmit: (input) => join.mutateAsync(input).catch(handleRefusal),
+    onSubmit: (input) =>
+      join.mutateAsync({ ...input, deviceKind: deviceKind() }).catch(handleRefusal),
   })
+
+  function handleScan(code: string): void {
+    form.setValue('code', code)
+    submit()
+  }
+
   const isLocked = minutesLeft > 0
   const shared = {
     control: form.control,
@@ -68,6 +77,7 @@ export function JoinScreen(): ReactNode {
           {...KEYBOARDS.digits}
         />
       )}
+      {!needsPin && !isLocked && <ScanButton onScan={handleScan} />}
       {isLocked && (
         <Banner tone="danger" icon="time" message={t('auth.join.locked', { count: minutesLeft })} />
       )}

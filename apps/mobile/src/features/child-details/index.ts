@@ -1,0 +1,1 @@
+export { ChildFields, childFieldsSchema } from './ui/child-fields'

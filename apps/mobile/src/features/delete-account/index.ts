@@ -1,0 +1,1 @@
+export { DeleteAccountSheet } from './ui/delete-account-sheet'

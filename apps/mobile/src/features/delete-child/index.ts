@@ -1,0 +1,1 @@
+export { DeleteChildSheet } from './ui/delete-child-sheet'

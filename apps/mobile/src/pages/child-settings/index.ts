@@ -1,0 +1,1 @@
+export { ChildSettingsScreen } from './ui/child-settings-screen'

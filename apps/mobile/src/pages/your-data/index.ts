@@ -1,0 +1,1 @@
+export { YourDataScreen } from './ui/your-data-screen'
