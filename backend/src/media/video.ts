@@ -50,7 +50,6 @@ function openVideo(file: SealedFile): Input {
 async function measure(input: Input): Promise<number> {
   for (const track of await input.getTracks()) {
     const { packetCount } = await track.computePacketStats(MAX_PACKETS)
-    if (packetCount === 0 && track.isVideoTrack()) refuseAsNoVideo()
     if (packetCount >= MAX_PACKETS) return Infinity
   }
   return (await input.computeDuration()) - Math.max(await input.getFirstTimestamp(), 0)
@@ -81,6 +80,12 @@ async function* copyTracks(input: Input, format: OutputFormat): AsyncGenerator<W
   await copying
 }
 
+/** A track without one whole key frame is copied without an error, as nothing at all. */
+async function checkHasPicture(copy: SealedFile): Promise<void> {
+  const input = openVideo(copy)
+  if (!(await input.getPrimaryVideoTrack().finally(() => input.dispose()))) refuseAsNoVideo()
+}
+
 export async function cleanVideo(
   upload: SealedFile,
   draft: FileSlot,
@@ -98,8 +103,10 @@ export async function cleanVideo(
       (await track.getCodec()) === 'vp8'
         ? new WebMOutputFormat()
         : new Mp4OutputFormat({ fastStart: false })
+    const file = await writePatched(draft, slot, copyTracks(input, format))
+    await checkHasPicture(file)
     return {
-      file: await writePatched(draft, slot, copyTracks(input, format)),
+      file,
       contentType: format.mimeType,
       durationSec: Math.min(Math.max(Math.round(durationSec), 1), MAX_VIDEO_SEC),
     }
