@@ -61,7 +61,7 @@ export async function makeVideo(
 
   const output = new Output({ format, target: new BufferTarget() })
   const source = new EncodedVideoPacketSource(codec)
-  output.addVideoTrack(source, { frameRate, rotation })
+  output.addVideoTrack(source, { frameRate, rotation, name: 'Back camera' })
   output.setMetadataTags(tags)
   await output.start()
   for (let index = 0; index < frameCount; index++) {

@@ -5,6 +5,8 @@ import type { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import type { MediaStore } from './media-store'
 
+const BUFFER_BYTES = 512 * 1024
+
 export function createFolderStore(folder: string): MediaStore {
   // Subfolders keep any one directory from holding millions of files.
   const pathOf = (key: string): string => join(folder, key.slice(0, 2), key)
@@ -13,14 +15,14 @@ export function createFolderStore(folder: string): MediaStore {
     async put(key, content): Promise<void> {
       await mkdir(dirname(pathOf(key)), { recursive: true, mode: 0o700 })
       try {
-        await pipeline(content, createWriteStream(pathOf(key), { flush: true, mode: 0o600 }))
+        await pipeline(content, createWriteStream(pathOf(key), { flush: true, mode: 0o600, highWaterMark: BUFFER_BYTES }))
       } catch (error) {
         await remove(key)
         throw error
       }
     },
     async read(key, start, end): Promise<Readable> {
-      return (await open(pathOf(key))).createReadStream({ start, end })
+      return (await open(pathOf(key))).createReadStream({ start, end, highWaterMark: BUFFER_BYTES })
     },
     remove,
   }

@@ -7,6 +7,7 @@ import type { MediaStore } from './media-store'
 const CHUNK_BYTES = 256 * 1024
 const TAG_BYTES = 16
 const SEALED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES
+const CACHED_CHUNKS = 16
 
 export type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>
 
@@ -24,6 +25,10 @@ export interface SealedFile extends FileSlot {
 
 /** The store failed, as on a full disk. Nothing is wrong with the file itself. */
 export class StorageFailure extends Error {}
+
+function indexOf(position: number): number {
+  return Math.floor(position / CHUNK_BYTES)
+}
 
 /** The index and the flag make a moved, dropped or appended chunk fail its check. */
 function nonceOf(index: number, isLast: boolean): Buffer {
@@ -97,7 +102,6 @@ export async function* readSealed(
   end = file.sizeBytes - 1,
 ): AsyncGenerator<Buffer> {
   if (end < start) return
-  const indexOf = (position: number): number => Math.floor(position / CHUNK_BYTES)
   let index = indexOf(start)
   try {
     const sealed = await file.store.read(
@@ -119,4 +123,22 @@ export async function* readSealed(
     throw new StorageFailure('A stored file is missing or damaged', { cause })
   }
   if (index <= indexOf(end)) throw new StorageFailure('A stored file is cut short')
+}
+
+/** For many small reads, each up to but without `end`, which would open each chunk many times. */
+export function randomAccess(file: SealedFile): (start: number, end: number) => Promise<Buffer> {
+  const recent: { index: number; chunk: Buffer }[] = []
+  return async (start, end) => {
+    const bytes = Buffer.alloc(end - start)
+    for (let index = indexOf(start); index <= indexOf(end - 1); index++) {
+      const offset = index * CHUNK_BYTES
+      const cached = recent.find((entry) => entry.index === index)
+      const chunks = cached ? [cached.chunk] : readSealed(file, offset, offset + CHUNK_BYTES - 1)
+      for await (const chunk of chunks) {
+        chunk.copy(bytes, Math.max(offset - start, 0), Math.max(start - offset, 0))
+        if (!cached && recent.unshift({ index, chunk }) > CACHED_CHUNKS) recent.pop()
+      }
+    }
+    return bytes
+  }
 }

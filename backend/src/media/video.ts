@@ -11,13 +11,19 @@ import {
   StreamTarget,
   WEBM,
   WebMOutputFormat,
+  type AudioSource,
+  type AudioTrackMetadata,
+  type OutputAudioTrack,
   type OutputFormat,
+  type OutputVideoTrack,
   type StreamTargetChunk,
+  type VideoSource,
+  type VideoTrackMetadata,
 } from 'mediabunny'
 import { badFile, fileTooLarge } from '../domain/proof'
 import { Refusal } from '../domain/refusal'
 import { writePatched, type Write } from './patched-file'
-import { readSealed, StorageFailure, type FileSlot, type SealedFile } from './sealed-file'
+import { randomAccess, StorageFailure, type FileSlot, type SealedFile } from './sealed-file'
 
 /** A minute of slow motion has 14,400 frames. Each packet costs memory until the copy ends. */
 const MAX_PACKETS = 20_000
@@ -37,11 +43,8 @@ function refuseAsNoVideo(): never {
 function openVideo(file: SealedFile): Input {
   const source = new CustomSource({
     getSize: () => file.sizeBytes,
-    read: (start, end) => ReadableStream.from(readSealed(file, start, end - 1)),
-    prefetchProfile: 'fileSystem',
-    maxCacheSize: 2 * MEGABYTE,
-    // A failed read ahead matters only if those bytes are needed, and then it is tried again.
-    handleUnhandledError: () => undefined,
+    read: randomAccess(file),
+    maxCacheSize: 0,
   })
   return new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] })
 }
@@ -55,6 +58,17 @@ async function measure(input: Input): Promise<number> {
   return (await input.computeDuration()) - Math.max(await input.getFirstTimestamp(), 0)
 }
 
+/** A conversion copies each track's name even with `tags: {}`, and cameras put theirs there. */
+class NamelessOutput extends Output {
+  override addVideoTrack(source: VideoSource, metadata?: VideoTrackMetadata): OutputVideoTrack {
+    return super.addVideoTrack(source, { ...metadata, name: undefined })
+  }
+
+  override addAudioTrack(source: AudioSource, metadata?: AudioTrackMetadata): OutputAudioTrack {
+    return super.addAudioTrack(source, { ...metadata, name: undefined })
+  }
+}
+
 /** Moves the picture and the sound, as they are encoded, into a container with no tags. */
 async function* copyTracks(input: Input, format: OutputFormat): AsyncGenerator<Write> {
   let fail: (error: unknown) => void
@@ -63,7 +77,7 @@ async function* copyTracks(input: Input, format: OutputFormat): AsyncGenerator<W
   })
   const conversion = await Conversion.init({
     input,
-    output: new Output({ format, target: new StreamTarget(writes.writable) }),
+    output: new NamelessOutput({ format, target: new StreamTarget(writes.writable) }),
     tracks: 'primary',
     copy: { mode: 'forced', shiftTolerance: Infinity },
     tags: {},

@@ -64,14 +64,14 @@ export function AdjustmentForm({ child, onClose, children }: Props): ReactNode {
           value={direction}
           onChange={setDirection}
         />
+      </AmountKeypad>
         <TextField
           control={control}
           name="note"
           label={t('ledger.adjust.note')}
-          placeholder={t('ledger.adjust.notePlaceholder', { name })}
+          placeholder={t('ledger.adjust.notePlaceholder')}
           onSubmitEditing={submit}
         />
-      </AmountKeypad>
       <SubmitButton control={control} label={t('ledger.adjust.submit')} onPress={submit} />
     </Sheet>
   )

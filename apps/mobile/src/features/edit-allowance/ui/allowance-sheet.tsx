@@ -13,8 +13,8 @@ import { Segmented } from '@/shared/ui/segmented'
 import { Sheet } from '@/shared/ui/sheet'
 import { showToast } from '@/shared/ui/toast'
 import { Toggle } from '@/shared/ui/toggle'
+import { WeekdayPicker } from '@/shared/ui/weekday-picker'
 import { allowanceSchema, allowanceValues } from '../model/allowance-form'
-import { PaydayPicker } from './payday-picker'
 
 interface Props {
   child: Child
@@ -50,7 +50,7 @@ export function AllowanceSheet({ child, rule, onClose }: Props): ReactNode {
         name="amountCents"
         caption={t(enabled.value ? `allowance.once.${frequency.value}` : 'allowance.off')}
         onSubmit={submit}
-      >
+      />
         <Segmented
           label={t('allowance.frequency')}
           options={FREQUENCIES.map((value) => ({
@@ -61,7 +61,7 @@ export function AllowanceSheet({ child, rule, onClose }: Props): ReactNode {
           onChange={frequency.onChange}
         />
         {frequency.value === 'weekly' ? (
-          <PaydayPicker value={weekday.value} onChange={weekday.onChange} />
+          <WeekdayPicker label={t('allowance.weekday')} value={weekday.value} onPress={weekday.onChange} />
         ) : (
           <TextField
             selectTextOnFocus
@@ -73,7 +73,6 @@ export function AllowanceSheet({ child, rule, onClose }: Props): ReactNode {
           />
         )}
         <Toggle label={t('allowance.enabled')} value={enabled.value} onChange={enabled.onChange} />
-      </AmountKeypad>
       <SubmitButton control={control} label={t('allowance.save')} onPress={submit} />
     </Sheet>
   )

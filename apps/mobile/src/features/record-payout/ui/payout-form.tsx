@@ -60,6 +60,7 @@ export function PayoutForm({ child, onClose, children }: Props): ReactNode {
           value={method}
           onChange={setMethod}
         />
+      </AmountKeypad>
         {method === 'cash' && (
           <TextField
             control={control}
@@ -80,7 +81,6 @@ export function PayoutForm({ child, onClose, children }: Props): ReactNode {
             onSubmitEditing={submit}
           />
         )}
-      </AmountKeypad>
       <SubmitButton
         control={control}
         icon={method === 'cash' ? 'cash-outline' : 'open-outline'}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useAllowances } from '@/entities/allowance'
 import { useFamily } from '@/entities/family'
 import { AllowanceCard } from '@/features/edit-allowance'
+import { StreakRulesSection } from '@/features/edit-streak-rules'
 import { t } from '@/shared/i18n'
 import { Avatar } from '@/shared/ui/avatar'
 import { Columns } from '@/shared/ui/columns'
@@ -38,6 +39,7 @@ export function AllowanceScreen(): ReactNode {
       <Section title={t('ledger.kinds.allowance')}>
         <QueryState query={useAllowances()}>{() => <Allowances />}</QueryState>
       </Section>
+      <StreakRulesSection />
     </Screen>
   )
 }

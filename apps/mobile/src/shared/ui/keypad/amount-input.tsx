@@ -32,7 +32,6 @@ export function AmountInput({ value, notation, ...input }: Props): ReactNode {
           {value || '0'}
         </Text>
         <Input
-          autoFocus
           aria-label={t('keypad.amount')}
           inputMode="none"
           autoComplete="off"
@@ -41,7 +40,7 @@ export function AmountInput({ value, notation, ...input }: Props): ReactNode {
           value={value}
           className={twMerge(
             type,
-            'absolute inset-0 min-h-0 rounded-none border-0 bg-transparent p-0',
+            'absolute inset-0 min-h-0 rounded-none border-0 bg-transparent p-0 web:selection:bg-primary-tint',
           )}
           {...input}
         />

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
 import { View, type TextInput } from 'react-native'
 import { useFormat } from '../../lib/format'
@@ -8,14 +8,17 @@ import { AmountInput } from './amount-input'
 import { Keys } from './keys'
 import { afterKey, notationOf } from './notation'
 
+// A browser would scroll to the field, which moves a sheet that is still sliding in.
+const IN_PLACE = { preventScroll: true }
+
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>
   name: FieldPath<Values>
   /** The line under the amount. An error takes its place. */
   caption: string
   captionTone?: Tone
-  /** The form's other fields, which go between the amount and the keys. */
-  children: ReactNode
+  /** Goes between the amount and the keys. */
+  children?: ReactNode
   onSubmit: () => void
 }
 
@@ -32,7 +35,8 @@ export function AmountKeypad<Values extends FieldValues, Output>({
     field,
     fieldState: { error },
   } = useController({ control, name })
-  const input = useRef<TextInput>(null)
+  const input = useRef<TextInput & { focus: (options: typeof IN_PLACE) => void }>(null)
+  useEffect(() => input.current?.focus(IN_PLACE), [])
   const [lastTyped, setLastTyped] = useState('')
   // Typing replaces an amount that the form filled in.
   const isFilledIn = field.value !== lastTyped
@@ -44,7 +48,7 @@ export function AmountKeypad<Values extends FieldValues, Output>({
 
   function handleKey(key: string): void {
     handleText(afterKey(isFilledIn && key !== 'erase' ? '' : field.value, key, notation))
-    input.current?.focus()
+    input.current?.focus(IN_PLACE)
   }
 
   return (

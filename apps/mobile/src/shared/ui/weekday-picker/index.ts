@@ -1,0 +1,1 @@
+export { WeekdayPicker } from './weekday-picker'
