@@ -9,17 +9,26 @@ test("check 2: a join code opens that child's empty My Tasks", async ({ server, 
   await makeTask(parent, [child])
   const theo = await parent.post('/children', { displayName: 'Theo' })
   const page = await joinAsChild(await openDevice(), parent, theo)
-  for (const shown of ['Hi, Theo', 'No tasks today', '$0.00', 'Your parents can see what you send.'])
+  for (const shown of [
+    'Hi, Theo',
+    'No tasks today',
+    '$0.00',
+    'Your parents can see what you send.',
+  ])
     await expect(text(page, shown)).toBeVisible()
 })
 
-test("a tablet on Tokyo time follows the family's day, from late to sent to rejected", async ({ server, openDevice }) => {
+test("a tablet on Tokyo time follows the family's day, from late to sent to rejected", async ({
+  server,
+  openDevice,
+}) => {
   const { parent, child } = await makeFamily(server)
   await makeTask(parent, [child], { recurrence: 'once', dueTime: '14:00', notes: 'Pillow on top' })
   await makeTask(parent, [child], { title: 'Dishes', startDate: TUESDAY, dueTime: '19:00' })
   await server.goTo(MONDAY, '15:00')
   const page = await joinAsChild(await openDevice({ timezoneId: 'Asia/Tokyo' }), parent, child)
-  for (const shown of ['Monday', 'Late', 'Pillow on top', 'Still to earn today']) await expect(text(page, shown)).toBeVisible()
+  for (const shown of ['Monday', 'Late', 'Pillow on top', 'Still to earn today'])
+    await expect(text(page, shown)).toBeVisible()
   await expect(text(page, 'Dishes')).toBeHidden()
 
   await button(page, 'I did it: Make your bed').click()

@@ -5,7 +5,10 @@ import { goOffline, savedCaches } from './support/offline'
 import { button, field, joinAsChild, signInAsParent, tab, text } from './support/steps'
 import { DAY_MS } from '@tidyjar/dates'
 
-test("a child's app opens offline on the right day's tasks, also after midnight", async ({ server, openDevice }) => {
+test("a child's app opens offline on the right day's tasks, also after midnight", async ({
+  server,
+  openDevice,
+}) => {
   const { parent, child } = await makeFamily(server)
   await makeTask(parent, [child], { title: 'Trash', recurrence: 'once' })
   await makeTask(parent, [child], { title: 'Dishes', recurrence: 'once', startDate: TUESDAY })
@@ -33,7 +36,10 @@ test("a child's app opens offline on the right day's tasks, also after midnight"
   await expect(text(page, 'Offline')).toBeHidden()
 })
 
-test("a parent reads saved data offline, and can't change it until the server is back", async ({ server, openDevice }) => {
+test("a parent reads saved data offline, and can't change it until the server is back", async ({
+  server,
+  openDevice,
+}) => {
   const { parent, child } = await makeFamily(server)
   await makeTask(parent, [child], { rewardCents: 325 })
   await parent.post(`/occurrences/${(await submitNext(child)).id}/approve`)
@@ -59,7 +65,10 @@ test("a parent reads saved data offline, and can't change it until the server is
 })
 
 for (const how of ['on the device', 'by a parent']) {
-  test(`the cache is unreadable, and a sign-out ${how} wipes it`, async ({ server, openDevice }) => {
+  test(`the cache is unreadable, and a sign-out ${how} wipes it`, async ({
+    server,
+    openDevice,
+  }) => {
     const { parent } = await makeFamily(server, { names: [] })
     const child = await parent.post('/children', { displayName: 'Maya-Rose' })
     await makeTask(parent, [child])

@@ -13,7 +13,10 @@ async function save(page: Page, label = 'Save task') {
   await expect(field(page, 'Title')).toBeHidden()
 }
 
-test('a daily photo chore for three children takes six taps and one typed field', async ({ server, openDevice }) => {
+test('a daily photo chore for three children takes six taps and one typed field', async ({
+  server,
+  openDevice,
+}) => {
   const { parent, children } = await makeFamily(server, { names: ['Maya', 'Theo', 'Ivy'] })
   const page = await signInAsParent(await openDevice(), parent)
 
@@ -25,7 +28,9 @@ test('a daily photo chore for three children takes six taps and one typed field'
   await save(page)
 
   for (const child of children) {
-    expect(await occurrencesOf(child, TUESDAY)).toMatchObject([{ title: 'Walk the dog', icon: 'paw', proofType: 'photo', rewardCents: 100 }])
+    expect(await occurrencesOf(child, TUESDAY)).toMatchObject([
+      { title: 'Walk the dog', icon: 'paw', proofType: 'photo', rewardCents: 100 },
+    ])
   }
 })
 
@@ -38,7 +43,8 @@ test('a parent creates, edits, archives and restores a task', async ({ server, o
   await field(page, 'Reward (USD)').fill('500.01')
   await page.getByLabel('Due by', { exact: true }).press('6')
   await button(page, 'Save task').click()
-  for (const problem of ['Fill this in.', 'The most is $500.00.', /^Use a time/]) await expect(text(page, problem)).toBeVisible()
+  for (const problem of ['Fill this in.', 'The most is $500.00.', /^Use a time/])
+    await expect(text(page, problem)).toBeVisible()
 
   await field(page, 'Title').fill('Practice')
   await field(page, 'Reward (USD)').fill('2,5')
@@ -80,7 +86,10 @@ test('a parent creates, edits, archives and restores a task', async ({ server, o
   expect(await occurrencesOf(child)).toMatchObject([{ status: 'todo' }])
 })
 
-test('a task saved at bedtime can start tomorrow, and a past one-off can be set again', async ({ server, openDevice }) => {
+test('a task saved at bedtime can start tomorrow, and a past one-off can be set again', async ({
+  server,
+  openDevice,
+}) => {
   const { parent, child } = await makeFamily(server)
   await makeTask(parent, [child], { title: 'Wash the car', recurrence: 'once' })
   await parent.post(`/occurrences/${(await submitNext(child)).id}/approve`)

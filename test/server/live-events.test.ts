@@ -36,7 +36,11 @@ test("parents hear of their family's changes, and a child only of its own", asyn
   const { parent, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
   const [maya, theo] = [children[0]!, children[1]!]
   const others = await makeFamily(server)
-  const [toParent, toMaya, toOthers] = [await listen(parent), await listen(maya), await listen(others.parent)]
+  const [toParent, toMaya, toOthers] = [
+    await listen(parent),
+    await listen(maya),
+    await listen(others.parent),
+  ]
 
   await makeTask(parent, [theo])
   expect(await toParent()).toEqual(changeOf(theo))
@@ -55,7 +59,11 @@ test("signing out ends that sign-in's stream and no other", async () => {
   const { parent, child } = await makeFamily(server)
   const login = { email: parent.email, password: PASSWORD }
   const laptop = new Client(server.url, await new Client(server.url).post('/auth/login', login))
-  const [toPhone, toLaptop, toChild] = [await listen(parent), await listen(laptop), await listen(child)]
+  const [toPhone, toLaptop, toChild] = [
+    await listen(parent),
+    await listen(laptop),
+    await listen(child),
+  ]
 
   await laptop.post('/auth/logout')
   expect(await toLaptop()).toBeNull()

@@ -13,7 +13,8 @@ const server = useServer()
 async function familyWithPhoto() {
   const { parent, child } = await familyWithProofTask(server, 'photo')
   const { id, proofId } = await submitWithPhoto(child)
-  const decide = (verb: string) => parent.post(`/occurrences/${id}/${verb}`, { reason: 'Bed not made' })
+  const decide = (verb: string) =>
+    parent.post(`/occurrences/${id}/${verb}`, { reason: 'Bed not made' })
   return { parent, child, proofId, decide }
 }
 
@@ -112,9 +113,17 @@ test('a dump of the database and the media folder shows no name, title or pictur
     "select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname !~ '^(pg_|information_)'",
   )
   let dump = ''
-  for (const { name } of tables) dump += JSON.stringify(await server.sql(`select t::text from ${name} t`))
+  for (const { name } of tables)
+    dump += JSON.stringify(await server.sql(`select t::text from ${name} t`))
   expect(dump).toContain(proofId)
-  for (const secret of ['Maya', 'Riveras', 'Make your bed', 'Bed not made', 'push token', parent.email]) {
+  for (const secret of [
+    'Maya',
+    'Riveras',
+    'Make your bed',
+    'Bed not made',
+    'push token',
+    parent.email,
+  ]) {
     expect(dump).not.toContain(secret)
     expect(dump).not.toContain(Buffer.from(secret).toString('hex'))
   }

@@ -1,5 +1,12 @@
 import { randomBytes } from 'node:crypto'
-import { ALL_FORMATS, BufferSource, Input, MovOutputFormat, Mp4OutputFormat, WebMOutputFormat } from 'mediabunny'
+import {
+  ALL_FORMATS,
+  BufferSource,
+  Input,
+  MovOutputFormat,
+  Mp4OutputFormat,
+  WebMOutputFormat,
+} from 'mediabunny'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
 import { refusal } from '../support/client'
@@ -8,7 +15,8 @@ import { useServer } from '../support/use-server'
 
 const server = useServer()
 
-const openVideo = (file: Buffer) => new Input({ source: new BufferSource(file), formats: ALL_FORMATS })
+const openVideo = (file: Buffer) =>
+  new Input({ source: new BufferSource(file), formats: ALL_FORMATS })
 
 test('a photo comes out upright and without its tags', async () => {
   const { parent, occurrence, upload } = await familyWithProofTask(server, 'photo')
@@ -18,7 +26,9 @@ test('a photo comes out upright and without its tags', async () => {
     .toBuffer()
   expect(onItsSide.includes('PhoneMaker')).toBe(true)
 
-  const { body: proof } = await upload(Buffer.concat([onItsSide, Buffer.from('PhoneMaker trailer')]))
+  const { body: proof } = await upload(
+    Buffer.concat([onItsSide, Buffer.from('PhoneMaker trailer')]),
+  )
 
   expect(proof).toEqual({
     id: expect.any(String),
@@ -40,7 +50,9 @@ test('PNG and WebP become JPEG, and ten previews of pure noise fit in 1 MB', asy
   const { parent, upload } = await familyWithProofTask(server, 'photo')
   const raw = { width: 1000, height: 1000, channels: 3 } as const
   for (const format of ['png', 'webp'] as const) {
-    const { body } = await upload(await sharp(randomBytes(3e6), { raw }).toFormat(format).toBuffer())
+    const { body } = await upload(
+      await sharp(randomBytes(3e6), { raw }).toFormat(format).toBuffer(),
+    )
     const preview = await parent.get(`/proofs/${body.id}/preview`)
     expect((await sharp(preview).metadata()).format).toBe('jpeg')
     expect(10 * preview.length).toBeLessThanOrEqual(900_000)
@@ -70,7 +82,9 @@ test('a photo may have exactly 10 MB', async () => {
   const { upload } = await familyWithProofTask(server, 'photo')
   const padded = async (sizeBytes: number) => Buffer.concat([await makePhoto()], sizeBytes)
   expect(await upload(await padded(10 * 1024 ** 2))).toMatchObject({ status: 201 })
-  expect(await upload(await padded(10 * 1024 ** 2 + 1))).toMatchObject(refusal(413, 'FILE_TOO_LARGE'))
+  expect(await upload(await padded(10 * 1024 ** 2 + 1))).toMatchObject(
+    refusal(413, 'FILE_TOO_LARGE'),
+  )
 })
 
 test('a video keeps its frames and rotation, and loses its location and camera', async () => {
@@ -118,7 +132,10 @@ test('a video counts as 60 s until it reaches 61, whatever its header says', asy
 
 test('a file that is no whole video is refused, and leaves nothing', async () => {
   const { upload } = await familyWithProofTask(server, 'video')
-  const mp4 = await makeVideo(0.1, { codec: 'avc', format: new Mp4OutputFormat({ fastStart: false }) })
+  const mp4 = await makeVideo(0.1, {
+    codec: 'avc',
+    format: new Mp4OutputFormat({ fastStart: false }),
+  })
   const cutOff = mp4.subarray(0, mp4.indexOf('moov'))
   const noKeyFrame = Buffer.from(mp4)
   noKeyFrame[mp4.indexOf(0x65, mp4.indexOf('mdat'))] = 0x41
@@ -147,7 +164,10 @@ test('a range gives exactly those bytes', async () => {
     ['-10', sizeBytes - 10, sizeBytes - 1],
   ] as const) {
     const { status, headers, body } = await read(`bytes=${range}`)
-    expect([status, headers.get('content-range')]).toEqual([206, `bytes ${start}-${end}/${sizeBytes}`])
+    expect([status, headers.get('content-range')]).toEqual([
+      206,
+      `bytes ${start}-${end}/${sizeBytes}`,
+    ])
     expect(body.equals(whole.body.subarray(start, end + 1))).toBe(true)
   }
   const past = await read(`bytes=${sizeBytes}-`)

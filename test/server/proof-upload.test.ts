@@ -32,7 +32,9 @@ function beginUpload(child: Client, occurrenceId: string, start: Buffer, headers
     },
   })
   const part = '--cut\r\nContent-Disposition: form-data; name='
-  upload.write(`${part}"occurrenceId"\r\n\r\n${occurrenceId}\r\n${part}"file"; filename="a"\r\n\r\n`)
+  upload.write(
+    `${part}"occurrenceId"\r\n\r\n${occurrenceId}\r\n${part}"file"; filename="a"\r\n\r\n`,
+  )
   upload.write(start)
   const reply = new Promise((resolve) => {
     upload.on('error', resolve).on('response', async (response) => {
@@ -83,7 +85,9 @@ test('a body that is not the form gets a message that says what to send', async 
   fileFirst.delete('occurrenceId')
   fileFirst.set('occurrenceId', occurrence.id)
   for (const body of [undefined, {}, noFile, fileFirst, proofForm('no id', photo)])
-    expect(await child.send('POST', '/proofs', body)).toMatchObject(refusal(422, 'MALFORMED_UPLOAD'))
+    expect(await child.send('POST', '/proofs', body)).toMatchObject(
+      refusal(422, 'MALFORMED_UPLOAD'),
+    )
   for (const type of ['multipart/form-data', 'multipart/form-data; boundary=cut']) {
     for (const body of ['', 'words'])
       expect((await child.send('POST', '/proofs', body, { 'content-type': type })).status).toBe(422)

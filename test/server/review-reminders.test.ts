@@ -15,7 +15,8 @@ async function familyWithTasks(count: number) {
 async function remindersBy(time: string) {
   await server.goTo(MONDAY, time)
   // The worker may have taken a mail just before the clock's own delivery looked.
-  const due = () => server.sql('select from queued_mail where send_at <= $1', [server.runtime.clock.now()])
+  const due = () =>
+    server.sql('select from queued_mail where send_at <= $1', [server.runtime.clock.now()])
   await expect.poll(due, { timeout: 10_000 }).toEqual([])
   return server.outbox.items.filter(({ text }) => text.includes('https://tidyjar.test/review'))
 }
@@ -57,7 +58,11 @@ test('each parent has their own settings', async () => {
   const defaults = { emailEnabled: true, pushEnabled: true, pushToken: null }
   await parent.patch('/me/notifications', { pushToken: 'token' })
   await parent.patch('/me/notifications', { emailEnabled: false })
-  expect(await parent.patch('/me/notifications', {})).toEqual({ ...defaults, emailEnabled: false, pushToken: 'token' })
+  expect(await parent.patch('/me/notifications', {})).toEqual({
+    ...defaults,
+    emailEnabled: false,
+    pushToken: 'token',
+  })
   expect(await coParent.get('/me/notifications')).toEqual(defaults)
 
   await submitNext(child)

@@ -43,7 +43,13 @@ interface VideoOptions {
 /** A WebM that really plays. It needs no video encoder, since a lossy WebP holds a VP8 key frame. */
 export async function makeVideo(
   durationSec: number,
-  { codec = 'vp8', sizeBytes = 0, format = new WebMOutputFormat(), rotation, tags = {} }: VideoOptions = {},
+  {
+    codec = 'vp8',
+    sizeBytes = 0,
+    format = new WebMOutputFormat(),
+    rotation,
+    tags = {},
+  }: VideoOptions = {},
 ): Promise<Buffer> {
   const [codedWidth, codedHeight, frameRate] = [320, 240, 10]
   const frameCount = Math.round(durationSec * frameRate)

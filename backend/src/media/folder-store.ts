@@ -15,7 +15,10 @@ export function createFolderStore(folder: string): MediaStore {
     async put(key, content): Promise<void> {
       await mkdir(dirname(pathOf(key)), { recursive: true, mode: 0o700 })
       try {
-        await pipeline(content, createWriteStream(pathOf(key), { flush: true, mode: 0o600, highWaterMark: BUFFER_BYTES }))
+        await pipeline(
+          content,
+          createWriteStream(pathOf(key), { flush: true, mode: 0o600, highWaterMark: BUFFER_BYTES }),
+        )
       } catch (error) {
         await remove(key)
         throw error

@@ -25,7 +25,10 @@ test('any range reads back as written, also at the edges of chunks', async () =>
     .map(([chunks, offset]) => Math.max(chunks * CHUNK + offset, 0))
   const property = fc.asyncProperty(nearAnEdge, nearAnEdge, nearAnEdge, async (...positions) => {
     const [start, end, last] = positions.sort((a, b) => a - b)
-    const file = await writeSealed(slot(), [CONTENT.subarray(0, start), CONTENT.subarray(start, last + 1)])
+    const file = await writeSealed(slot(), [
+      CONTENT.subarray(0, start),
+      CONTENT.subarray(start, last + 1),
+    ])
     expect(file.sizeBytes).toBe(last + 1)
     return (await buffer(readSealed(file, start, end))).equals(CONTENT.subarray(start, end + 1))
   })

@@ -9,7 +9,12 @@ import { currentMember } from './session'
 // The phone's AES module, on Node's. Like Android's, it takes only bytes.
 jest.mock('expo-crypto', () => {
   const { subtle, randomBytes, randomUUID } = require('node:crypto')
-  const run = async (use: 'encrypt' | 'decrypt', { hex }: any, iv: Uint8Array, data: Uint8Array) => {
+  const run = async (
+    use: 'encrypt' | 'decrypt',
+    { hex }: any,
+    iv: Uint8Array,
+    data: Uint8Array,
+  ) => {
     const key = await subtle.importKey('raw', Buffer.from(hex, 'hex'), 'AES-GCM', false, [use])
     return new Uint8Array(Buffer.from(await subtle[use]({ name: 'AES-GCM', iv }, key, data)))
   }
@@ -18,7 +23,8 @@ jest.mock('expo-crypto', () => {
     randomUUID,
     AESEncryptionKey: { import: keyOf, generate: () => keyOf(randomBytes(32).toString('hex')) },
     AESSealedData: { fromCombined: (bytes: Uint8Array) => bytes },
-    aesDecryptAsync: (bytes: Uint8Array, key: object) => run('decrypt', key, bytes.subarray(0, 12), bytes.subarray(12)),
+    aesDecryptAsync: (bytes: Uint8Array, key: object) =>
+      run('decrypt', key, bytes.subarray(0, 12), bytes.subarray(12)),
     async aesEncryptAsync(bytes: Uint8Array, key: object) {
       const iv = randomBytes(12)
       const sealed = Buffer.concat([iv, await run('encrypt', key, iv, bytes)])
@@ -31,7 +37,9 @@ const PATIENTLY = { timeout: 30_000, interval: 200 }
 
 async function savedData(name: string) {
   const { clientState } = JSON.parse((await sealedStorage.getItem(name))!)
-  return Object.fromEntries(clientState.queries.map(({ queryKey, state }: any) => [queryKey[0], state.data]))
+  return Object.fromEntries(
+    clientState.queries.map(({ queryKey, state }: any) => [queryKey[0], state.data]),
+  )
 }
 
 beforeAll(async () => {

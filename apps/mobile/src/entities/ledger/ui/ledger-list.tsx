@@ -11,7 +11,13 @@ export function LedgerList({ childId, header }: { childId: string; header: React
     <DayList
       query={useLedger(childId)}
       header={header}
-      empty={<EmptyState icon="wallet" title={t('ledger.empty.title')} message={t('ledger.empty.message')} />}
+      empty={
+        <EmptyState
+          icon="wallet"
+          title={t('ledger.empty.title')}
+          message={t('ledger.empty.message')}
+        />
+      }
       moreLabel={t('ledger.loadOlder')}
       renderItem={(entry) => <EntryRow entry={entry} />}
     />

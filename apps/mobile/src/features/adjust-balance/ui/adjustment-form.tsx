@@ -65,13 +65,13 @@ export function AdjustmentForm({ child, onClose, children }: Props): ReactNode {
           onChange={setDirection}
         />
       </AmountKeypad>
-        <TextField
-          control={control}
-          name="note"
-          label={t('ledger.adjust.note')}
-          placeholder={t('ledger.adjust.notePlaceholder')}
-          onSubmitEditing={submit}
-        />
+      <TextField
+        control={control}
+        name="note"
+        label={t('ledger.adjust.note')}
+        placeholder={t('ledger.adjust.notePlaceholder')}
+        onSubmitEditing={submit}
+      />
       <SubmitButton control={control} label={t('ledger.adjust.submit')} onPress={submit} />
     </Sheet>
   )

@@ -51,28 +51,32 @@ export function AllowanceSheet({ child, rule, onClose }: Props): ReactNode {
         caption={t(enabled.value ? `allowance.once.${frequency.value}` : 'allowance.off')}
         onSubmit={submit}
       />
-        <Segmented
-          label={t('allowance.frequency')}
-          options={FREQUENCIES.map((value) => ({
-            value,
-            label: t(`allowance.frequencies.${value}`),
-          }))}
-          value={frequency.value}
-          onChange={frequency.onChange}
+      <Segmented
+        label={t('allowance.frequency')}
+        options={FREQUENCIES.map((value) => ({
+          value,
+          label: t(`allowance.frequencies.${value}`),
+        }))}
+        value={frequency.value}
+        onChange={frequency.onChange}
+      />
+      {frequency.value === 'weekly' ? (
+        <WeekdayPicker
+          label={t('allowance.weekday')}
+          value={weekday.value}
+          onPress={weekday.onChange}
         />
-        {frequency.value === 'weekly' ? (
-          <WeekdayPicker label={t('allowance.weekday')} value={weekday.value} onPress={weekday.onChange} />
-        ) : (
-          <TextField
-            selectTextOnFocus
-            control={control}
-            name="monthDay"
-            label={t('allowance.monthDay')}
-            {...KEYBOARDS.digits}
-            onSubmitEditing={submit}
-          />
-        )}
-        <Toggle label={t('allowance.enabled')} value={enabled.value} onChange={enabled.onChange} />
+      ) : (
+        <TextField
+          selectTextOnFocus
+          control={control}
+          name="monthDay"
+          label={t('allowance.monthDay')}
+          {...KEYBOARDS.digits}
+          onSubmitEditing={submit}
+        />
+      )}
+      <Toggle label={t('allowance.enabled')} value={enabled.value} onChange={enabled.onChange} />
       <SubmitButton control={control} label={t('allowance.save')} onPress={submit} />
     </Sheet>
   )

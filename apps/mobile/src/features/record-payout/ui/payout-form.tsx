@@ -61,26 +61,26 @@ export function PayoutForm({ child, onClose, children }: Props): ReactNode {
           onChange={setMethod}
         />
       </AmountKeypad>
-        {method === 'cash' && (
-          <TextField
-            control={control}
-            name="note"
-            label={t('payout.note')}
-            onSubmitEditing={submit}
-          />
-        )}
-        {method !== 'cash' && (
-          <TextField
-            control={control}
-            name="handle"
-            label={t(`payout.handles.${method}`)}
-            hint={t(PAYMENT_APPS[method].about(currency))}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            onSubmitEditing={submit}
-          />
-        )}
+      {method === 'cash' && (
+        <TextField
+          control={control}
+          name="note"
+          label={t('payout.note')}
+          onSubmitEditing={submit}
+        />
+      )}
+      {method !== 'cash' && (
+        <TextField
+          control={control}
+          name="handle"
+          label={t(`payout.handles.${method}`)}
+          hint={t(PAYMENT_APPS[method].about(currency))}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          onSubmitEditing={submit}
+        />
+      )}
       <SubmitButton
         control={control}
         icon={method === 'cash' ? 'cash-outline' : 'open-outline'}

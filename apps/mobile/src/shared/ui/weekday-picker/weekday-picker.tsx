@@ -16,7 +16,11 @@ interface Props {
 export function WeekdayPicker({ label, value, onPress }: Props): ReactNode {
   const isList = Array.isArray(value)
   return (
-    <View role={isList ? 'group' : 'radiogroup'} aria-label={label} className="flex-row justify-center">
+    <View
+      role={isList ? 'group' : 'radiogroup'}
+      aria-label={label}
+      className="flex-row justify-center"
+    >
       {WEEKDAYS.map((weekday) => {
         const checked = isList ? value.includes(weekday) : value === weekday
         return (
@@ -28,7 +32,12 @@ export function WeekdayPicker({ label, value, onPress }: Props): ReactNode {
             className="min-h-11 min-w-11 flex-1 items-center justify-center"
             onPress={() => onPress(weekday)}
           >
-            <View className={twMerge('size-10.5 items-center justify-center rounded-full', checked ? 'bg-primary' : 'bg-muted')}>
+            <View
+              className={twMerge(
+                'size-10.5 items-center justify-center rounded-full',
+                checked ? 'bg-primary' : 'bg-muted',
+              )}
+            >
               <Text variant="strong" tone={checked ? 'onPrimary' : 'ink'}>
                 {weekdayText(weekday, 'weekdayNarrow', LOCALE)}
               </Text>
