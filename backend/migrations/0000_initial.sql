@@ -147,7 +147,11 @@ CREATE TABLE "occurrences" (
 	"family_id" uuid NOT NULL,
 	"child_id" uuid NOT NULL,
 	"task_id" uuid NOT NULL,
+	"assignment" text DEFAULT 'each' NOT NULL,
+	"claimed_at" timestamp (3) with time zone,
+	"is_substitute" boolean DEFAULT false NOT NULL,
 	"due_date" date NOT NULL,
+	"early_days" integer DEFAULT 0 NOT NULL,
 	"postponed_at" timestamp (3) with time zone,
 	"due_time" text,
 	"title" "bytea" NOT NULL,
@@ -161,17 +165,36 @@ CREATE TABLE "occurrences" (
 	"submitted_at" timestamp (3) with time zone,
 	"completed_at" timestamp (3) with time zone,
 	"arrived_late" boolean DEFAULT false NOT NULL,
+	"same_photo" boolean DEFAULT false NOT NULL,
+	"taken_back_at" timestamp (3) with time zone,
 	"reject_reason" "bytea",
+	"praise" "bytea",
 	"decided_by" uuid,
 	"decided_at" timestamp (3) with time zone,
 	"before_decision" jsonb,
 	CONSTRAINT "occurrences_one_a_day" UNIQUE("task_id","due_date","child_id"),
 	CONSTRAINT "occurrences_status" CHECK ("occurrences"."status" in ('todo', 'submitted', 'approved', 'rejected', 'missed', 'excused')),
 	CONSTRAINT "occurrences_proof_type" CHECK ("occurrences"."proof_type" in ('photo', 'video', 'none')),
+	CONSTRAINT "occurrences_assignment" CHECK ("occurrences"."assignment" in ('each', 'rotate', 'claim')),
 	CONSTRAINT "occurrences_reward" CHECK ("occurrences"."reward_cents" >= 0),
 	CONSTRAINT "occurrences_submitted" CHECK ("occurrences"."status" <> 'submitted' or "occurrences"."submitted_at" is not null),
 	CONSTRAINT "occurrences_rejected" CHECK ("occurrences"."status" <> 'rejected' or "occurrences"."reject_reason" is not null),
 	CONSTRAINT "occurrences_excused" CHECK (("occurrences"."status" = 'excused') = ("occurrences"."excuse_cause" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "pauses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"family_id" uuid NOT NULL,
+	"child_id" uuid,
+	"from_date" date NOT NULL,
+	"to_date" date NOT NULL,
+	"repeat_weeks" integer,
+	"repeat_until" date,
+	"pauses_allowance" boolean NOT NULL,
+	"last_day" date GENERATED ALWAYS AS (case when repeat_weeks is null then to_date else coalesce(repeat_until, 'infinity'::date) end) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pauses_range" CHECK ("pauses"."from_date" <= "pauses"."to_date"),
+	CONSTRAINT "pauses_repeat_weeks" CHECK ("pauses"."repeat_weeks" >= 1)
 );
 --> statement-breakpoint
 CREATE TABLE "payment_handles" (
@@ -316,18 +339,29 @@ CREATE TABLE "tasks" (
 	"notes" "bytea",
 	"icon" text NOT NULL,
 	"reward_cents" bigint NOT NULL,
+	"assignment" text DEFAULT 'each' NOT NULL,
 	"proof_type" text NOT NULL,
+	"auto_approve" boolean DEFAULT false NOT NULL,
+	"checklist" "bytea",
 	"recurrence" text NOT NULL,
 	"recurrence_since" date NOT NULL,
 	"weekdays" integer[] NOT NULL,
+	"interval_weeks" integer DEFAULT 1 NOT NULL,
+	"month_day" integer DEFAULT 1 NOT NULL,
 	"due_time" text,
 	"start_date" date NOT NULL,
+	"end_date" date,
+	"allow_early" boolean DEFAULT false NOT NULL,
 	"quiet_day" date,
 	"archived" boolean NOT NULL,
-	"last_day" date GENERATED ALWAYS AS (case when archived then '-infinity'::date when recurrence = 'once' then start_date else 'infinity'::date end) STORED NOT NULL,
+	"last_day" date GENERATED ALWAYS AS (case when archived then '-infinity'::date when recurrence = 'once' then start_date else coalesce(end_date, 'infinity'::date) end) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "tasks_proof_type" CHECK ("tasks"."proof_type" in ('photo', 'video', 'none')),
-	CONSTRAINT "tasks_recurrence" CHECK ("tasks"."recurrence" in ('once', 'daily', 'weekdays')),
+	CONSTRAINT "tasks_recurrence" CHECK ("tasks"."recurrence" in ('once', 'daily', 'weekdays', 'monthly')),
+	CONSTRAINT "tasks_assignment" CHECK ("tasks"."assignment" in ('each', 'rotate', 'claim')),
+	CONSTRAINT "tasks_interval_weeks" CHECK ("tasks"."interval_weeks" >= 1),
+	CONSTRAINT "tasks_month_day" CHECK ("tasks"."month_day" between 1 and 31),
+	CONSTRAINT "tasks_auto_approve" CHECK (not "tasks"."auto_approve" or "tasks"."proof_type" = 'none'),
 	CONSTRAINT "tasks_reward" CHECK ("tasks"."reward_cents" >= 0),
 	CONSTRAINT "tasks_weekdays" CHECK ("tasks"."weekdays" <@ '{1,2,3,4,5,6,7}'),
 	CONSTRAINT "tasks_due_time" CHECK ("tasks"."due_time" ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$')
@@ -350,6 +384,8 @@ ALTER TABLE "review_reminders" ADD CONSTRAINT "review_reminders_family_id_famili
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pauses" ADD CONSTRAINT "pauses_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pauses" ADD CONSTRAINT "pauses_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_handles" ADD CONSTRAINT "payment_handles_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_occurrence_id_occurrences_id_fk" FOREIGN KEY ("occurrence_id") REFERENCES "public"."occurrences"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -385,6 +421,8 @@ CREATE INDEX "occurrences_to_review" ON "occurrences" USING btree ("family_id","
 CREATE INDEX "occurrences_open" ON "occurrences" USING btree ("family_id","due_date") WHERE "occurrences"."status" in ('todo', 'rejected');--> statement-breakpoint
 CREATE INDEX "occurrences_expiring" ON "occurrences" USING btree ("expires_at") WHERE "occurrences"."status" in ('todo', 'rejected');--> statement-breakpoint
 CREATE INDEX "occurrences_by_proof" ON "occurrences" USING btree ("proof_id") WHERE "occurrences"."proof_id" is not null;--> statement-breakpoint
+CREATE INDEX "pauses_current" ON "pauses" USING btree ("family_id","last_day");--> statement-breakpoint
+CREATE INDEX "pauses_by_child" ON "pauses" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "media_files_by_proof" ON "media_files" USING btree ("proof_id");--> statement-breakpoint
 CREATE INDEX "proofs_by_family" ON "proofs" USING btree ("family_id","content_hash");--> statement-breakpoint
 CREATE INDEX "proofs_by_child" ON "proofs" USING btree ("child_id","uploaded_at");--> statement-breakpoint

@@ -1,22 +1,29 @@
 import type { OccurrenceStatus } from '@tidyjar/api/inputs/occurrence'
-import type { ProofType, TaskIcon } from '@tidyjar/api/inputs/task'
+import type { Assignment, ProofType, TaskIcon } from '@tidyjar/api/inputs/task'
 import type { Day, WallTime } from '@tidyjar/dates'
 
-export const EXCUSE_CAUSES = ['parent', 'edit'] as const
+export const EXCUSE_CAUSES = ['parent', 'edit', 'pause'] as const
 
 export interface Occurrence {
   id: string
   taskId: string
+  /** For an unclaimed job, the child to whom it is being offered. */
   childId: string
+  assignment: Assignment
+  claimedAt: Date | null
   dueDate: Day
+  /** The first day on which it can be submitted. */
+  availableFrom: Day
   /** When it was moved to a later day while it was due. What was done before then still counts. */
   postponedAt: Date | null
   dueTime: WallTime | null
   title: string
   notes: string
+  checklist: string[]
   icon: TaskIcon
   rewardCents: number
   proofType: ProofType
+  autoApprove: boolean
   status: OccurrenceStatus
   /** When a `todo` or a `rejected` becomes `missed`. */
   expiresAt: Date
@@ -27,7 +34,12 @@ export interface Occurrence {
   submittedAt: Date | null
   completedAt: Date | null
   arrivedLate: boolean
+  /** The proof has the same content as an earlier photo of the family. */
+  samePhoto: boolean
+  /** When the child last withdrew a submission. */
+  takenBackAt: Date | null
   rejectReason: string | null
+  praise: string | null
   /** With `decidedAt`, set only while a parent's decision stands. */
   decidedBy: string | null
   decidedAt: Date | null

@@ -1,5 +1,4 @@
-import { isDueOn } from '@tidyjar/api/inputs/task'
-import { dayAt, endOfDay, type Day } from '@tidyjar/dates'
+import { dayAt, endOfDay, isDueOn, type Day } from '@tidyjar/dates'
 import type { Calendar } from './calendar'
 import type { Occurrence } from './occurrence'
 import type { Task } from './schedule'

@@ -12,5 +12,6 @@ export interface Task extends TaskFields {
 
 /** Whether the task can still come due. */
 export function isCurrent(task: Task, today: Day): boolean {
-  return !task.archived && (task.recurrence !== 'once' || task.startDate >= today)
+  const lastDay = task.recurrence === 'once' ? task.startDate : task.endDate
+  return !task.archived && (lastDay === null || lastDay >= today)
 }

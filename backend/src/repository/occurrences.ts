@@ -1,4 +1,4 @@
-import type { Day } from '@tidyjar/dates'
+import { shiftDay, type Day } from '@tidyjar/dates'
 import {
   and,
   asc,
@@ -18,12 +18,18 @@ import { pageOf, readCursor, type Page } from './paging'
 import { occurrences } from './schema/occurrences'
 import { tasks } from './schema/tasks'
 import { only, openText, prepared, sealText, type FamilyStore } from './store'
+import { openChecklist } from './tasks'
 
 const DAYS_PAGE_SIZE = 500
 const REVIEWS_PAGE_SIZE = 50
 
 const { placeholder } = sql
-const { familyId: _, beforeDecision: __, ...ownColumns } = getTableColumns(occurrences)
+const {
+  familyId: _familyId,
+  beforeDecision: _beforeDecision,
+  isSubstitute: _isSubstitute,
+  ...ownColumns
+} = getTableColumns(occurrences)
 
 // Literal text, since a partial index can't serve a status that arrives as a parameter.
 export const isOpen = sql`${occurrences.status} in ('todo', 'rejected')`
@@ -42,7 +48,13 @@ function occurrenceQuery(
 ): (store: FamilyStore, values: Record<string, unknown>, limit?: number) => Promise<Listed[]> {
   const statement = prepared((db) =>
     db
-      .select({ ...ownColumns, icon: tasks.icon, notes: tasks.notes })
+      .select({
+        ...ownColumns,
+        icon: tasks.icon,
+        notes: tasks.notes,
+        checklist: tasks.checklist,
+        autoApprove: tasks.autoApprove,
+      })
       .from(occurrences)
       .innerJoin(tasks, eq(tasks.id, occurrences.taskId))
       .where(and(inFamily, condition))
@@ -55,13 +67,16 @@ function occurrenceQuery(
       familyId: store.familyId,
       limit: limit ?? null,
     })
-    return rows.map(({ position, ...row }) => ({
+    return rows.map(({ position, earlyDays, ...row }) => ({
       position,
       occurrence: {
         ...row,
         title: openText(store, row.title),
         notes: openText(store, row.notes) ?? '',
+        availableFrom: shiftDay(row.dueDate, -earlyDays),
+        checklist: openChecklist(store, row.checklist),
         rejectReason: openText(store, row.rejectReason),
+        praise: openText(store, row.praise),
       },
     }))
   }
@@ -160,7 +175,9 @@ function isOccurrence(store: FamilyStore, ids: string[]): SQL | undefined {
   return and(eq(occurrences.familyId, store.familyId), inArray(occurrences.id, ids))
 }
 
-export type OccurrencePatch = Partial<Omit<Occurrence, 'id' | 'icon' | 'notes'>> & {
+export type OccurrencePatch = Partial<
+  Omit<Occurrence, 'id' | 'icon' | 'notes' | 'checklist' | 'autoApprove' | 'availableFrom'>
+> & {
   beforeDecision?: EarlierState | null
 }
 
@@ -175,6 +192,7 @@ export async function updateOccurrence(
       ...patch,
       title: sealText(store, patch.title),
       rejectReason: sealText(store, patch.rejectReason),
+      praise: sealText(store, patch.praise),
     })
     .where(isOccurrence(store, [id]))
 }

@@ -9,6 +9,10 @@ const PAGE_SIZE = 50
 
 const { lastDay: _, ...columns } = getTableColumns(tasks)
 
+export function openChecklist(store: FamilyStore, sealed: Buffer | null): string[] {
+  return sealed ? (JSON.parse(openText(store, sealed)) as string[]) : []
+}
+
 /** Oldest first, or only the `newest` few, newest first. */
 async function selectTasks(
   store: FamilyStore,
@@ -29,7 +33,12 @@ async function selectTasks(
     : query.orderBy(asc(tasks.position)))
   return rows.map(({ position, ...row }) => ({
     position,
-    task: { ...row, title: openText(store, row.title), notes: openText(store, row.notes) ?? '' },
+    task: {
+      ...row,
+      title: openText(store, row.title),
+      notes: openText(store, row.notes) ?? '',
+      checklist: openChecklist(store, row.checklist),
+    },
   }))
 }
 
@@ -73,6 +82,7 @@ export async function saveTask(store: FamilyStore, { childIds, ...task }: Task):
     familyId,
     title: sealText(store, task.title),
     notes: sealText(store, task.notes || null),
+    checklist: task.checklist.length > 0 ? sealText(store, JSON.stringify(task.checklist)) : null,
   }
   await store.db
     .insert(tasks)

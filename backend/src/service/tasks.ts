@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { TaskInput, TaskPatch } from '@tidyjar/api/inputs/task'
+import { getMonthDay } from '@tidyjar/dates'
 import { checkAmount } from '../domain/limits'
 import { notFound, Refusal } from '../domain/refusal'
 import { isCurrent, type Task } from '../domain/schedule'
@@ -67,7 +68,14 @@ export function createTask(context: ParentContext, input: TaskInput): Promise<Ta
       familyId: change.familyId,
       notes: '',
       icon: 'sparkles',
+      assignment: 'each',
+      autoApprove: false,
+      checklist: [],
       weekdays: [],
+      intervalWeeks: 1,
+      monthDay: getMonthDay(input.startDate ?? change.calendar.today),
+      endDate: null,
+      allowEarly: false,
       dueTime: null,
       startDate: change.calendar.today,
       archived: false,

@@ -1,3 +1,6 @@
 export * from './days'
 export * from './labels'
+export * from './pauses'
+export * from './rotation'
+export * from './schedule'
 export * from './zones'

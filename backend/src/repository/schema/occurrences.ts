@@ -1,5 +1,5 @@
 import { OCCURRENCE_STATUSES } from '@tidyjar/api/inputs/occurrence'
-import { PROOF_TYPES } from '@tidyjar/api/inputs/task'
+import { ASSIGNMENTS, PROOF_TYPES } from '@tidyjar/api/inputs/task'
 import { sql } from 'drizzle-orm'
 import {
   bigint,
@@ -7,6 +7,7 @@ import {
   check,
   date,
   index,
+  integer,
   jsonb,
   pgTable,
   text,
@@ -31,7 +32,13 @@ export const occurrences = pgTable(
     taskId: uuid()
       .notNull()
       .references(() => tasks.id, CASCADE),
+    assignment: text({ enum: ASSIGNMENTS }).notNull().default('each'),
+    claimedAt: timestamp(INSTANT),
+    /** The turn was taken over from a paused sibling. */
+    isSubstitute: boolean().notNull().default(false),
     dueDate: date().notNull(),
+    /** How many days before `dueDate` it can be submitted. */
+    earlyDays: integer().notNull().default(0),
     postponedAt: timestamp(INSTANT),
     dueTime: text(),
     title: bytea().notNull(),
@@ -45,7 +52,10 @@ export const occurrences = pgTable(
     submittedAt: timestamp(INSTANT),
     completedAt: timestamp(INSTANT),
     arrivedLate: boolean().notNull().default(false),
+    samePhoto: boolean().notNull().default(false),
+    takenBackAt: timestamp(INSTANT),
     rejectReason: bytea(),
+    praise: bytea(),
     // No foreign key: the record of a decision outlives the account that made it.
     decidedBy: uuid(),
     decidedAt: timestamp(INSTANT),
@@ -70,6 +80,7 @@ export const occurrences = pgTable(
       .where(sql`${table.proofId} is not null`),
     oneOf('occurrences_status', table.status, OCCURRENCE_STATUSES),
     oneOf('occurrences_proof_type', table.proofType, PROOF_TYPES),
+    oneOf('occurrences_assignment', table.assignment, ASSIGNMENTS),
     check('occurrences_reward', sql`${table.rewardCents} >= 0`),
     check(
       'occurrences_submitted',

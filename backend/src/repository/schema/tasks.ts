@@ -1,4 +1,5 @@
-import { PROOF_TYPES, RECURRENCES, TASK_ICONS } from '@tidyjar/api/inputs/task'
+import { ASSIGNMENTS, PROOF_TYPES, TASK_ICONS } from '@tidyjar/api/inputs/task'
+import { RECURRENCES } from '@tidyjar/dates'
 import { sql } from 'drizzle-orm'
 import {
   bigint,
@@ -29,20 +30,28 @@ export const tasks = pgTable(
     notes: bytea(),
     icon: text({ enum: TASK_ICONS }).notNull(),
     rewardCents: bigint(CENTS).notNull(),
+    assignment: text({ enum: ASSIGNMENTS }).notNull().default('each'),
     proofType: text({ enum: PROOF_TYPES }).notNull(),
+    autoApprove: boolean().notNull().default(false),
+    /** A sealed JSON array of strings; null if empty. */
+    checklist: bytea(),
     recurrence: text({ enum: RECURRENCES }).notNull(),
     /** The day on which the task got this recurrence. */
     recurrenceSince: date().notNull(),
     weekdays: integer().array().notNull(),
+    intervalWeeks: integer().notNull().default(1),
+    monthDay: integer().notNull().default(1),
     dueTime: text(),
     startDate: date().notNull(),
+    endDate: date(),
+    allowEarly: boolean().notNull().default(false),
     quietDay: date(),
     archived: boolean().notNull(),
-    /** Lets an index skip the archived tasks and past one-offs that pile up over the years. */
+    /** Lets an index skip the archived and ended tasks that pile up over the years. */
     lastDay: date()
       .notNull()
       .generatedAlwaysAs(
-        sql`case when archived then '-infinity'::date when recurrence = 'once' then start_date else 'infinity'::date end`,
+        sql`case when archived then '-infinity'::date when recurrence = 'once' then start_date else coalesce(end_date, 'infinity'::date) end`,
       ),
     createdAt: timestamp(INSTANT).notNull(),
   },
@@ -51,6 +60,10 @@ export const tasks = pgTable(
     index('tasks_current').on(table.familyId, table.lastDay),
     oneOf('tasks_proof_type', table.proofType, PROOF_TYPES),
     oneOf('tasks_recurrence', table.recurrence, RECURRENCES),
+    oneOf('tasks_assignment', table.assignment, ASSIGNMENTS),
+    check('tasks_interval_weeks', sql`${table.intervalWeeks} >= 1`),
+    check('tasks_month_day', sql`${table.monthDay} between 1 and 31`),
+    check('tasks_auto_approve', sql`not ${table.autoApprove} or ${table.proofType} = 'none'`),
     check('tasks_reward', sql`${table.rewardCents} >= 0`),
     check('tasks_weekdays', sql`${table.weekdays} <@ '{1,2,3,4,5,6,7}'`),
     check('tasks_due_time', sql`${table.dueTime} ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'`),

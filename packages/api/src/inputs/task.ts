@@ -1,10 +1,15 @@
-import { weekdayOf, type Day } from '@tidyjar/dates'
+import { RECURRENCES } from '@tidyjar/dates'
 import { z } from 'zod'
 import { dayField, idField, timeField, typedText, weekdayField } from './fields'
 import { saying } from './issues'
 
 export const PROOF_TYPES = ['photo', 'video', 'none'] as const
-export const RECURRENCES = ['once', 'daily', 'weekdays'] as const
+export const ASSIGNMENTS = ['each', 'rotate', 'claim'] as const
+export { isDueOn, RECURRENCES } from '@tidyjar/dates'
+
+export const MAX_INTERVAL_WEEKS = 12
+export const MAX_CHECKLIST_ITEMS = 12
+export const MAX_CHECKLIST_ITEM_LENGTH = 60
 
 /** Ionicons glyphs. */
 export const TASK_ICONS = [
@@ -44,20 +49,38 @@ export const taskFields = z.object({
     .max(100)
     .overwrite((ids) => [...new Set(ids)])
     .refine((ids) => ids.length > 0, saying('tasks.errors.CHILD_REQUIRED')),
+  assignment: z.enum(ASSIGNMENTS),
   proofType: z.enum(PROOF_TYPES),
+  autoApprove: z.boolean().describe('Approves a submission at once. Needs `proofType: none`'),
+  checklist: z.array(typedText(1, MAX_CHECKLIST_ITEM_LENGTH)).max(MAX_CHECKLIST_ITEMS),
   recurrence: z.enum(RECURRENCES),
   weekdays: z.array(weekdayField).overwrite((days) => [...new Set(days)].sort((a, b) => a - b)),
+  intervalWeeks: z
+    .int()
+    .min(1)
+    .max(MAX_INTERVAL_WEEKS)
+    .describe('For `weekdays`: due every Nth week, counted from the week of `startDate`'),
+  monthDay: z.int().min(1).max(31).describe('For `monthly`. A shorter month uses its last day'),
   dueTime: timeField.nullable(),
   startDate: dayField,
+  endDate: dayField.nullable().describe('The last day on which a repeating task can be due'),
+  allowEarly: z.boolean().describe('Can be submitted before its due day'),
   archived: z.boolean(),
 })
 
 export const taskInput = taskFields.partial({
   notes: true,
   icon: true,
+  assignment: true,
+  autoApprove: true,
+  checklist: true,
   weekdays: true,
+  intervalWeeks: true,
+  monthDay: true,
   dueTime: true,
   startDate: true,
+  endDate: true,
+  allowEarly: true,
   archived: true,
 })
 
@@ -74,18 +97,4 @@ export type TaskFields = z.output<typeof taskFields>
 export type TaskInput = z.output<typeof taskInput>
 export type ProofType = TaskFields['proofType']
 export type TaskIcon = TaskFields['icon']
-
-type Schedule = Pick<TaskFields, 'recurrence' | 'weekdays' | 'startDate'> & { archived?: boolean }
-
-/** The server plans by this, and the editor previews by it. */
-export function isDueOn(task: Schedule, day: Day): boolean {
-  if (task.archived || day < task.startDate) return false
-  switch (task.recurrence) {
-    case 'once':
-      return day === task.startDate
-    case 'daily':
-      return true
-    case 'weekdays':
-      return task.weekdays.includes(weekdayOf(day))
-  }
-}
+export type Assignment = TaskFields['assignment']
