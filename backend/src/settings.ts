@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { KEY_BYTES } from './crypto/cipher'
+import { isLoopbackHost } from './transport/require-https'
 
 const settingsSchema = z.object({
   DATABASE_URL: z
@@ -23,10 +24,15 @@ const settingsSchema = z.object({
       protocol: /^https?$/,
       error: 'where people open the app, like https://tidyjar.example.com',
     })
-    .transform((url) => new URL(url).origin),
+    .transform((url) => new URL(url))
+    .refine(
+      ({ protocol, host }) => protocol === 'https:' || isLoopbackHost(host),
+      'an https:// address. Only localhost may use http://',
+    )
+    .transform((url) => url.origin),
   OPERATOR_CONTACT: z.string('whom parents can ask about their data').min(1).optional(),
   MEDIA_DIR: z.string().default('.data/media'),
-  HOST: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('a port number').int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: z.coerce
     .number('the number of proxies in front of the server, like 1')

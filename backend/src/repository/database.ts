@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm'
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
-import { fileURLToPath } from 'node:url'
 import { Pool, type PoolClient } from 'pg'
 import type { Logger } from 'pino'
 import { newKey, unwrapKey, wrapKey, type VersionedKey } from '../crypto/cipher'
 import { createKeyring, type Keyring } from '../crypto/keyring'
+import { MIGRATIONS_DIRECTORY } from '../paths'
 import { serverKey } from './schema/system'
 import { only } from './store'
 
@@ -15,7 +15,6 @@ export interface Database {
   keys: Keyring
 }
 
-const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url))
 const MIGRATION_LOCK = 7_410_001
 const CONFIG = { casing: 'snake_case' } as const
 
@@ -49,7 +48,7 @@ export async function openDatabase(
     try {
       // Servers that start together take turns. Closing the connection frees the lock.
       await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
-      await migrate(drizzle(client, CONFIG), { migrationsFolder: MIGRATIONS })
+      await migrate(drizzle(client, CONFIG), { migrationsFolder: MIGRATIONS_DIRECTORY })
     } finally {
       client.release(true)
     }
