@@ -209,6 +209,13 @@ CREATE TABLE "media_files" (
 	"held_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "proof_hashes" (
+	"family_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"content_hash" "bytea" NOT NULL,
+	CONSTRAINT "proof_hashes_family_id_content_hash_child_id_pk" PRIMARY KEY("family_id","content_hash","child_id")
+);
+--> statement-breakpoint
 CREATE TABLE "proofs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"family_id" uuid NOT NULL,
@@ -388,6 +395,7 @@ ALTER TABLE "pauses" ADD CONSTRAINT "pauses_family_id_families_id_fk" FOREIGN KE
 ALTER TABLE "pauses" ADD CONSTRAINT "pauses_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_handles" ADD CONSTRAINT "payment_handles_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proof_hashes" ADD CONSTRAINT "proof_hashes_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_occurrence_id_occurrences_id_fk" FOREIGN KEY ("occurrence_id") REFERENCES "public"."occurrences"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -3,8 +3,8 @@ import { and, asc, eq, exists, lte, sql, sum, type SQL } from 'drizzle-orm'
 import { unwrapKey, wrapKey, type VersionedKey } from '../crypto/cipher'
 import type { OpenFamily } from './families'
 import { occurrences } from './schema/occurrences'
-import { proofs } from './schema/proofs'
-import { only, type FamilyStore, type Store } from './store'
+import { proofHashes, proofs } from './schema/proofs'
+import { only, prepared, type FamilyStore, type Store } from './store'
 
 type ProofRow = typeof proofs.$inferSelect
 
@@ -64,16 +64,34 @@ export async function deleteProof(store: FamilyStore, id: string): Promise<void>
   await store.db.delete(proofs).where(inFamily(store, eq(proofs.id, id)))
 }
 
-/** Starts the days for which the family keeps a proof. */
+const markDecidedStatement = prepared((db) => {
+  const { placeholder } = sql
+  const { familyId, childId, contentHash } = proofs
+  const decided = db.$with('decided').as(
+    db
+      .update(proofs)
+      .set({
+        decidedAt: sql`${placeholder('decidedAt')}`,
+        expiresAt: sql`${placeholder('expiresAt')}`,
+      })
+      .where(and(eq(familyId, placeholder('familyId')), eq(proofs.id, placeholder('id'))))
+      .returning({ familyId, childId, contentHash }),
+  )
+  return db
+    .with(decided)
+    .insert(proofHashes)
+    .select(db.select().from(decided))
+    .onConflictDoNothing()
+})
+
+/** Starts the proof's retention period, and saves its hash for `isPhotoSentBefore`. */
 export async function markProofDecided(
   store: Store & OpenFamily,
   id: string,
   decidedAt: Date,
 ): Promise<void> {
-  await store.db
-    .update(proofs)
-    .set({ decidedAt, expiresAt: after(decidedAt, store.family.mediaRetentionDays * DAY_MS) })
-    .where(inFamily(store, eq(proofs.id, id)))
+  const expiresAt = after(decidedAt, store.family.mediaRetentionDays * DAY_MS)
+  await markDecidedStatement(store).execute({ familyId: store.familyId, id, decidedAt, expiresAt })
 }
 
 /** Applies a new retention time to the proofs that are already decided. */

@@ -6,8 +6,12 @@ import { Refusal } from '../domain/refusal'
 import { listParents } from '../repository/parents'
 import type { FamilyContext } from './context'
 
+export function isSubmissionSeen(occurrence: Occurrence, seen: DecisionInput): boolean {
+  return !seen.submittedAt || seen.submittedAt.getTime() === occurrence.submittedAt?.getTime()
+}
+
 export function checkSubmissionSeen(occurrence: Occurrence, seen: DecisionInput): void {
-  if (seen.submittedAt && seen.submittedAt.getTime() !== occurrence.submittedAt?.getTime()) {
+  if (!isSubmissionSeen(occurrence, seen)) {
     throw new Refusal('conflict', 'review.errors.SUBMISSION_REPLACED')
   }
 }

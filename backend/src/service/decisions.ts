@@ -1,18 +1,19 @@
-import { UNFINISHED, type DecisionInput, type RejectionInput } from '@tidyjar/api/inputs/decision'
+import {
+  UNFINISHED,
+  type ApprovalInput,
+  type DecisionInput,
+  type RejectionInput,
+} from '@tidyjar/api/inputs/decision'
 import { endOfDay, shiftDay } from '@tidyjar/dates'
 import type { Occurrence } from '../domain/occurrence'
-import { earlierStateOf } from '../domain/undo'
-import { hasTaskEntry } from '../repository/ledger'
-import { listSubmitted, updateOccurrence } from '../repository/occurrences'
+import { listSubmitted } from '../repository/occurrences'
 import type { Page } from '../repository/paging'
-import { markProofDecided } from '../repository/proofs'
 import type { ParentContext } from './access'
+import { applyDecision } from './apply-decision'
 import { checkDecidable } from './decision-checks'
-import { postEntry } from './ledger'
 import { viewOccurrence } from './occurrences'
 import { catchUpDay } from './planning'
-import { settleStreak } from './streaks'
-import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
+import { changeFamily, touchChild, type Change } from './transaction'
 
 type ParentChange = ParentContext & Change
 
@@ -30,42 +31,18 @@ export function changeOccurrence(
   })
 }
 
-async function decide(
-  change: ParentChange,
-  occurrence: Occurrence,
-  kind: 'approved' | 'rejected' | 'markedDone' | 'excused',
-  outcome: Pick<Occurrence, 'status'> & Partial<Occurrence>,
-): Promise<Occurrence> {
-  const { id, childId, title, rewardCents } = occurrence
-  const patch = { closedAt: null, ...outcome, decidedBy: change.actor.id, decidedAt: change.now }
-  await updateOccurrence(change, id, { ...patch, beforeDecision: earlierStateOf(occurrence) })
-  if (occurrence.proofId) await markProofDecided(change, occurrence.proofId, change.now)
-
-  const pays = outcome.status === 'approved'
-  if (pays) {
-    // After an undo the occurrence already has its one `task` entry.
-    const type = (await hasTaskEntry(change, id)) ? 'adjustment' : 'task'
-    await postEntry(change, { childId, type, amountCents: rewardCents, refId: id, note: title })
-  }
-  await recordActivity(change, {
-    kind,
-    childId,
-    subject: title,
-    amountCents: pays ? rewardCents : undefined,
-  })
-  await settleStreak(change, childId, occurrence.dueDate)
-  return { ...occurrence, ...patch }
-}
-
 export function approve(
   context: ParentContext,
   id: string,
-  seen: DecisionInput,
+  { praise, ...seen }: ApprovalInput,
 ): Promise<Occurrence> {
   return changeOccurrence(context, id, async (change, occurrence) => {
     if (occurrence.status === 'approved') return occurrence
     await checkDecidable(change, occurrence, ['submitted'], seen)
-    return decide(change, occurrence, 'approved', { status: 'approved' })
+    return applyDecision(change, occurrence, 'approved', {
+      status: 'approved',
+      praise: praise || null,
+    })
   })
 }
 
@@ -77,7 +54,7 @@ export function reject(
   return changeOccurrence(context, id, async (change, occurrence) => {
     await checkDecidable(change, occurrence, ['submitted'], seen)
     const expiresAt = endOfDay(shiftDay(change.calendar.today, 1), change.family.timeZone)
-    return decide(change, occurrence, 'rejected', {
+    return applyDecision(change, occurrence, 'rejected', {
       status: 'rejected',
       rejectReason: reason,
       expiresAt,
@@ -92,7 +69,7 @@ export function markDone(
 ): Promise<Occurrence> {
   return changeOccurrence(context, id, async (change, occurrence) => {
     await checkDecidable(change, occurrence, UNFINISHED, seen)
-    return decide(change, occurrence, 'markedDone', { status: 'approved' })
+    return applyDecision(change, occurrence, 'markedDone', { status: 'approved' })
   })
 }
 
@@ -103,7 +80,7 @@ export function excuse(
 ): Promise<Occurrence> {
   return changeOccurrence(context, id, async (change, occurrence) => {
     await checkDecidable(change, occurrence, UNFINISHED, seen)
-    return decide(change, occurrence, 'excused', {
+    return applyDecision(change, occurrence, 'excused', {
       status: 'excused',
       excuseCause: 'parent',
       closedAt: change.now,

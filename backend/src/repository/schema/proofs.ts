@@ -1,5 +1,5 @@
 import { MEDIA_TYPES } from '@tidyjar/api/inputs/proof'
-import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import { index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core'
 import { ofChild } from './children'
 import { bytea, CASCADE, INSTANT, oneOf, SET_NULL } from './columns'
 import { occurrences } from './occurrences'
@@ -35,6 +35,20 @@ export const proofs = pgTable(
     index('proofs_by_occurrence').on(table.occurrenceId),
     index('proofs_expiring').on(table.expiresAt),
     oneOf('proofs_media_type', table.mediaType, MEDIA_TYPES),
+  ],
+)
+
+/** The `contentHash` of each reviewed proof. It outlives the media, and is deleted with the child. */
+export const proofHashes = pgTable(
+  'proof_hashes',
+  {
+    familyId: uuid().notNull(),
+    childId: uuid().notNull(),
+    contentHash: bytea().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.familyId, table.contentHash, table.childId] }),
+    ofChild('proof_hashes_child', table),
   ],
 )
 

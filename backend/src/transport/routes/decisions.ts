@@ -1,12 +1,27 @@
 import { createRoute } from '@hono/zod-openapi'
-import { decisionInput, rejectionInput, undoInput } from '@tidyjar/api/inputs/decision'
+import {
+  approvalInput,
+  bulkApprovalInput,
+  decisionInput,
+  rejectionInput,
+  SKIP_REASONS,
+  undoInput,
+} from '@tidyjar/api/inputs/decision'
 import { z } from 'zod'
+import { approveSubmissions } from '../../service/bulk-approval'
 import { approve, excuse, markDone, reject, viewReviews } from '../../service/decisions'
 import { undo } from '../../service/undo'
 import { forParents } from '../middleware/guards'
 import { occurrenceReply } from '../replies/occurrence'
 import { createRouter } from '../router'
 import { body, cursorQuery, idParams, listOf, ok, optionalBody } from '../shapes'
+
+const bulkApprovalReply = z
+  .object({
+    approved: z.array(occurrenceReply),
+    skipped: z.array(z.object({ id: z.uuid(), reason: z.enum(SKIP_REASONS) })),
+  })
+  .meta({ id: 'BulkApproval' })
 
 export const decisionRoutes = createRouter()
 
@@ -26,9 +41,21 @@ decisionRoutes.openapi(
   createRoute({
     ...forParents,
     method: 'post',
+    path: '/reviews/approve',
+    summary: 'Approve several submissions, skipping those that changed since the parent saw them',
+    request: { body: body(bulkApprovalInput) },
+    responses: ok(bulkApprovalReply),
+  }),
+  async (c) => c.json(await approveSubmissions(c.var.caller, c.req.valid('json')), 200),
+)
+
+decisionRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'post',
     path: '/occurrences/{id}/approve',
     summary: 'Approve a submission and pay its reward, once',
-    request: { params: idParams, body: optionalBody(decisionInput) },
+    request: { params: idParams, body: optionalBody(approvalInput) },
     responses: ok(occurrenceReply),
   }),
   async (c) =>

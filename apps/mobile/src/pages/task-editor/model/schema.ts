@@ -1,5 +1,6 @@
 import { timeField } from '@tidyjar/api/inputs/fields'
 import { taskFields, type TaskFields, type TaskIcon } from '@tidyjar/api/inputs/task'
+import { getMonthDay } from '@tidyjar/dates'
 import { decimalText, limitCentsOf } from '@tidyjar/money'
 import type { Control } from 'react-hook-form'
 import type { z } from 'zod'
@@ -48,7 +49,14 @@ export function newValues(childIds: string[], { currency, today }: Format): Task
     rewardCents: decimalText(limitCentsOf(currency) / REWARDS_PER_LIMIT, currency),
     proofType: 'photo',
     recurrence: 'daily',
+    assignment: 'each',
+    autoApprove: false,
+    checklist: [],
     weekdays: [],
+    intervalWeeks: 1,
+    monthDay: getMonthDay(today),
+    endDate: null,
+    allowEarly: false,
     startDate: today,
     dueTime: '',
   }
