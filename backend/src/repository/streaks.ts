@@ -24,6 +24,7 @@ const results = prepared((db) =>
         eq(occurrences.childId, childId),
         between(occurrences.dueDate, from, sql.placeholder('to')),
         ne(occurrences.status, 'excused'),
+        ne(occurrences.assignment, 'claim'),
       ),
     )
     .groupBy(occurrences.dueDate)
