@@ -1,9 +1,16 @@
 import { fileURLToPath } from 'node:url'
 import { parseArgs } from 'node:util'
 
-const { values: flags } = parseArgs({
-  options: { empty: { type: 'boolean' }, lan: { type: 'boolean' } },
-})
+function parseFlags(): { empty?: boolean; lan?: boolean } {
+  try {
+    return parseArgs({ options: { empty: { type: 'boolean' }, lan: { type: 'boolean' } } }).values
+  } catch {
+    console.error(`Unknown argument in "${process.argv.slice(2).join(' ')}". Use --empty or --lan.`)
+    process.exit(1)
+  }
+}
+
+const flags = parseFlags()
 
 export const devSettings = {
   port: Number(process.env.PORT || 3000),

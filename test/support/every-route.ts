@@ -37,6 +37,7 @@ export function requestFor({ ids }: FullFamily, operation: Operation) {
     childIds: [ids.children],
     occurrenceId: ids.occurrences,
     weekday: 1,
+    email: 'someone@tidyjar.test',
   }
   const path = operation.path.replace(/([\w-]+)\/\{\w+\}/g, (_, collection) => {
     if (!ids[collection]) throw new Error(`Add one of the ${collection} to makeFullFamily`)

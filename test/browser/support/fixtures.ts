@@ -1,13 +1,16 @@
 import { fileURLToPath } from 'node:url'
 import {
+  chromium,
   test as base,
   expect,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test'
 import { createSite } from '@tidyjar/backend/transport/site'
 import { startTestServer, type TestServer } from '../../support/test-server'
+import { chromiumOptions } from './chromium'
 
 export type OpenDevice = (options?: BrowserContextOptions) => Promise<Page>
 
@@ -34,8 +37,12 @@ export const test = base.extend<{ openDevice: OpenDevice }, { entry: string; ser
     await server.reset()
     const contexts: BrowserContext[] = []
     const faults: string[] = []
+    let fullBrowser: Browser | undefined
     await use(async (options) => {
-      const context = await browser.newContext({
+      const selectedBrowser = options?.permissions
+        ? (fullBrowser ??= await chromium.launch(chromiumOptions({ enforcePermissions: true })))
+        : browser
+      const context = await selectedBrowser.newContext({
         baseURL: server.url,
         permissions: ['camera', 'microphone'],
         ...options,
@@ -54,6 +61,7 @@ export const test = base.extend<{ openDevice: OpenDevice }, { entry: string; ser
       return context.newPage()
     })
     for (const context of contexts) await context.close()
+    await fullBrowser?.close()
     expect(faults).toEqual([])
   },
 })

@@ -34,7 +34,7 @@ export function Segmented<Value extends string | number>({
             aria-checked={checked}
             disabled={disabled}
             className={twMerge(
-              'min-h-11 min-w-16 grow items-center justify-center rounded-[14px] px-2',
+              'min-h-11 min-w-11 grow items-center justify-center rounded-[14px] px-2',
               checked && 'bg-card shadow-card',
             )}
             onPress={() => onChange(option.value)}
