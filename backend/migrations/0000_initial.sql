@@ -53,12 +53,20 @@ CREATE TABLE "children" (
 	"avatar_color" text NOT NULL,
 	"pin_hash" text,
 	"balance_cents" bigint DEFAULT 0 NOT NULL,
+	"save_cents" bigint DEFAULT 0 NOT NULL,
+	"give_cents" bigint DEFAULT 0 NOT NULL,
+	"jars_enabled" boolean DEFAULT false NOT NULL,
+	"save_percent" integer DEFAULT 0 NOT NULL,
+	"give_percent" integer DEFAULT 0 NOT NULL,
 	"current_streak" integer DEFAULT 0 NOT NULL,
 	"best_streak" integer DEFAULT 0 NOT NULL,
 	"streak_open_day" date,
 	"active" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "children_in_family" UNIQUE("family_id","id"),
+	CONSTRAINT "children_jar_floor" CHECK ("children"."save_cents" >= 0 and "children"."give_cents" >= 0),
+	CONSTRAINT "children_jars_disabled" CHECK ("children"."jars_enabled" or "children"."save_cents" + "children"."give_cents" = 0),
+	CONSTRAINT "children_jar_percentages" CHECK ("children"."save_percent" >= 0 and "children"."give_percent" between 0 and 100 - "children"."save_percent"),
 	CONSTRAINT "children_streaks" CHECK ("children"."current_streak" between 0 and "children"."best_streak")
 );
 --> statement-breakpoint
@@ -99,6 +107,33 @@ CREATE TABLE "parents" (
 	CONSTRAINT "parents_email" UNIQUE("email_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"family_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"name" "bytea" NOT NULL,
+	"icon" text NOT NULL,
+	"price_cents" bigint NOT NULL,
+	"sort_order" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "goals_price" CHECK ("goals"."price_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "interest_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"family_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"rate_basis_points" integer NOT NULL,
+	"cap_cents" bigint NOT NULL,
+	"last_paid_day" date,
+	"next_day" date,
+	"next_run_at" timestamp (3) with time zone,
+	CONSTRAINT "interest_rules_one_per_child" UNIQUE("family_id","child_id"),
+	CONSTRAINT "interest_rules_terms" CHECK ("interest_rules"."rate_basis_points" > 0 and "interest_rules"."cap_cents" > 0),
+	CONSTRAINT "interest_rules_next" CHECK (("interest_rules"."next_day" is null) = ("interest_rules"."next_run_at" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"family_id" uuid NOT NULL,
@@ -115,15 +150,18 @@ CREATE TABLE "ledger_entries" (
 	"child_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"amount_cents" bigint NOT NULL,
+	"save_cents" bigint DEFAULT 0 NOT NULL,
+	"give_cents" bigint DEFAULT 0 NOT NULL,
 	"ref_id" uuid,
 	"method" text,
 	"note" "bytea",
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "ledger_type" CHECK ("ledger_entries"."type" in ('task', 'allowance', 'bonus', 'payout', 'adjustment')),
+	CONSTRAINT "ledger_type" CHECK ("ledger_entries"."type" in ('task', 'allowance', 'bonus', 'payout', 'adjustment', 'interest', 'transfer')),
 	CONSTRAINT "ledger_method" CHECK ("ledger_entries"."method" in ('cash', 'venmo', 'zelle', 'googlepay')),
 	CONSTRAINT "ledger_payout_method" CHECK (("ledger_entries"."type" = 'payout') = ("ledger_entries"."method" is not null)),
 	CONSTRAINT "ledger_payout_sign" CHECK ("ledger_entries"."type" <> 'payout' or "ledger_entries"."amount_cents" < 0),
+	CONSTRAINT "ledger_transfer_amount" CHECK ("ledger_entries"."type" <> 'transfer' or "ledger_entries"."amount_cents" = 0),
 	CONSTRAINT "ledger_task_ref" CHECK ("ledger_entries"."type" <> 'task' or "ledger_entries"."ref_id" is not null)
 );
 --> statement-breakpoint
@@ -203,6 +241,25 @@ CREATE TABLE "payment_handles" (
 	"handles" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payout_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payout_requests_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"family_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"note" "bytea" NOT NULL,
+	"jar" text NOT NULL,
+	"goal_id" uuid,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"decline_reason" "bytea",
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "payout_requests_jar" CHECK ("payout_requests"."jar" in ('spend', 'save', 'give')),
+	CONSTRAINT "payout_requests_status" CHECK ("payout_requests"."status" in ('pending', 'paid', 'declined', 'canceled')),
+	CONSTRAINT "payout_requests_amount" CHECK ("payout_requests"."amount_cents" > 0),
+	CONSTRAINT "payout_requests_closed" CHECK (("payout_requests"."status" = 'pending') = ("payout_requests"."closed_at" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"storage_key" text PRIMARY KEY NOT NULL,
 	"proof_id" uuid,
@@ -277,7 +334,20 @@ CREATE TABLE "paid_bonuses" (
 	"released_at" timestamp (3) with time zone,
 	"day" date NOT NULL,
 	"amount_cents" bigint NOT NULL,
+	"save_cents" bigint DEFAULT 0 NOT NULL,
+	"give_cents" bigint DEFAULT 0 NOT NULL,
 	CONSTRAINT "paid_bonuses_released" CHECK (("paid_bonuses"."rule_id" is null) = ("paid_bonuses"."released_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "revoked_bonuses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"family_id" uuid NOT NULL,
+	"child_id" uuid NOT NULL,
+	"rule_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"save_cents" bigint DEFAULT 0 NOT NULL,
+	"give_cents" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "streak_days" (
@@ -384,6 +454,8 @@ ALTER TABLE "consent_codes" ADD CONSTRAINT "consent_codes_family_id_families_id_
 ALTER TABLE "families" ADD CONSTRAINT "families_owner_parent_id_parents_id_fk" FOREIGN KEY ("owner_parent_id") REFERENCES "public"."parents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_consented_by_parents_id_fk" FOREIGN KEY ("consented_by") REFERENCES "public"."parents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parents" ADD CONSTRAINT "parents_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interest_rules" ADD CONSTRAINT "interest_rules_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -394,6 +466,8 @@ ALTER TABLE "occurrences" ADD CONSTRAINT "occurrences_child" FOREIGN KEY ("famil
 ALTER TABLE "pauses" ADD CONSTRAINT "pauses_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pauses" ADD CONSTRAINT "pauses_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_handles" ADD CONSTRAINT "payment_handles_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_requests" ADD CONSTRAINT "payout_requests_goal_id_goals_id_fk" FOREIGN KEY ("goal_id") REFERENCES "public"."goals"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_requests" ADD CONSTRAINT "payout_requests_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_proof_id_proofs_id_fk" FOREIGN KEY ("proof_id") REFERENCES "public"."proofs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proof_hashes" ADD CONSTRAINT "proof_hashes_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_occurrence_id_occurrences_id_fk" FOREIGN KEY ("occurrence_id") REFERENCES "public"."occurrences"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -403,6 +477,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_parent_id_parents_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_bonuses" ADD CONSTRAINT "paid_bonuses_rule_id_streak_rules_id_fk" FOREIGN KEY ("rule_id") REFERENCES "public"."streak_rules"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_bonuses" ADD CONSTRAINT "paid_bonuses_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revoked_bonuses" ADD CONSTRAINT "revoked_bonuses_rule_id_streak_rules_id_fk" FOREIGN KEY ("rule_id") REFERENCES "public"."streak_rules"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revoked_bonuses" ADD CONSTRAINT "revoked_bonuses_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streak_days" ADD CONSTRAINT "streak_days_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "streak_rules" ADD CONSTRAINT "streak_rules_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "queued_mail" ADD CONSTRAINT "queued_mail_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -418,6 +494,8 @@ CREATE INDEX "activity_by_task" ON "activity" USING btree ("task_id") WHERE "act
 CREATE INDEX "allowances_next_run" ON "allowances" USING btree ("next_run_at");--> statement-breakpoint
 CREATE INDEX "families_next_day" ON "families" USING btree ("next_day_at");--> statement-breakpoint
 CREATE INDEX "parents_family" ON "parents" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "goals_by_child" ON "goals" USING btree ("child_id","closed_at");--> statement-breakpoint
+CREATE INDEX "interest_rules_next_run" ON "interest_rules" USING btree ("next_run_at");--> statement-breakpoint
 CREATE INDEX "invites_family" ON "invites" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "invites_expiry" ON "invites" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "ledger_by_time" ON "ledger_entries" USING btree ("child_id","created_at","position");--> statement-breakpoint
@@ -431,6 +509,9 @@ CREATE INDEX "occurrences_expiring" ON "occurrences" USING btree ("expires_at") 
 CREATE INDEX "occurrences_by_proof" ON "occurrences" USING btree ("proof_id") WHERE "occurrences"."proof_id" is not null;--> statement-breakpoint
 CREATE INDEX "pauses_current" ON "pauses" USING btree ("family_id","last_day");--> statement-breakpoint
 CREATE INDEX "pauses_by_child" ON "pauses" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "payout_requests_by_child" ON "payout_requests" USING btree ("child_id","position");--> statement-breakpoint
+CREATE INDEX "payout_requests_by_goal" ON "payout_requests" USING btree ("goal_id") WHERE "payout_requests"."goal_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payout_requests_one_pending" ON "payout_requests" USING btree ("child_id") WHERE "payout_requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "media_files_by_proof" ON "media_files" USING btree ("proof_id");--> statement-breakpoint
 CREATE INDEX "proofs_by_family" ON "proofs" USING btree ("family_id","content_hash");--> statement-breakpoint
 CREATE INDEX "proofs_by_child" ON "proofs" USING btree ("child_id","uploaded_at");--> statement-breakpoint
@@ -441,6 +522,8 @@ CREATE INDEX "sessions_parent" ON "sessions" USING btree ("parent_id");--> state
 CREATE INDEX "sessions_last_used" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "paid_bonuses_by_rule" ON "paid_bonuses" USING btree ("rule_id","child_id","day");--> statement-breakpoint
 CREATE INDEX "paid_bonuses_by_child" ON "paid_bonuses" USING btree ("child_id","day");--> statement-breakpoint
+CREATE INDEX "revoked_bonuses_by_rule" ON "revoked_bonuses" USING btree ("rule_id");--> statement-breakpoint
+CREATE INDEX "revoked_bonuses_by_child" ON "revoked_bonuses" USING btree ("child_id","day");--> statement-breakpoint
 CREATE INDEX "streak_rules_family" ON "streak_rules" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "queued_mail_due" ON "queued_mail" USING btree ("send_at");--> statement-breakpoint
 CREATE INDEX "saved_replies_created" ON "saved_replies" USING btree ("created_at");--> statement-breakpoint

@@ -66,7 +66,8 @@ async function filesOf(child: Client) {
 
 test('nothing is left of a deleted family, and another family is untouched', async () => {
   const neighbors = await makeLivedInFamily(server, ['Ivy'])
-  await sweepSoonAfter()
+  // The neighbors' review reminder must expire before the snapshot, or a later sweep deletes it.
+  await sweepSoonAfter('10:10')
   const neighborsRows = await rowsWith(neighbors.family.id, neighbors.child.id)
   const neighborsFiles = await storedFiles(server)
   const idsBefore = await idsInDatabase()
@@ -81,7 +82,7 @@ test('nothing is left of a deleted family, and another family is untouched', asy
   const mailServer = holdMail()
   await parent.delete('/family', password)
   for (const member of [parent, coParent, ...children]) expect(await statusOf(member)).toBe(401)
-  await sweepSoonAfter('10:06')
+  await sweepSoonAfter('10:11')
   expect(await rowsWith(...ids, 'Maya', 'Theo')).toEqual([])
   expect(await storedFiles(server)).toEqual(neighborsFiles)
   expect(await rowsWith(neighbors.family.id, neighbors.child.id)).toEqual(neighborsRows)

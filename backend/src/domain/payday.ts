@@ -44,3 +44,29 @@ export function paydayInZone(nextDay: Day, now: Date, timeZone: string): Payday 
   const runAt = instantAt(nextDay, PAY_TIME, timeZone)
   return { nextDay, nextRunAt: runAt > now ? runAt : now }
 }
+
+/** The payday of a disabled rule. */
+export const NO_PAYDAY = { nextDay: null, nextRunAt: null }
+
+interface DueRun {
+  runAt: Date
+  /** The schedule to store once this run is paid. */
+  nextSchedule: Payday & { lastPaidDay: Day }
+}
+
+/** Every run of `schedule` that is due at `now`, oldest first. */
+export function listDueRuns(
+  schedule: PaySchedule & { nextDay: Day | null; nextRunAt: Date | null },
+  now: Date,
+  timeZone: string,
+): DueRun[] {
+  const runs: DueRun[] = []
+  let { nextDay: day, nextRunAt: runAt } = schedule
+  while (day && runAt && runAt <= now) {
+    const next = paydayAfter({ ...schedule, lastPaidDay: day }, runAt, timeZone)
+    runs.push({ runAt, nextSchedule: { ...next, lastPaidDay: day } })
+    day = next.nextDay
+    runAt = next.nextRunAt
+  }
+  return runs
+}

@@ -1,6 +1,7 @@
 import { pruneAccountCodes } from '../service/account-codes'
 import { payAllowances } from '../service/allowance'
 import { createContext, type Context, type Runtime } from '../service/context'
+import { payInterest } from '../service/interest'
 import { expireMedia, removeDiscardedMedia } from '../service/media-retention'
 import { startDueDays } from '../service/planning'
 import { mailReviewReminders } from '../service/review-reminders'
@@ -9,6 +10,7 @@ import { pruneSignIns } from '../service/sessions'
 const STEPS: ((context: Context) => Promise<void>)[] = [
   startDueDays,
   payAllowances,
+  payInterest,
   mailReviewReminders,
   expireMedia,
   removeDiscardedMedia,

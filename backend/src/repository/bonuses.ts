@@ -1,4 +1,5 @@
 import type { Day } from '@tidyjar/dates'
+import type { JarSplit } from '@tidyjar/money'
 import {
   and,
   asc,
@@ -15,8 +16,18 @@ import {
 } from 'drizzle-orm'
 import type { BonusRule, LostBonuses, StreakRule } from '../domain/bonus'
 import type { StreakDay } from '../domain/streak'
-import { paidBonuses, streakDays, streakRules } from './schema/streaks'
+import { paidBonuses, revokedBonuses, streakDays, streakRules } from './schema/streaks'
 import { prepared, type FamilyStore } from './store'
+
+export interface BonusRuleState extends BonusRule {
+  /** Whether an undo revoked a payment that this run or a later one could restore. */
+  hasRevoked: boolean
+}
+
+export interface BonusPayment extends JarSplit {
+  day: Day
+  amountCents: number
+}
 
 const rulesWithPayments = prepared((db) => {
   const childId = sql.placeholder('childId')
@@ -43,9 +54,20 @@ const rulesWithPayments = prepared((db) => {
     .select({ day: sql`${paidBonuses.day}::text` })
     .from(paidBonuses)
     .where(and(counted, gt(paidBonuses.day, settledThrough)))
+  const revoked = db
+    .select({ id: revokedBonuses.id })
+    .from(revokedBonuses)
+    .where(
+      and(
+        eq(revokedBonuses.ruleId, streakRules.id),
+        eq(revokedBonuses.childId, childId),
+        gte(revokedBonuses.day, runStart),
+      ),
+    )
   return db
     .select({
       ...getTableColumns(streakRules),
+      hasRevoked: sql<boolean>`exists ${revoked}`,
       lengthBeforeRule: sql<number>`coalesce(${lengthBeforeRule}, 0)`,
       paidEarlier: db.$count(
         paidBonuses,
@@ -63,7 +85,7 @@ export function listBonusRules(
   store: FamilyStore,
   childId: string,
   unchanged: StreakDay,
-): Promise<BonusRule[]> {
+): Promise<BonusRuleState[]> {
   return rulesWithPayments(store).execute({
     familyId: store.familyId,
     childId,
@@ -79,13 +101,13 @@ export async function insertPaidBonus(
   await store.db.insert(paidBonuses).values({ ...bonus, familyId: store.familyId })
 }
 
-/** Gives the amounts that they had paid. */
+/** Returns the deleted payments, oldest first. */
 export async function deletePaidBonuses(
   { db, familyId }: FamilyStore,
   childId: string,
   ruleId: string,
   { nextRun, count }: LostBonuses,
-): Promise<number[]> {
+): Promise<BonusPayment[]> {
   const latest = db
     .select({ id: paidBonuses.id })
     .from(paidBonuses)
@@ -100,7 +122,14 @@ export async function deletePaidBonuses(
     .orderBy(desc(paidBonuses.day))
     .limit(count)
   const rows = await db.delete(paidBonuses).where(inArray(paidBonuses.id, latest)).returning()
-  return rows.map((row) => row.amountCents)
+  return rows
+    .map(({ day, amountCents, saveCents, giveCents }) => ({
+      day,
+      amountCents,
+      saveCents,
+      giveCents,
+    }))
+    .toSorted((first, second) => first.day.localeCompare(second.day))
 }
 
 /** Parts a rule from its payments for `firstDay` and later, which a rule that starts now could repeat. */

@@ -1,7 +1,11 @@
 import type { Day } from '@tidyjar/dates'
+import type { JarBalances } from '@tidyjar/money'
 import { and, asc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm'
+import { getJars } from '../domain/jars'
+import { decryptPayoutRequest, type PayoutRequest } from './payout-requests'
 import { children } from './schema/children'
 import { occurrences } from './schema/occurrences'
+import { payoutRequests } from './schema/payout-requests'
 import { sessions } from './schema/sessions'
 import { only, openText, prepared, sealText, type FamilyStore } from './store'
 
@@ -17,16 +21,29 @@ export interface Child extends Pick<
   | 'displayName'
   | 'avatarColor'
   | 'balanceCents'
+  | 'savePercent'
+  | 'givePercent'
   | 'currentStreak'
   | 'bestStreak'
   | 'streakOpenDay'
   | 'active'
 > {
+  jars: JarBalances | null
+  payoutRequest: PayoutRequest | null
   hasPin: boolean
   deviceIds: string[]
   pendingReviews: number
   dueToday: number
   doneToday: number
+}
+
+export const accountColumns = {
+  balanceCents: children.balanceCents,
+  saveCents: children.saveCents,
+  giveCents: children.giveCents,
+  jarsEnabled: children.jarsEnabled,
+  savePercent: children.savePercent,
+  givePercent: children.givePercent,
 }
 
 const overview = prepared((db) => {
@@ -43,7 +60,8 @@ const overview = prepared((db) => {
       familyId: children.familyId,
       displayName: children.displayName,
       avatarColor: children.avatarColor,
-      balanceCents: children.balanceCents,
+      account: accountColumns,
+      request: payoutRequests,
       currentStreak: children.currentStreak,
       bestStreak: children.bestStreak,
       streakOpenDay: children.streakOpenDay,
@@ -58,6 +76,10 @@ const overview = prepared((db) => {
       doneToday: count(dueToday, inArray(occurrences.status, ['submitted', 'approved'])),
     })
     .from(children)
+    .leftJoin(
+      payoutRequests,
+      and(eq(payoutRequests.childId, children.id), sql`${payoutRequests.status} = 'pending'`),
+    )
     .where(
       and(
         eq(children.familyId, sql.placeholder('familyId')),
@@ -74,7 +96,15 @@ export async function listChildren(
   childId: string | null = null,
 ): Promise<Child[]> {
   const rows = await overview(store).execute({ familyId: store.familyId, today, childId })
-  return rows.map((row) => ({ ...row, displayName: openText(store, row.displayName) }))
+  return rows.map(({ account, request, ...row }) => ({
+    ...row,
+    displayName: openText(store, row.displayName),
+    balanceCents: account.balanceCents,
+    savePercent: account.savePercent,
+    givePercent: account.givePercent,
+    jars: getJars(account),
+    payoutRequest: request && decryptPayoutRequest(store, request),
+  }))
 }
 
 const isNamedChild = and(
@@ -109,11 +139,11 @@ export async function insertChild(
   return only(await store.db.insert(children).values(values).returning({ id: children.id })).id
 }
 
-/** The balance is not here: only `appendEntry` changes it. */
+/** `patch` excludes the balance and the jar amounts: only `postEntry` changes them. */
 export async function updateChild(
   store: FamilyStore,
   id: string,
-  patch: Partial<Omit<ChildRecord, 'balanceCents' | 'position'>>,
+  patch: Partial<Omit<ChildRecord, 'balanceCents' | 'saveCents' | 'giveCents' | 'position'>>,
 ): Promise<void> {
   await store.db
     .update(children)

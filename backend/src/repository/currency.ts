@@ -1,8 +1,10 @@
-import { decimalsOf, limitCentsOf } from '@tidyjar/money'
+import { decimalsOf, getGoalLimitCents, limitCentsOf } from '@tidyjar/money'
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
 import { activity } from './schema/activity'
 import { allowances } from './schema/allowances'
+import { goals } from './schema/goals'
+import { interestRules } from './schema/interest-rules'
 import { occurrences } from './schema/occurrences'
 import { streakRules } from './schema/streaks'
 import { tasks } from './schema/tasks'
@@ -14,22 +16,25 @@ import type { FamilyStore } from './store'
  */
 export async function restateAmounts(store: FamilyStore, from: string, to: string): Promise<void> {
   const shift = decimalsOf(to) - decimalsOf(from)
-  const restated = (cents: PgColumn): SQL =>
-    sql`least(greatest(round(${cents} * 10.0 ^ ${shift}::int), 1), ${limitCentsOf(to)})`
+  const restated = (cents: PgColumn, limitCents: number): SQL =>
+    sql`least(greatest(round(${cents} * 10.0 ^ ${shift}::int), 1), ${limitCents})`
 
   async function restate<Field extends string>(
     table: PgTable & Record<NoInfer<Field> | 'familyId', PgColumn>,
     field: Field,
+    limitCents = limitCentsOf(to),
   ): Promise<void> {
     await store.db
       .update<PgTable>(table)
-      .set({ [field]: restated(table[field]) })
+      .set({ [field]: restated(table[field], limitCents) })
       .where(and(eq(table.familyId, store.familyId), gt(table[field], 0)))
   }
 
   await restate(tasks, 'rewardCents')
   await restate(occurrences, 'rewardCents')
   await restate(allowances, 'amountCents')
+  await restate(interestRules, 'capCents')
+  await restate(goals, 'priceCents', getGoalLimitCents(to))
   await restate(streakRules, 'bonusCents')
   await restate(activity, 'amountCents')
 }

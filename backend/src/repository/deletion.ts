@@ -1,4 +1,4 @@
-import { and, eq, notExists } from 'drizzle-orm'
+import { and, eq, isNotNull, notExists } from 'drizzle-orm'
 import { children } from './schema/children'
 import { families, parents } from './schema/families'
 import { occurrences } from './schema/occurrences'
@@ -18,7 +18,10 @@ export async function deleteChildRow(store: FamilyStore, id: string): Promise<vo
     notExists(db.select().from(taskChildren).where(eq(taskChildren.taskId, tasks.id))),
   )
   const hasNoHistory = notExists(
-    db.select().from(occurrences).where(eq(occurrences.taskId, tasks.id)),
+    db
+      .select()
+      .from(occurrences)
+      .where(and(eq(occurrences.taskId, tasks.id), isNotNull(occurrences.childId))),
   )
   await db.delete(tasks).where(and(isUnassigned, hasNoHistory))
   await db.update(tasks).set({ archived: true }).where(isUnassigned)

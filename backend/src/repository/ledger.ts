@@ -1,5 +1,8 @@
 import type { TaskIcon } from '@tidyjar/api/inputs/task'
-import { and, desc, eq, exists, getTableColumns, sql } from 'drizzle-orm'
+import type { JarSplit } from '@tidyjar/money'
+import { and, desc, eq, exists, getTableColumns, gte, sql } from 'drizzle-orm'
+import type { Account } from '../domain/jars'
+import { accountColumns } from './children'
 import { pageOf, readCursor, type Page } from './paging'
 import { children } from './schema/children'
 import { ledgerEntries } from './schema/ledger'
@@ -13,7 +16,7 @@ type EntryRow = typeof ledgerEntries.$inferSelect
 
 export type LedgerEntry = Omit<EntryRow, 'familyId' | 'position' | 'note'> & { note: string }
 export type NewEntry = Pick<LedgerEntry, 'childId' | 'type' | 'amountCents' | 'note'> &
-  Partial<LedgerEntry>
+  Partial<Pick<LedgerEntry, 'refId' | 'method'>>
 export type ListedEntry = LedgerEntry & { icon: TaskIcon | null }
 
 const { placeholder } = sql
@@ -26,27 +29,74 @@ function openEntry(
   return { ...row, note: openText(store, row.note) ?? '' }
 }
 
-/** The only write to the ledger, and the only one to a balance. */
+const isEntryChild = and(
+  eq(children.familyId, placeholder('familyId')),
+  eq(children.id, placeholder('childId')),
+)
+
+const balanceUpdate = prepared((db) =>
+  db
+    .update(children)
+    .set({ balanceCents: sql`${children.balanceCents} + ${placeholder('amountCents')}` })
+    .where(isEntryChild)
+    .returning(accountColumns),
+)
+
+/** The only write to a balance. Returns the new balance with the jars still unchanged. */
+export async function addToBalance(
+  store: FamilyStore,
+  childId: string,
+  amountCents: number,
+): Promise<Account> {
+  return only(
+    await balanceUpdate(store).execute({ familyId: store.familyId, childId, amountCents }),
+  )
+}
+
+const entryInsert = prepared((db) => {
+  const saveCents = placeholder('saveCents')
+  const giveCents = placeholder('giveCents')
+  const jarUpdate = db.$with('jar_update').as(
+    db
+      .update(children)
+      .set({
+        saveCents: sql`${children.saveCents} + ${saveCents}`,
+        giveCents: sql`${children.giveCents} + ${giveCents}`,
+      })
+      .where(and(isEntryChild, eq(children.jarsEnabled, true)))
+      .returning({ id: children.id }),
+  )
+  return db
+    .with(jarUpdate)
+    .insert(ledgerEntries)
+    .values({
+      familyId: placeholder('familyId'),
+      childId: placeholder('childId'),
+      type: placeholder('type'),
+      amountCents: placeholder('amountCents'),
+      saveCents,
+      giveCents,
+      refId: placeholder('refId'),
+      method: placeholder('method'),
+      note: placeholder('note'),
+      createdBy: placeholder('createdBy'),
+      createdAt: placeholder('createdAt'),
+    })
+    .returning({ id: ledgerEntries.id })
+})
+
+/** The only write to the ledger, and the only one to the Save and Give jars. */
 export async function appendEntry(
   store: FamilyStore,
-  entry: NewEntry & { createdAt: Date },
-): Promise<{ entry: LedgerEntry; balanceCents: number }> {
-  const { familyId } = store
-  const rows = await store.db
-    .insert(ledgerEntries)
-    .values({ ...entry, familyId, note: sealText(store, entry.note || null) })
-    .returning(columns)
-  const balances = await store.db
-    .update(children)
-    .set({ balanceCents: sql`${children.balanceCents} + ${entry.amountCents}` })
-    .where(and(eq(children.familyId, familyId), eq(children.id, entry.childId)))
-    .returning({ balanceCents: children.balanceCents })
-  return { entry: openEntry(store, only(rows)), ...only(balances) }
+  entry: Omit<LedgerEntry, 'id'>,
+): Promise<LedgerEntry> {
+  const values = { ...entry, familyId: store.familyId, note: sealText(store, entry.note || null) }
+  return { ...entry, ...only(await entryInsert(store).execute(values)) }
 }
 
 const taskEntry = prepared((db) =>
   db
-    .select({ id: ledgerEntries.id })
+    .select({ saveCents: ledgerEntries.saveCents, giveCents: ledgerEntries.giveCents })
     .from(ledgerEntries)
     .where(
       and(
@@ -59,6 +109,32 @@ const taskEntry = prepared((db) =>
 
 export async function hasTaskEntry(store: FamilyStore, occurrenceId: string): Promise<boolean> {
   return (await taskEntry(store).execute({ familyId: store.familyId, occurrenceId })).length > 0
+}
+
+export async function getTaskSplit(store: FamilyStore, occurrenceId: string): Promise<JarSplit> {
+  return only(await taskEntry(store).execute({ familyId: store.familyId, occurrenceId }))
+}
+
+/** Sums the child's entries that are dated at or after `since`. */
+export async function sumEntriesSince(
+  store: FamilyStore,
+  childId: string,
+  since: Date,
+): Promise<Pick<LedgerEntry, 'amountCents' | 'saveCents'>> {
+  const rows = await store.db
+    .select({
+      amountCents: sql`coalesce(sum(${ledgerEntries.amountCents}), 0)`.mapWith(Number),
+      saveCents: sql`coalesce(sum(${ledgerEntries.saveCents}), 0)`.mapWith(Number),
+    })
+    .from(ledgerEntries)
+    .where(
+      and(
+        eq(ledgerEntries.familyId, store.familyId),
+        eq(ledgerEntries.childId, childId),
+        gte(ledgerEntries.createdAt, since),
+      ),
+    )
+  return only(rows)
 }
 
 export async function familyHasEntries(store: FamilyStore): Promise<boolean> {

@@ -1,6 +1,6 @@
 import type { AllowanceInput } from '@tidyjar/api/inputs/allowance'
 import { checkAmount } from '../domain/limits'
-import { paydayAfter, paydayInZone } from '../domain/payday'
+import { listDueRuns, NO_PAYDAY, paydayAfter, paydayInZone } from '../domain/payday'
 import {
   listAllowances,
   listFamiliesOwingAllowance,
@@ -21,7 +21,12 @@ import {
 export type AllowanceRule = Required<AllowanceInput> &
   Pick<Allowance, 'id' | 'childId' | 'nextDay' | 'nextRunAt'>
 
-function ruleOf({ familyId, dayOfPeriod, lastPaidDay, ...allowance }: Allowance): AllowanceRule {
+export function toAllowanceRule({
+  familyId,
+  dayOfPeriod,
+  lastPaidDay,
+  ...allowance
+}: Allowance): AllowanceRule {
   return {
     ...allowance,
     weekday: allowance.frequency === 'weekly' ? dayOfPeriod : null,
@@ -31,19 +36,18 @@ function ruleOf({ familyId, dayOfPeriod, lastPaidDay, ...allowance }: Allowance)
 }
 
 /** Pays every run that has come due, each dated at its scheduled time. */
-async function payDueRuns(change: Change): Promise<void> {
-  for (let allowance of await listAllowances(change)) {
+export async function payDueAllowances(change: Change): Promise<void> {
+  for (const allowance of await listAllowances(change)) {
     const { id, childId, amountCents } = allowance
-    while (allowance.nextRunAt && allowance.nextRunAt <= change.now) {
-      const run = { ...change, actor: null, now: allowance.nextRunAt }
+    const runs = listDueRuns(allowance, change.now, change.family.timeZone)
+    for (const { runAt, nextSchedule } of runs) {
+      const run = { ...change, actor: null, now: runAt }
       // While collecting is stopped for a child, their paydays pass and are not made up later.
       if ((await touchChild(change, childId)).active) {
         await postEntry(run, { type: 'allowance', childId, amountCents, refId: id, note: '' })
         await recordActivity(run, { kind: 'allowancePaid', childId, amountCents })
       }
-      const paid = { ...allowance, lastPaidDay: allowance.nextDay }
-      const payday = paydayAfter(paid, run.now, change.family.timeZone)
-      allowance = await saveAllowance(change, { ...paid, ...payday })
+      await saveAllowance(change, { ...allowance, ...nextSchedule })
     }
   }
 }
@@ -52,7 +56,7 @@ export async function payAllowances(context: Context): Promise<void> {
   await changeEachFamily(
     context,
     await listFamiliesOwingAllowance(context, context.now),
-    payDueRuns,
+    payDueAllowances,
   )
 }
 
@@ -66,7 +70,7 @@ export function setAllowance(
     await touchChild(change, childId)
     checkAmount(amountCents, currency, change.language, 'amountCents')
     // A run that the sweep has not reached yet is owed under the old rule.
-    await payDueRuns(change)
+    await payDueAllowances(change)
 
     const [earlier] = await listAllowances(change, childId)
     const schedule = {
@@ -74,21 +78,21 @@ export function setAllowance(
       dayOfPeriod: Number(frequency === 'weekly' ? weekday : monthDay),
       lastPaidDay: earlier?.lastPaidDay ?? null,
     }
-    const payday = enabled
-      ? paydayAfter(schedule, change.now, timeZone)
-      : { nextDay: null, nextRunAt: null }
+    const payday = enabled ? paydayAfter(schedule, change.now, timeZone) : NO_PAYDAY
     await recordActivity(change, {
       kind: 'allowanceChanged',
       childId,
       amountCents: enabled ? amountCents : undefined,
     })
-    return ruleOf(await saveAllowance(change, { childId, amountCents, ...schedule, ...payday }))
+    return toAllowanceRule(
+      await saveAllowance(change, { childId, amountCents, ...schedule, ...payday }),
+    )
   })
 }
 
 /** Keeps each next payday, at the new zone's pay time. */
 export async function rescheduleAllowances(change: Change, timeZone: string): Promise<void> {
-  await payDueRuns(change)
+  await payDueAllowances(change)
   for (const allowance of await listAllowances(change)) {
     if (!allowance.nextDay) continue
     const payday = paydayInZone(allowance.nextDay, change.now, timeZone)
@@ -96,9 +100,6 @@ export async function rescheduleAllowances(change: Change, timeZone: string): Pr
   }
 }
 
-export async function viewAllowances(
-  context: FamilyContext,
-  childId?: string,
-): Promise<AllowanceRule[]> {
-  return (await listAllowances(context, childId)).map(ruleOf)
+export async function viewAllowances(context: FamilyContext): Promise<AllowanceRule[]> {
+  return (await listAllowances(context)).map(toAllowanceRule)
 }

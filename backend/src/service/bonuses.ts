@@ -1,11 +1,16 @@
 import { translator } from '@tidyjar/i18n'
-import { settleBonuses, type BonusRule, type StreakChange, type StreakRule } from '../domain/bonus'
+import { negateSplit, type JarSplit } from '@tidyjar/money'
+import { settleBonuses, type StreakChange, type StreakRule } from '../domain/bonus'
 import {
   deletePaidBonuses,
   inheritPaidBonus,
   insertPaidBonus,
   listBonusRules,
+  type BonusPayment,
+  type BonusRuleState,
 } from '../repository/bonuses'
+import type { LedgerEntry } from '../repository/ledger'
+import { insertRevokedBonus, takeRevokedSplit } from '../repository/revoked-bonuses'
 import { postEntry } from './ledger'
 import { recordActivity, type Change } from './transaction'
 
@@ -18,39 +23,53 @@ async function postBonus(
   childId: string,
   rule: StreakRule,
   amountCents: number,
-): Promise<void> {
+  split: JarSplit | undefined,
+): Promise<LedgerEntry> {
   const byRule = { ...change, actor: null }
   const note = ruleName(change, rule)
-  await postEntry(byRule, { childId, type: 'bonus', amountCents, refId: rule.id, note })
   await recordActivity(byRule, {
     kind: amountCents > 0 ? 'bonusPaid' : 'bonusTakenBack',
     childId,
     subject: note,
     amountCents,
   })
+  return postEntry(byRule, { childId, type: 'bonus', amountCents, refId: rule.id, note }, split)
 }
 
 async function applyRule(
   change: Change,
   childId: string,
-  rule: BonusRule,
+  rule: BonusRuleState,
   streak: StreakChange,
 ): Promise<number> {
   const { pay, lose } = settleBonuses(rule, streak)
-  const lostCents: number[] = []
+  const lostPayments: BonusPayment[] = []
   for (const lost of lose)
-    lostCents.push(...(await deletePaidBonuses(change, childId, rule.id, lost)))
+    lostPayments.push(...(await deletePaidBonuses(change, childId, rule.id, lost)))
 
+  const owner = { childId, ruleId: rule.id }
   for (const day of pay) {
     // When an undo cuts a run, what one piece loses and the other earns moves without an entry.
-    const movedCents = lostCents.pop()
-    if (!movedCents && (await inheritPaidBonus(change, childId, rule, day))) continue
-    const amountCents = movedCents ?? rule.bonusCents
-    await insertPaidBonus(change, { childId, ruleId: rule.id, day, amountCents })
-    if (!movedCents) await postBonus(change, childId, rule, amountCents)
+    const moved = lostPayments.shift()
+    if (moved) {
+      await insertPaidBonus(change, { ...moved, ...owner, day })
+    } else if (!(await inheritPaidBonus(change, childId, rule, day))) {
+      const split = rule.hasRevoked ? await takeRevokedSplit(change, childId, rule, day) : undefined
+      const { amountCents, saveCents, giveCents } = await postBonus(
+        change,
+        childId,
+        rule,
+        rule.bonusCents,
+        split,
+      )
+      await insertPaidBonus(change, { ...owner, day, amountCents, saveCents, giveCents })
+    }
   }
-  for (const cents of lostCents) await postBonus(change, childId, rule, -cents)
-  return lostCents.reduce((sum, cents) => sum + cents, 0)
+  for (const payment of lostPayments) {
+    await postBonus(change, childId, rule, -payment.amountCents, negateSplit(payment))
+    await insertRevokedBonus(change, { ...payment, ...owner })
+  }
+  return lostPayments.reduce((sum, payment) => sum + payment.amountCents, 0)
 }
 
 /** Writes what each rule owes after a change to a streak. Gives the amount that it took back. */

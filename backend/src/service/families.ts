@@ -12,6 +12,7 @@ import { rescheduleAllowances } from './allowance'
 import { mailConsentCode } from './consent'
 import { withFamily } from './context'
 import { viewFamily, type FamilyView } from './family-view'
+import { rescheduleInterest } from './interest'
 import { moveToZone } from './time-zone'
 import { changeFamily, recordActivity, transact } from './transaction'
 
@@ -45,6 +46,7 @@ export function editFamily(context: ParentContext, patch: FamilyPatch): Promise<
     const { name, currency, timeZone, mediaRetentionDays } = { ...before, ...patch }
     // The zone comes first: moving it pays any allowance that is due, which fixes the currency.
     if (timeZone !== before.timeZone) {
+      await rescheduleInterest(change, timeZone)
       await rescheduleAllowances(change, timeZone)
       await moveToZone(change, timeZone)
     }

@@ -1,9 +1,20 @@
-import type { AdjustmentInput, PayoutInput } from '@tidyjar/api/inputs/ledger'
-import { amountText, limitCentsOf } from '@tidyjar/money'
+import type { AdjustmentInput } from '@tidyjar/api/inputs/ledger'
+import {
+  amountText,
+  assignToJar,
+  clampSplit,
+  limitCentsOf,
+  negateSplit,
+  splitEarning,
+  type JarSplit,
+} from '@tidyjar/money'
+import type { Account } from '../domain/jars'
 import { checkAmount } from '../domain/limits'
 import { Refusal } from '../domain/refusal'
 import {
+  addToBalance,
   appendEntry,
+  getTaskSplit,
   listEntries,
   type LedgerEntry,
   type ListedEntry,
@@ -13,55 +24,57 @@ import type { Page } from '../repository/paging'
 import { checkChildVisible, type MemberContext, type ParentContext } from './access'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
-/** All money moves through here: the entry and the balance change together, above the floor. */
-export async function postEntry(change: Change, draft: NewEntry): Promise<LedgerEntry> {
+/** An undo reverses the split of the occurrence's `task` entry, and a later approval repeats it. */
+async function getEarningSplit(
+  change: Change,
+  draft: NewEntry,
+  account: Account,
+): Promise<JarSplit> {
+  if (draft.type !== 'adjustment' || !draft.refId) return splitEarning(draft.amountCents, account)
+  const original = await getTaskSplit(change, draft.refId)
+  return draft.amountCents < 0 ? negateSplit(original) : original
+}
+
+/**
+ * All money moves through here: the entry, the balance and the jars change together, above the
+ * floor. Without `requestedSplit`, the entry is split as an earning.
+ */
+export async function postEntry(
+  change: Change,
+  draft: NewEntry,
+  requestedSplit?: JarSplit,
+): Promise<LedgerEntry> {
   change.touched.add(draft.childId)
-  const { entry, balanceCents } = await appendEntry(change, {
-    createdBy: change.actor?.id ?? null,
-    createdAt: change.now,
-    ...draft,
-  })
+  const account = await addToBalance(change, draft.childId, draft.amountCents)
   const { currency } = change.family
   const floorCents = -limitCentsOf(currency)
-  if (balanceCents < floorCents) {
+  if (account.balanceCents < floorCents) {
     const values = { floor: amountText(floorCents, currency, change.language) }
     throw new Refusal('conflict', 'common.errors.BALANCE_FLOOR', { field: 'amountCents', values })
   }
-  return entry
-}
-
-/** Only the balance and its floor limit a payout, so that savings of any size can be paid at once. */
-export function recordPayout(context: ParentContext, input: PayoutInput): Promise<LedgerEntry> {
-  const { childId, method, note } = input
-  return changeFamily(context, async (change) => {
-    const { balanceCents } = await touchChild(change, childId)
-    if (input.amountCents > balanceCents && !input.advance) {
-      const values = { balance: amountText(balanceCents, change.family.currency, change.language) }
-      throw new Refusal('conflict', 'payout.errors.EXCEEDS_BALANCE', {
-        field: 'amountCents',
-        values,
-      })
-    }
-    const amountCents = -input.amountCents
-    await recordActivity(change, {
-      kind: 'payout',
-      childId,
-      amountCents,
-      subject: note || undefined,
-    })
-    return postEntry(change, { type: 'payout', childId, amountCents, method, note: note ?? '' })
+  const split = account.jarsEnabled
+    ? clampSplit(requestedSplit ?? (await getEarningSplit(change, draft, account)), account)
+    : assignToJar('spend', draft.amountCents)
+  return appendEntry(change, {
+    refId: null,
+    method: null,
+    createdBy: change.actor?.id ?? null,
+    createdAt: change.now,
+    ...draft,
+    ...split,
   })
 }
 
 export function adjustBalance(
   context: ParentContext,
-  { childId, amountCents, note }: AdjustmentInput,
+  { childId, amountCents, note, jar }: AdjustmentInput,
 ): Promise<LedgerEntry> {
   return changeFamily(context, async (change) => {
     await touchChild(change, childId)
     checkAmount(amountCents, change.family.currency, change.language, 'amountCents')
     await recordActivity(change, { kind: 'adjustment', childId, amountCents, subject: note })
-    return postEntry(change, { type: 'adjustment', childId, amountCents, note })
+    const split = assignToJar(jar ?? 'spend', amountCents)
+    return postEntry(change, { type: 'adjustment', childId, amountCents, note }, split)
   })
 }
 

@@ -40,3 +40,8 @@ export function decimalsOf(currency: string): number {
 export function limitCentsOf(currency: string): number {
   return LIMITS.get(currency) ?? BASE_LIMIT_CENTS
 }
+
+/** The highest price of a savings goal: 10,000.00 where `limitCentsOf` is 500.00. */
+export function getGoalLimitCents(currency: string): number {
+  return limitCentsOf(currency) * 20
+}

@@ -1,3 +1,11 @@
-export { CURRENCY_CODES, decimalsOf, isCurrency, limitCentsOf } from './currencies'
+export {
+  CURRENCY_CODES,
+  decimalsOf,
+  getGoalLimitCents,
+  isCurrency,
+  limitCentsOf,
+} from './currencies'
 export { amountText, changeText, decimalText } from './format'
 export { readAmount, type AmountReading } from './read-amount'
+export * from './interest'
+export * from './jars'

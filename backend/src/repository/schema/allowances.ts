@@ -15,6 +15,15 @@ import {
 import { ofChild } from './children'
 import { CENTS, INSTANT, oneOf } from './columns'
 
+/** The schedule state of a recurring payment. */
+export const paydayColumns = {
+  /** A day and not an instant, so that no change of zone moves it into another period. */
+  lastPaidDay: date(),
+  /** `nextDay` and `nextRunAt` are null while the rule is disabled. */
+  nextDay: date(),
+  nextRunAt: timestamp(INSTANT),
+}
+
 export const allowances = pgTable(
   'allowances',
   {
@@ -24,11 +33,7 @@ export const allowances = pgTable(
     amountCents: bigint(CENTS).notNull(),
     frequency: text({ enum: FREQUENCIES }).notNull(),
     dayOfPeriod: integer().notNull(),
-    /** A day and not an instant, so that no change of zone moves it into another week. */
-    lastPaidDay: date(),
-    /** Both are null while the allowance is off. */
-    nextDay: date(),
-    nextRunAt: timestamp(INSTANT),
+    ...paydayColumns,
   },
   (table) => [
     ofChild('allowances_child', table),

@@ -17,6 +17,12 @@ import {
 import { bytea, CASCADE, CENTS, INSTANT } from './columns'
 import { families } from './families'
 
+/** The parts of a row's amount that are in the Save and Give jars. The remainder is in Spend. */
+export const jarColumns = {
+  saveCents: bigint(CENTS).notNull().default(0),
+  giveCents: bigint(CENTS).notNull().default(0),
+}
+
 export const children = pgTable(
   'children',
   {
@@ -29,6 +35,10 @@ export const children = pgTable(
     avatarColor: text().notNull(),
     pinHash: text(),
     balanceCents: bigint(CENTS).notNull().default(0),
+    ...jarColumns,
+    jarsEnabled: boolean().notNull().default(false),
+    savePercent: integer().notNull().default(0),
+    givePercent: integer().notNull().default(0),
     currentStreak: integer().notNull().default(0),
     bestStreak: integer().notNull().default(0),
     /** The first day of the current run that is still open. The streak counts up to it. */
@@ -38,6 +48,15 @@ export const children = pgTable(
   },
   (table) => [
     unique('children_in_family').on(table.familyId, table.id),
+    check('children_jar_floor', sql`${table.saveCents} >= 0 and ${table.giveCents} >= 0`),
+    check(
+      'children_jars_disabled',
+      sql`${table.jarsEnabled} or ${table.saveCents} + ${table.giveCents} = 0`,
+    ),
+    check(
+      'children_jar_percentages',
+      sql`${table.savePercent} >= 0 and ${table.givePercent} between 0 and 100 - ${table.savePercent}`,
+    ),
     check('children_streaks', sql`${table.currentStreak} between 0 and ${table.bestStreak}`),
   ],
 )

@@ -10,7 +10,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { ofChild } from './children'
+import { jarColumns, ofChild } from './children'
 import { bytea, CENTS, INSTANT, oneOf } from './columns'
 
 export const ledgerEntries = pgTable(
@@ -23,6 +23,7 @@ export const ledgerEntries = pgTable(
     childId: uuid().notNull(),
     type: text({ enum: ENTRY_TYPES }).notNull(),
     amountCents: bigint(CENTS).notNull(),
+    ...jarColumns,
     refId: uuid(),
     method: text({ enum: PAYOUT_METHODS }),
     note: bytea(),
@@ -40,6 +41,7 @@ export const ledgerEntries = pgTable(
     oneOf('ledger_method', table.method, PAYOUT_METHODS),
     check('ledger_payout_method', sql`(${table.type} = 'payout') = (${table.method} is not null)`),
     check('ledger_payout_sign', sql`${table.type} <> 'payout' or ${table.amountCents} < 0`),
+    check('ledger_transfer_amount', sql`${table.type} <> 'transfer' or ${table.amountCents} = 0`),
     check('ledger_task_ref', sql`${table.type} <> 'task' or ${table.refId} is not null`),
   ],
 )

@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 import { DAY_STATES } from '../../domain/streak'
-import { ofChild } from './children'
+import { jarColumns, ofChild } from './children'
 import { CASCADE, CENTS, INSTANT, oneOf } from './columns'
 import { families } from './families'
 
@@ -70,6 +70,7 @@ export const paidBonuses = pgTable(
     releasedAt: timestamp(INSTANT),
     day: date().notNull(),
     amountCents: bigint(CENTS).notNull(),
+    ...jarColumns,
   },
   (table) => [
     ofChild('paid_bonuses_child', table),
@@ -79,5 +80,26 @@ export const paidBonuses = pgTable(
       'paid_bonuses_released',
       sql`(${table.ruleId} is null) = (${table.releasedAt} is not null)`,
     ),
+  ],
+)
+
+/** Bonuses that an undo took back. Earning one again repeats its split and deletes its row. */
+export const revokedBonuses = pgTable(
+  'revoked_bonuses',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    familyId: uuid().notNull(),
+    childId: uuid().notNull(),
+    ruleId: uuid()
+      .notNull()
+      .references(() => streakRules.id, CASCADE),
+    day: date().notNull(),
+    amountCents: bigint(CENTS).notNull(),
+    ...jarColumns,
+  },
+  (table) => [
+    ofChild('revoked_bonuses_child', table),
+    index('revoked_bonuses_by_rule').on(table.ruleId),
+    index('revoked_bonuses_by_child').on(table.childId, table.day),
   ],
 )

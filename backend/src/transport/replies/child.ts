@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { payoutRequestReply } from './payout-request'
 
 export const childReply = z
   .object({
@@ -8,6 +9,13 @@ export const childReply = z
     avatarColor: z.string(),
     hasPin: z.boolean(),
     balanceCents: z.int(),
+    jars: z
+      .object({ spendCents: z.int(), saveCents: z.int(), giveCents: z.int() })
+      .nullable()
+      .describe('They add up to `balanceCents`. Null while jars are disabled'),
+    savePercent: z.int(),
+    givePercent: z.int(),
+    payoutRequest: z.union([payoutRequestReply, z.null()]).describe('The pending request, if any'),
     currentStreak: z.int(),
     bestStreak: z.int(),
     streakOpenDay: z.iso

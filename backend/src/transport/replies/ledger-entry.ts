@@ -8,6 +8,8 @@ export const ledgerEntryReply = z
     childId: z.uuid(),
     type: z.enum(ENTRY_TYPES),
     amountCents: z.int(),
+    saveCents: z.int().describe('The change to the Save jar'),
+    giveCents: z.int().describe('The change to the Give jar. Spend gets the rest of `amountCents`'),
     refId: z.uuid().nullable(),
     method: z.enum(PAYOUT_METHODS).nullable(),
     note: z.string(),

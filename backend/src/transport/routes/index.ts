@@ -7,11 +7,15 @@ import { coParentRoutes } from './co-parents'
 import { decisionRoutes } from './decisions'
 import { deviceRoutes } from './devices'
 import { familyRoutes } from './family'
+import { goalRoutes } from './goals'
+import { interestRoutes } from './interest'
+import { jarRoutes } from './jars'
 import { ledgerRoutes } from './ledger'
 import { meRoutes } from './me'
 import { notificationRoutes } from './notifications'
 import { occurrenceRoutes } from './occurrences'
 import { paymentHandleRoutes } from './payment-handles'
+import { payoutRequestRoutes } from './payout-requests'
 import { privacyRoutes } from './privacy'
 import { proofRoutes } from './proofs'
 import { serverInfoRoutes } from './server-info'
@@ -27,11 +31,15 @@ const RESOURCES = [
   decisionRoutes,
   deviceRoutes,
   familyRoutes,
+  goalRoutes,
+  interestRoutes,
+  jarRoutes,
   ledgerRoutes,
   meRoutes,
   notificationRoutes,
   occurrenceRoutes,
   paymentHandleRoutes,
+  payoutRequestRoutes,
   privacyRoutes,
   proofRoutes,
   serverInfoRoutes,

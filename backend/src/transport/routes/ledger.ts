@@ -2,8 +2,9 @@ import { createRoute } from '@hono/zod-openapi'
 import { idField } from '@tidyjar/api/inputs/fields'
 import { adjustmentInput, payoutInput } from '@tidyjar/api/inputs/ledger'
 import { z } from 'zod'
-import { adjustBalance, recordPayout, viewLedger } from '../../service/ledger'
+import { adjustBalance, viewLedger } from '../../service/ledger'
 import { viewMoneySummary } from '../../service/money-summary'
+import { recordPayout } from '../../service/payouts'
 import { forMembers, forParents } from '../middleware/guards'
 import { ledgerEntryReply } from '../replies/ledger-entry'
 import { moneySummaryReply } from '../replies/money-summary'
@@ -36,7 +37,7 @@ ledgerRoutes.openapi(
     ...forMembers,
     method: 'get',
     path: '/children/{id}/money',
-    summary: "A child's earnings by week, and their allowance",
+    summary: "A child's earnings by week, allowance, goals and interest",
     request: { params: idParams },
     responses: ok(moneySummaryReply),
   }),

@@ -14,11 +14,15 @@ import dateTime from './date-time.json' with { type: 'json' }
 import deletion from './deletion.json' with { type: 'json' }
 import family from './family.json' with { type: 'json' }
 import fields from './fields.json' with { type: 'json' }
+import goals from './goals.json' with { type: 'json' }
+import interest from './interest.json' with { type: 'json' }
+import jars from './jars.json' with { type: 'json' }
 import keypad from './keypad.json' with { type: 'json' }
 import ledger from './ledger.json' with { type: 'json' }
 import myMoney from './my-money.json' with { type: 'json' }
 import myTasks from './my-tasks.json' with { type: 'json' }
 import notifications from './notifications.json' with { type: 'json' }
+import payoutRequests from './payout-requests.json' with { type: 'json' }
 import payout from './payout.json' with { type: 'json' }
 import privacy from './privacy.json' with { type: 'json' }
 import proofs from './proofs.json' with { type: 'json' }
@@ -46,11 +50,15 @@ export const en = {
   deletion,
   family,
   fields,
+  goals,
+  interest,
+  jars,
   keypad,
   ledger,
   myMoney,
   myTasks,
   notifications,
+  payoutRequests,
   payout,
   privacy,
   proofs,

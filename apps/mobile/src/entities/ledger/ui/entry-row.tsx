@@ -12,6 +12,8 @@ import type { LedgerEntry } from '../model/use-ledger'
 const KINDS = {
   task: { icon: 'checkmark-circle', tone: 'success' },
   allowance: { icon: 'calendar', tone: 'primary' },
+  interest: { icon: 'trending-up', tone: 'success' },
+  transfer: { icon: 'swap-horizontal', tone: 'primary' },
   bonus: { icon: 'flame', tone: 'warning' },
   bonusTakenBack: { icon: 'flame-outline', tone: 'soft' },
   undone: { icon: 'arrow-undo', tone: 'soft' },
