@@ -2,6 +2,7 @@ import { makeTask } from './chores'
 import type { Client } from './client'
 import { makeFamily } from './family'
 import { makePhoto, proofForm, submitWithPhoto } from './media'
+import { addGoal, giveMoney } from './money'
 import { sampleOf, type Operation } from './openapi'
 import type { TestServer } from './test-server'
 
@@ -14,6 +15,7 @@ export async function makeFullFamily(server: TestServer) {
   const { parent, child, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
   const task = await makeTask(parent, [child], { proofType: 'photo' })
   const occurrence = await submitWithPhoto(child)
+  await giveMoney(parent, child, 500)
   /** By the path segment before `{id}`. */
   const ids: Record<string, string> = {
     children: child.id,
@@ -22,6 +24,8 @@ export async function makeFullFamily(server: TestServer) {
     tasks: task.id,
     occurrences: occurrence.id,
     proofs: occurrence.proofId,
+    goals: (await addGoal(child)).id,
+    'payout-requests': (await child.post('/payout-requests', { amountCents: 100 })).id,
     invites: (await parent.post('/family/invites', { email: 'alex@tidyjar.test' })).id,
     'streak-rules': (
       await parent.post('/streak-rules', { days: 3, bonusCents: 100, repeatable: true })
