@@ -3,12 +3,15 @@ import { decimalsOf } from './currencies'
 
 const formats = new Map<string, Intl.NumberFormat>()
 
-function currencyFormat(currency: string, locale: string): Intl.NumberFormat {
-  const key = `${locale} ${currency}`
+// `digits` is always explicit: Intl's defaults differ from ISO's for some currencies, and would round.
+function currencyFormat(
+  currency: string,
+  locale: string,
+  digits = decimalsOf(currency),
+): Intl.NumberFormat {
+  const key = `${locale} ${currency} ${digits}`
   let format = formats.get(key)
   if (!format) {
-    // Intl's own digit counts differ from ISO's for some currencies, and would round.
-    const digits = decimalsOf(currency)
     format = new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
@@ -30,6 +33,13 @@ export function decimalText(cents: number, currency: string): string {
 /** An amount for people, such as `$1,234.50`. */
 export function amountText(cents: number, currency: string, locale: string): string {
   return currencyFormat(currency, locale).format(Number(decimalText(cents, currency)))
+}
+
+/** Like `amountText`, but a whole amount has no decimals: `$40`, `$24.50`. */
+export function formatShortAmount(cents: number, currency: string, locale: string): string {
+  const amount = Number(decimalText(cents, currency))
+  const digits = Number.isInteger(amount) ? 0 : decimalsOf(currency)
+  return currencyFormat(currency, locale, digits).format(amount)
 }
 
 /** A change to a balance, such as `+$2.00`. Hermes on iOS has no `signDisplay`. */

@@ -5,7 +5,7 @@ export {
   isCurrency,
   limitCentsOf,
 } from './currencies'
-export { amountText, changeText, decimalText } from './format'
+export { amountText, changeText, decimalText, formatShortAmount } from './format'
 export { readAmount, type AmountReading } from './read-amount'
 export * from './interest'
 export * from './jars'

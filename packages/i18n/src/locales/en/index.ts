@@ -27,6 +27,7 @@ import payout from './payout.json' with { type: 'json' }
 import privacy from './privacy.json' with { type: 'json' }
 import proofs from './proofs.json' with { type: 'json' }
 import review from './review.json' with { type: 'json' }
+import savings from './savings.json' with { type: 'json' }
 import settings from './settings.json' with { type: 'json' }
 import streaks from './streaks.json' with { type: 'json' }
 import taskIcons from './task-icons.json' with { type: 'json' }
@@ -63,6 +64,7 @@ export const en = {
   privacy,
   proofs,
   review,
+  savings,
   settings,
   streaks,
   taskIcons,

@@ -26,8 +26,13 @@ export function useLedger(id: string): UseInfiniteQueryResult<LedgerEntry[]> {
   })
 }
 
-export function useMoneySummary(id: string): UseQueryResult<Schemas['MoneySummary']> {
+/** With `enabled` false, it only observes the cache until `refetch` is called. */
+export function useMoneySummary(
+  id: string,
+  { enabled = true } = {},
+): UseQueryResult<Schemas['MoneySummary']> {
   return useQuery({
+    enabled,
     queryKey: ['money-summary', id],
     queryFn: () => dataOf(api.GET('/children/{id}/money', { params: { path: { id } } })),
   })

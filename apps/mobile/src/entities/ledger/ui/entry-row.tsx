@@ -1,7 +1,8 @@
+import { getJarBalances, JARS } from '@tidyjar/money'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { t } from '@/shared/i18n'
-import { useFormat } from '@/shared/lib/format'
+import { useFormat, type Format } from '@/shared/lib/format'
 import type { IconName } from '@/shared/ui/icon'
 import { IconTile } from '@/shared/ui/icon-tile'
 import { Row } from '@/shared/ui/row'
@@ -37,22 +38,44 @@ function kindOf({ type, amountCents, refId, method }: LedgerEntry): keyof typeof
   return amountCents > 0 ? 'approvedAgain' : 'undone'
 }
 
+/** The change to each jar, or an empty string if the entry affects only Spend. */
+function describeSplit(entry: LedgerEntry, format: Format): string {
+  if (entry.saveCents === 0 && entry.giveCents === 0) return ''
+  const changes = getJarBalances(entry.amountCents, entry)
+  return JARS.filter((jar) => changes[`${jar}Cents`] !== 0)
+    .map((jar) =>
+      t('jars.option', {
+        jar: t(`jars.names.${jar}`),
+        amount: format.change(changes[`${jar}Cents`]),
+      }),
+    )
+    .join(' · ')
+}
+
 export function EntryRow({ entry }: { entry: LedgerEntry }): ReactNode {
   const format = useFormat()
   const kind = kindOf(entry)
   const what = t(`ledger.kinds.${kind}`)
+  const split = describeSplit(entry, format)
   return (
     <View accessible testID="ledger-entry" className="px-5 py-1.5">
       <Row
         leading={<IconTile name={entry.icon ?? KINDS[kind].icon} tone={KINDS[kind].tone} />}
         title={entry.note || what}
-        caption={entry.note && what}
+        caption={entry.note ? what : split}
         trailing={
-          <Text variant="strong" tone={entry.amountCents > 0 ? 'success' : 'ink'}>
-            {format.change(entry.amountCents)}
-          </Text>
+          entry.type !== 'transfer' && (
+            <Text variant="strong" tone={entry.amountCents > 0 ? 'success' : 'ink'}>
+              {format.change(entry.amountCents)}
+            </Text>
+          )
         }
       />
+      {entry.note && split ? (
+        <Text variant="caption" className="pl-14">
+          {split}
+        </Text>
+      ) : null}
     </View>
   )
 }

@@ -1,9 +1,10 @@
 import { adjustmentInput } from '@tidyjar/api/inputs/ledger'
-import { readAmount } from '@tidyjar/money'
+import { readAmount, type Jar } from '@tidyjar/money'
 import { useState, type PropsWithChildren, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { Child } from '@/entities/child'
 import { useAdjustBalance } from '@/entities/ledger'
+import { JarPicker } from '@/entities/savings'
 import { LOCALE, t } from '@/shared/i18n'
 import { amountField, useZodForm } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
@@ -22,6 +23,7 @@ export function AdjustmentForm({ child, onClose, children }: Props): ReactNode {
   const format = useFormat()
   const adjustBalance = useAdjustBalance()
   const [direction, setDirection] = useState<(typeof DIRECTIONS)[number]>('add')
+  const [jar, setJar] = useState<Jar>('spend')
   const sign = direction === 'add' ? 1 : -1
   const name = child.displayName
   const { form, submit } = useZodForm({
@@ -30,7 +32,12 @@ export function AdjustmentForm({ child, onClose, children }: Props): ReactNode {
       .extend({ amountCents: amountField(format.currency) }),
     defaultValues: { amountCents: '', note: '' },
     async onSubmit({ amountCents, note }) {
-      await adjustBalance.mutateAsync({ childId: child.id, amountCents: sign * amountCents, note })
+      await adjustBalance.mutateAsync({
+        childId: child.id,
+        amountCents: sign * amountCents,
+        note,
+        jar,
+      })
       onClose()
       const amount = format.amount(amountCents)
       showToast({ message: t(`ledger.adjust.saved.${direction}`, { amount, name }) })
@@ -64,6 +71,7 @@ export function AdjustmentForm({ child, onClose, children }: Props): ReactNode {
           value={direction}
           onChange={setDirection}
         />
+        {child.jars && <JarPicker jars={child.jars} value={jar} onChange={setJar} />}
       </AmountKeypad>
       <TextField
         control={control}

@@ -1,3 +1,4 @@
+import type { PayoutInput } from '@tidyjar/api/inputs/ledger'
 import { currentMember } from '@/shared/api/session'
 import { secureStorage } from '@/shared/lib/secure-storage'
 import { createStore } from '@/shared/lib/store'
@@ -6,7 +7,7 @@ import type { AppMethod } from './payment-apps'
 export type LinkTrouble = 'missing' | 'blocked' | undefined
 
 /** A payment that was started in another app, and is written only if the parent confirms it. */
-export interface PayoutQuestion {
+export interface PayoutQuestion extends Pick<PayoutInput, 'jar' | 'goalId' | 'requestId'> {
   /** The payout's `Idempotency-Key`, so that answering twice writes it once. */
   key: string
   childId: string

@@ -1,8 +1,9 @@
 import { PAYOUT_METHODS, type PayoutMethod } from '@tidyjar/api/inputs/ledger'
-import { readAmount } from '@tidyjar/money'
+import { readAmount, type Jar } from '@tidyjar/money'
 import { useState, type PropsWithChildren, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import type { Child } from '@/entities/child'
+import { JarPicker } from '@/entities/savings'
 import { LOCALE, t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
 import { Avatar } from '@/shared/ui/avatar'
@@ -12,19 +13,20 @@ import { AmountKeypad, typedAmount } from '@/shared/ui/keypad'
 import { Pressable } from '@/shared/ui/pressable'
 import { Segmented } from '@/shared/ui/segmented'
 import { Sheet } from '@/shared/ui/sheet'
+import { describePayout } from '../model/describe-payout'
 import { PAYMENT_APPS } from '../model/payment-apps'
-import { usePayoutForm } from '../model/use-payout-form'
+import { usePayoutForm, type PayoutPreset } from '../model/use-payout-form'
 
-type Props = PropsWithChildren<{ child: Child; onClose: () => void }>
+type Props = PropsWithChildren<{ child: Child; preset?: PayoutPreset; onClose: () => void }>
 
-export function PayoutForm({ child, onClose, children }: Props): ReactNode {
-  const { currency, amount } = useFormat()
+export function PayoutForm({ child, preset, onClose, children }: Props): ReactNode {
+  const format = useFormat()
+  const { currency, amount } = format
+  const [jar, setJar] = useState<Jar>(preset?.jar ?? 'spend')
   const [method, setMethod] = useState<PayoutMethod>('cash')
-  const { form, submit } = usePayoutForm(child, method, onClose)
+  const { form, submit } = usePayoutForm(child, { method, jar, preset }, onClose)
   const { control } = form
   const { cents = 0 } = readAmount(useWatch({ control, name: 'amountCents' }), currency, LOCALE)
-  const leftCents = child.balanceCents - cents
-  const isAdvance = cents > 0 && leftCents < 0
 
   function handlePayAll(): void {
     form.setValue('amountCents', typedAmount(child.balanceCents, currency), {
@@ -50,10 +52,10 @@ export function PayoutForm({ child, onClose, children }: Props): ReactNode {
       <AmountKeypad
         control={control}
         name="amountCents"
-        caption={t(isAdvance ? 'payout.over' : 'payout.left', { amount: amount(leftCents) })}
-        captionTone={isAdvance ? 'warning' : 'soft'}
+        {...describePayout(child, cents, jar, format)}
         onSubmit={submit}
       >
+        {child.jars && <JarPicker jars={child.jars} value={jar} onChange={setJar} />}
         <Segmented
           label={t('payout.method')}
           options={PAYOUT_METHODS.map((value) => ({ value, label: t(`payout.methods.${value}`) }))}

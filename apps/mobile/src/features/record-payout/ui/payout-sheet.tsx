@@ -4,15 +4,18 @@ import { useFamily } from '@/entities/family'
 import { t } from '@/shared/i18n'
 import { useStore } from '@/shared/lib/store'
 import { isSheetOpen, openQuestion } from '../model/payout-question'
+import type { PayoutPreset } from '../model/use-payout-form'
 import { PayoutForm } from './payout-form'
 import { QuestionDialog } from './question-dialog'
 
 /** Without a `childId`, the sheet lets the parent pick the child. */
 export function PayoutSheet({
   childId,
+  preset,
   onClose,
 }: {
   childId?: string
+  preset?: PayoutPreset
   onClose: () => void
 }): ReactNode {
   const question = useStore(openQuestion)
@@ -26,7 +29,7 @@ export function PayoutSheet({
   const child = children.find(({ id }) => id === pickedId)
   return (
     child && (
-      <PayoutForm child={child} onClose={onClose}>
+      <PayoutForm child={child} preset={preset} onClose={onClose}>
         {!childId && children.length > 1 && (
           <ChildPicker
             label={t('ledger.child')}

@@ -1,4 +1,4 @@
-import type { PayoutMethod } from '@tidyjar/api/inputs/ledger'
+import type { PayoutInput } from '@tidyjar/api/inputs/ledger'
 import { useEffect, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useFamily } from '@/entities/family'
@@ -15,6 +15,14 @@ import { keepQuestion, postponedKey, type PayoutQuestion } from '../model/payout
 import { AppHelp } from './app-help'
 import { PaymentDetails } from './payment-details'
 
+/** The money has already been sent, so each of these refusals offers a way to record it. */
+const RETRIES = [
+  { code: 'EXCEEDS_BALANCE', label: 'asAdvance', overrides: { advance: true } },
+  { code: 'REQUEST_CLOSED', label: 'asSeparate', overrides: { requestId: null } },
+  { code: 'GOAL_CLOSED', label: 'asSeparate', overrides: { goalId: null } },
+  { code: 'NOT_FOUND', label: 'asSeparate', overrides: { goalId: null } },
+] as const
+
 interface Props {
   question: PayoutQuestion
   /** The payout was recorded, or the question put off. After a no, the parent may try again. */
@@ -22,7 +30,8 @@ interface Props {
 }
 
 export function QuestionDialog({ question, onDone }: Props): ReactNode {
-  const { key, childId, amountCents } = question
+  const { handle: _handle, ...payout } = question
+  const { key, childId, amountCents } = payout
   const format = useFormat()
   const isOnline = useOnline()
   const { mutate, variables: lastTry, error, isPending } = useRecordPayout()
@@ -39,8 +48,8 @@ export function QuestionDialog({ question, onDone }: Props): ReactNode {
     showToast({ message: t('payout.recorded', { name, amount: format.amount(amountCents) }) })
   }
 
-  function record(method: PayoutMethod, advance = lastTry?.advance ?? question.advance): void {
-    mutate({ key, childId, amountCents, method, advance }, { onSuccess: handleRecorded })
+  function recordPayout(overrides: Partial<PayoutInput>): void {
+    mutate({ ...payout, ...lastTry, ...overrides }, { onSuccess: handleRecorded })
   }
 
   function handleLater(): void {
@@ -48,7 +57,7 @@ export function QuestionDialog({ question, onDone }: Props): ReactNode {
     onDone?.()
   }
 
-  const needsAdvance = lastTry && hasCode(error, 'EXCEEDS_BALANCE')
+  const retry = RETRIES.find(({ code }) => hasCode(error, code))
   return (
     <Dialog
       title={t('payout.question.title')}
@@ -59,17 +68,17 @@ export function QuestionDialog({ question, onDone }: Props): ReactNode {
       <AppHelp
         question={question}
         canRecord={isOnline && !isPending}
-        onCash={() => record('cash')}
+        onCash={() => recordPayout({ method: 'cash' })}
       />
       {!isOnline && (
         <Banner tone="warning" icon="cloud-offline" message={t('common.needsConnection')} />
       )}
       {isOnline && error && <Banner tone="danger" message={errorText(error)} />}
       <Button
-        label={t(needsAdvance ? 'payout.question.asAdvance' : 'payout.question.yes')}
+        label={t(`payout.question.${retry?.label ?? 'yes'}`)}
         disabled={!isOnline}
         loading={isPending}
-        onPress={() => (needsAdvance ? record(lastTry.method, true) : record(question.method))}
+        onPress={() => recordPayout(retry?.overrides ?? { method: question.method })}
       />
       <View className="flex-row flex-wrap gap-2">
         <Button

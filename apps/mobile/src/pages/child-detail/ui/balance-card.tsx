@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Child } from '@/entities/child'
+import { JarTiles } from '@/entities/savings'
 import { AdjustmentSheet } from '@/features/adjust-balance'
 import { PayoutSheet } from '@/features/record-payout'
 import { t } from '@/shared/i18n'
@@ -29,6 +30,7 @@ export function BalanceCard({ child }: { child: Child }): ReactNode {
         </View>
         <Text variant="hero">{format.amount(child.balanceCents)}</Text>
       </View>
+      {child.jars && <JarTiles jars={child.jars} />}
       <View className="flex-row flex-wrap gap-2.5">
         <Button
           small

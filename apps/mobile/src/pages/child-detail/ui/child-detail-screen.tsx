@@ -13,6 +13,7 @@ import { NotFoundScreen } from '@/shared/ui/not-found'
 import { Row } from '@/shared/ui/row'
 import { Screen } from '@/shared/ui/screen'
 import { Section } from '@/shared/ui/section'
+import { PayoutRequests } from '@/widgets/payout-requests'
 import { BalanceCard } from './balance-card'
 import { TasksByDay } from './tasks-by-day'
 
@@ -53,7 +54,16 @@ export function ChildDetailScreen(): ReactNode {
               </Card>
             )}
             <BalanceCard child={child} />
+            <PayoutRequests childId={id} />
             <AllowanceCard child={child} />
+            <Card>
+              <Row
+                title={t('savings.link')}
+                caption={t('savings.linkCaption')}
+                leading={<IconTile name="flag" tone="success" />}
+                onPress={() => router.push(`/children/${id}/savings`)}
+              />
+            </Card>
             <TasksByDay child={child} />
             <Section title={t('childDetail.history')} />
           </View>

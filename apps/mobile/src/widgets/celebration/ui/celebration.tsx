@@ -1,15 +1,20 @@
 import { lazy, Suspense, useCallback, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Reward } from '@/entities/reward'
+import { useFormat } from '@/shared/lib/format'
+import { describeGoal, describeRewards } from '../model/content'
 import { useNewRewards } from '../model/use-new-rewards'
+import { useReachedGoal } from '../model/use-reached-goal'
 
 // Reanimated is large, and the first screen doesn't need it.
-const RewardCard = lazy(() => import('./reward-card'))
+const CelebrationCard = lazy(() => import('./celebration-card'))
 
-/** Cheers for an approval or a bonus, over whichever screen is open. Taps pass through it. */
+/** An overlay for new rewards, and then for a reached goal. Taps pass through it. */
 export function Celebration(): ReactNode {
   const [rewards, setRewards] = useState<Reward[]>([])
   useNewRewards(setRewards)
+  const { goal, markCelebrated } = useReachedGoal()
+  const format = useFormat()
   const handleEnd = useCallback(() => setRewards([]), [])
   return (
     <View
@@ -18,7 +23,16 @@ export function Celebration(): ReactNode {
       style={{ pointerEvents: 'none' }}
     >
       <Suspense>
-        {rewards[0] && <RewardCard key={rewards[0].id} rewards={rewards} onEnd={handleEnd} />}
+        {rewards[0] && (
+          <CelebrationCard
+            key={rewards[0].id}
+            {...describeRewards(rewards, format)}
+            onEnd={handleEnd}
+          />
+        )}
+        {rewards.length === 0 && goal && (
+          <CelebrationCard key={goal.id} {...describeGoal(goal, format)} onEnd={markCelebrated} />
+        )}
       </Suspense>
     </View>
   )

@@ -6,36 +6,27 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated'
-import type { Reward } from '@/entities/reward'
 import { t } from '@/shared/i18n'
-import { useFormat } from '@/shared/lib/format'
 import { Card } from '@/shared/ui/card'
 import { IconTile } from '@/shared/ui/icon-tile'
 import { Text } from '@/shared/ui/text'
+import type { CelebrationContent } from '../model/content'
 import { Confetti } from './confetti'
 
 const SHOWN_MS = 3000
 
-export default function RewardCard({
-  rewards,
+export default function CelebrationCard({
+  icon,
+  tone,
+  title,
+  detail,
+  amount,
   onEnd,
-}: {
-  rewards: Reward[]
-  onEnd: () => void
-}): ReactNode {
-  const format = useFormat()
+}: CelebrationContent & { onEnd: () => void }): ReactNode {
   const isStill = useReducedMotion()
   const scale = useSharedValue(isStill ? 1 : 0.5)
   const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }))
 
-  // A bonus comes with an approval, and is the bigger news.
-  const bonuses = rewards.filter(({ type }) => type === 'bonus')
-  const isBonus = bonuses.length > 0
-  const won = isBonus ? bonuses : rewards
-  const title = t(`streaks.celebration.${isBonus ? 'bonus' : 'approved'}`, { count: won.length })
-  const detail = (won.length === 1 && won[0]?.note) || ''
-  const cents = won.reduce((sum, reward) => sum + reward.amountCents, 0)
-  const amount = cents > 0 ? format.change(cents) : ''
   const announcement = t('streaks.celebration.announcement', { title, detail, amount })
 
   useEffect(() => {
@@ -50,11 +41,7 @@ export default function RewardCard({
       {!isStill && <Confetti />}
       <Animated.View style={[{ maxWidth: '100%' }, style]}>
         <Card className="min-w-56 items-center gap-1 border border-line p-6 shadow-float">
-          <IconTile
-            large
-            name={isBonus ? 'flame' : 'checkmark-circle'}
-            tone={isBonus ? 'warning' : 'success'}
-          />
+          <IconTile large name={icon} tone={tone} />
           <Text variant="heading" className="mt-2 text-center">
             {title}
           </Text>
