@@ -183,7 +183,7 @@ CREATE TABLE "occurrences" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "occurrences_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"family_id" uuid NOT NULL,
-	"child_id" uuid NOT NULL,
+	"child_id" uuid,
 	"task_id" uuid NOT NULL,
 	"assignment" text DEFAULT 'each' NOT NULL,
 	"claimed_at" timestamp (3) with time zone,
@@ -210,10 +210,10 @@ CREATE TABLE "occurrences" (
 	"decided_by" uuid,
 	"decided_at" timestamp (3) with time zone,
 	"before_decision" jsonb,
-	CONSTRAINT "occurrences_one_a_day" UNIQUE("task_id","due_date","child_id"),
 	CONSTRAINT "occurrences_status" CHECK ("occurrences"."status" in ('todo', 'submitted', 'approved', 'rejected', 'missed', 'excused')),
 	CONSTRAINT "occurrences_proof_type" CHECK ("occurrences"."proof_type" in ('photo', 'video', 'none')),
 	CONSTRAINT "occurrences_assignment" CHECK ("occurrences"."assignment" in ('each', 'rotate', 'claim')),
+	CONSTRAINT "occurrences_claim" CHECK (("occurrences"."child_id" is null) = ("occurrences"."assignment" = 'claim' and "occurrences"."claimed_at" is null)),
 	CONSTRAINT "occurrences_reward" CHECK ("occurrences"."reward_cents" >= 0),
 	CONSTRAINT "occurrences_submitted" CHECK ("occurrences"."status" <> 'submitted' or "occurrences"."submitted_at" is not null),
 	CONSTRAINT "occurrences_rejected" CHECK ("occurrences"."status" <> 'rejected' or "occurrences"."reject_reason" is not null),
@@ -501,11 +501,14 @@ CREATE INDEX "invites_expiry" ON "invites" USING btree ("expires_at");--> statem
 CREATE INDEX "ledger_by_time" ON "ledger_entries" USING btree ("child_id","created_at","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_one_task_entry" ON "ledger_entries" USING btree ("ref_id") WHERE "ledger_entries"."type" = 'task';--> statement-breakpoint
 CREATE INDEX "review_reminders_due" ON "review_reminders" USING btree ("due_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "occurrences_one_a_day" ON "occurrences" USING btree ("task_id","due_date",(case when assignment <> 'claim' then child_id end));--> statement-breakpoint
+CREATE INDEX "occurrences_unclaimed" ON "occurrences" USING btree ("family_id","due_date") WHERE "occurrences"."child_id" is null and "occurrences"."status" = 'todo';--> statement-breakpoint
 CREATE INDEX "occurrences_by_day" ON "occurrences" USING btree ("child_id","due_date","position");--> statement-breakpoint
 CREATE INDEX "occurrences_by_submission" ON "occurrences" USING btree ("child_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "occurrences_to_review" ON "occurrences" USING btree ("family_id","submitted_at","position") WHERE "occurrences"."status" = 'submitted';--> statement-breakpoint
 CREATE INDEX "occurrences_open" ON "occurrences" USING btree ("family_id","due_date") WHERE "occurrences"."status" in ('todo', 'rejected');--> statement-breakpoint
 CREATE INDEX "occurrences_expiring" ON "occurrences" USING btree ("expires_at") WHERE "occurrences"."status" in ('todo', 'rejected');--> statement-breakpoint
+CREATE INDEX "occurrences_praised" ON "occurrences" USING btree ("child_id","decided_at") WHERE "occurrences"."praise" is not null;--> statement-breakpoint
 CREATE INDEX "occurrences_by_proof" ON "occurrences" USING btree ("proof_id") WHERE "occurrences"."proof_id" is not null;--> statement-breakpoint
 CREATE INDEX "pauses_current" ON "pauses" USING btree ("family_id","last_day");--> statement-breakpoint
 CREATE INDEX "pauses_by_child" ON "pauses" USING btree ("child_id");--> statement-breakpoint

@@ -2,6 +2,8 @@ import type { Client } from './client'
 
 export const TUESDAY = '2027-01-05'
 export const WEDNESDAY = '2027-01-06'
+export const THURSDAY = '2027-01-07'
+export const SATURDAY = '2027-01-09'
 
 /** Daily, worth 2.00 and without proof, unless `fields` says otherwise. */
 export function makeTask(parent: Client, children: Client[], fields: Record<string, unknown> = {}) {

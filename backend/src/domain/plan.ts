@@ -1,137 +1,148 @@
-import { dayAt, endOfDay, isDueOn, type Day } from '@tidyjar/dates'
-import type { Calendar } from './calendar'
+import {
+  getTurnChildId,
+  isDueOn,
+  isPausedOn,
+  shiftDay,
+  type Day,
+  type PausePeriod,
+} from '@tidyjar/dates'
+import { DAYS_AHEAD, type Calendar } from './calendar'
 import type { Occurrence } from './occurrence'
 import type { Task } from './schedule'
 
-export type PlannedOccurrence = Pick<
-  Occurrence,
-  | 'id'
-  | 'taskId'
-  | 'childId'
-  | 'dueDate'
-  | 'status'
-  | 'excuseCause'
-  | 'rewardCents'
-  | 'proofType'
-  | 'postponedAt'
->
+/** The stored fields that planning decides, which an `Occurrence` shows only in derived form. */
+export interface PlanningFields {
+  /** Null for an unclaimed job. */
+  childId: string | null
+  /** The turn was taken over from a paused sibling. */
+  isSubstitute: boolean
+  /** How many days before `dueDate` it can be submitted. */
+  earlyDays: number
+}
 
-type Terms = Pick<Occurrence, 'title' | 'rewardCents' | 'proofType' | 'dueTime'>
+export type PlannedOccurrence = PlanningFields &
+  Pick<
+    Occurrence,
+    | 'id'
+    | 'taskId'
+    | 'assignment'
+    | 'dueDate'
+    | 'status'
+    | 'excuseCause'
+    | 'rewardCents'
+    | 'proofType'
+    | 'postponedAt'
+    | 'submittedAt'
+  >
 
-export type NewOccurrence = Terms & Pick<Occurrence, 'taskId' | 'childId' | 'dueDate' | 'expiresAt'>
+type PlannedState = Omit<PlanningFields, 'childId'> &
+  Pick<
+    Occurrence,
+    | 'title'
+    | 'rewardCents'
+    | 'proofType'
+    | 'dueTime'
+    | 'assignment'
+    | 'status'
+    | 'excuseCause'
+    | 'closedAt'
+  >
 
-interface Moment {
+export type NewOccurrence = PlannedState &
+  PlanningFields &
+  Pick<Occurrence, 'taskId' | 'dueDate' | 'expiresAt'>
+
+export interface PlanningContext {
   now: Date
   calendar: Calendar
   timeZone: string
+  pauses: PausePeriod[]
 }
 
-/** A null patch removes the occurrence. */
-export interface Revision {
-  occurrence: PlannedOccurrence
-  patch: Partial<Occurrence> | null
+/** An edit dropped it. It is kept only because the child may have completed it offline. */
+export function isDropped(occurrence: Pick<Occurrence, 'excuseCause'>): boolean {
+  return occurrence.excuseCause === 'edit'
 }
 
-function termsOf({ title, rewardCents, proofType, dueTime }: Task): Terms {
-  return { title, rewardCents, proofType, dueTime }
+/**
+ * A task has one occurrence per slot, dropped ones aside. A slot is a child and a day, except that
+ * a one-off ignores the day, and a task that rotates or is claimed ignores the child.
+ */
+export function getSlotKey(task: Task, childId: string | null, dueDate: Day): string {
+  return `${task.assignment === 'each' ? childId : ''}/${task.recurrence === 'once' ? '' : dueDate}`
 }
 
-/** An edit may change what is still to do, and bring back what an earlier edit dropped. */
-function isRevisable(occurrence: PlannedOccurrence): boolean {
-  return occurrence.status === 'todo' || occurrence.excuseCause === 'edit'
+/** An early submission is possible from the day after the previous due day. */
+function getEarlyDays(task: Task, dueDate: Day): number {
+  if (!task.allowEarly || task.recurrence === 'daily') return 0
+  let earlyDays = 0
+  while (earlyDays < DAYS_AHEAD && !isDueOn(task, shiftDay(dueDate, -earlyDays - 1))) earlyDays += 1
+  return earlyDays
+}
+
+/** The state that the task and the pauses give an occurrence on which nobody has acted. */
+export function getPlannedState(
+  task: Task,
+  childId: string | null,
+  dueDate: Day,
+  { now, pauses }: PlanningContext,
+): PlannedState {
+  const { title, rewardCents, proofType, dueTime, assignment } = task
+  const isPaused = childId !== null && isPausedOn(pauses, childId, dueDate)
+  return {
+    title,
+    rewardCents,
+    proofType,
+    dueTime,
+    assignment,
+    earlyDays: getEarlyDays(task, dueDate),
+    isSubstitute: assignment === 'rotate' && childId !== getTurnChildId(task, dueDate),
+    status: isPaused ? 'excused' : 'todo',
+    excuseCause: isPaused ? 'pause' : null,
+    closedAt: isPaused ? now : null,
+  }
+}
+
+function listAssignees(task: Task, dueDate: Day, pauses: PausePeriod[]): (string | null)[] {
+  switch (task.assignment) {
+    case 'each':
+      return task.childIds
+    case 'rotate': {
+      const childId = getTurnChildId(task, dueDate, pauses)
+      return childId ? [childId] : []
+    }
+    case 'claim':
+      return task.childIds.length > 0 ? [null] : []
+  }
 }
 
 /** The occurrences that a task lacks, from today to the end of the calendar. */
-export function missingOccurrences(
+export function listMissingOccurrences(
   task: Task,
-  existing: PlannedOccurrence[],
-  calendar: Calendar,
+  existing: Pick<PlannedOccurrence, 'childId' | 'dueDate' | 'excuseCause'>[],
+  context: PlanningContext,
 ): NewOccurrence[] {
-  const exists = (childId: string, day: Day): boolean =>
-    existing.some(
-      (other) => other.childId === childId && (task.recurrence === 'once' || other.dueDate === day),
+  const slots = existing.map((other) => ({
+    other,
+    key: getSlotKey(task, other.childId, other.dueDate),
+  }))
+  function isPlanned(childId: string | null, dueDate: Day): boolean {
+    const slotKey = getSlotKey(task, childId, dueDate)
+    return slots.some(
+      ({ key, other }) => key === slotKey && (!isDropped(other) || other.childId === childId),
     )
-  return calendar.days
+  }
+  return context.calendar.days
     .filter(({ day }) => isDueOn(task, day) && day !== task.quietDay)
     .flatMap(({ day, endsAt }) =>
-      task.childIds
-        .filter((childId) => !exists(childId, day))
+      listAssignees(task, day, context.pauses)
+        .filter((childId) => !isPlanned(childId, day))
         .map((childId) => ({
-          ...termsOf(task),
+          ...getPlannedState(task, childId, day, context),
           taskId: task.id,
           childId,
           dueDate: day,
           expiresAt: endsAt,
         })),
     )
-}
-
-/** The day that an occurrence is due after the edit, or null if the task no longer wants it. */
-function dayAfterEdit(
-  task: Task,
-  occurrence: PlannedOccurrence,
-  existing: PlannedOccurrence[],
-  today: Day,
-): Day | null {
-  if (task.archived || !task.childIds.includes(occurrence.childId)) return null
-  const { dueDate, status } = occurrence
-  if (task.recurrence !== 'once') {
-    const staysDropped = status === 'excused' && dueDate === task.quietDay
-    return isDueOn(task, dueDate) && !staysDropped ? dueDate : null
-  }
-  // A child has one occurrence of a one-off, which moves with it unless it was already acted on.
-  const own = existing.filter((other) => other.childId === occurrence.childId)
-  const theOne =
-    own.find((other) => !isRevisable(other)) ??
-    own.find((other) => other.dueDate === task.startDate) ??
-    own.find((other) => other.status === 'todo') ??
-    own[0]
-  // After a change of zone, yesterday's can still be to do.
-  const hasTime = task.startDate >= today || (task.startDate === dueDate && status === 'todo')
-  return theOne === occurrence && hasTime ? task.startDate : null
-}
-
-function keptPatch(
-  task: Task,
-  occurrence: PlannedOccurrence,
-  dueDate: Day,
-  { now, calendar, timeZone }: Moment,
-): Partial<Occurrence> {
-  const patch: Partial<Occurrence> = {
-    ...termsOf(task),
-    status: 'todo',
-    excuseCause: null,
-    closedAt: null,
-  }
-  if (dueDate !== occurrence.dueDate) {
-    const postponedAt = occurrence.dueDate <= calendar.today ? now : undefined
-    return { ...patch, dueDate, postponedAt, expiresAt: endOfDay(dueDate, timeZone) }
-  }
-  // The child may have done today's offline, on the terms that it showed.
-  if (dueDate <= calendar.today && dayAt(task.createdAt, timeZone) < calendar.today) {
-    return {
-      ...patch,
-      rewardCents: Math.max(task.rewardCents, occurrence.rewardCents),
-      proofType: occurrence.proofType,
-    }
-  }
-  return patch
-}
-
-/** What an edit does to the occurrences that the task already has. */
-export function reviseOccurrences(
-  task: Task,
-  existing: PlannedOccurrence[],
-  moment: Moment,
-): Revision[] {
-  const { today, startsAt } = moment.calendar
-  return existing.filter(isRevisable).flatMap((occurrence): Revision[] => {
-    const dueDate = dayAfterEdit(task, occurrence, existing, today)
-    if (dueDate) return [{ occurrence, patch: keptPatch(task, occurrence, dueDate, moment) }]
-    if (occurrence.status === 'excused') return []
-    const { postponedAt } = occurrence
-    const mayBeDone = occurrence.dueDate <= today || (postponedAt && postponedAt >= startsAt)
-    if (!mayBeDone) return [{ occurrence, patch: null }]
-    return [{ occurrence, patch: { status: 'excused', excuseCause: 'edit', closedAt: moment.now } }]
-  })
 }

@@ -5,7 +5,7 @@ import { Refusal } from './refusal'
 
 type Restored = Pick<
   Occurrence,
-  'status' | 'closedAt' | 'excuseCause' | 'rejectReason' | 'decidedBy' | 'decidedAt'
+  'status' | 'closedAt' | 'excuseCause' | 'rejectReason' | 'praise' | 'decidedBy' | 'decidedAt'
 >
 
 export function earlierStateOf(occurrence: Occurrence): EarlierState {
@@ -29,6 +29,7 @@ export function restore(occurrence: Occurrence, earlier: EarlierState | null, no
     closedAt: earlier.closedAt ? new Date(earlier.closedAt) : null,
     excuseCause: null,
     rejectReason: earlier.status === 'submitted' ? null : occurrence.rejectReason,
+    praise: null,
     decidedBy: earlier.decidedBy ?? null,
     decidedAt: earlier.decidedAt ? new Date(earlier.decidedAt) : null,
   }

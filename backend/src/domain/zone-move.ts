@@ -10,8 +10,10 @@ export function rezoned(
 ): Partial<Occurrence> {
   const wasDue = dueDate <= dayAt(now, from)
   const isDue = dueDate <= dayAt(now, to)
-  const lastDay = status === 'rejected' && decidedAt ? shiftDay(dayAt(decidedAt, from), 1) : dueDate
-  const midnight = endOfDay(lastDay, to)
+  const retryDay =
+    status === 'rejected' && decidedAt ? shiftDay(dayAt(decidedAt, from), 1) : dueDate
+  // An early submission can be rejected several days before its due date.
+  const midnight = endOfDay(retryDay > dueDate ? retryDay : dueDate, to)
   return {
     expiresAt: (wasDue || isDue) && expiresAt > midnight ? expiresAt : midnight,
     // Moving west can turn today back into tomorrow.

@@ -1,4 +1,4 @@
-import { shiftDay, type Day } from '@tidyjar/dates'
+import { after, DAY_MS, shiftDay, type Day } from '@tidyjar/dates'
 import {
   and,
   asc,
@@ -7,16 +7,18 @@ import {
   getTableColumns,
   gte,
   inArray,
+  isNotNull,
   lt,
   or,
   sql,
   type SQL,
 } from 'drizzle-orm'
-import type { Calendar } from '../domain/calendar'
+import { DAYS_AHEAD, type Calendar } from '../domain/calendar'
 import type { EarlierState, Occurrence } from '../domain/occurrence'
+import type { PlanningFields } from '../domain/plan'
 import { pageOf, readCursor, type Page } from './paging'
 import { occurrences } from './schema/occurrences'
-import { tasks } from './schema/tasks'
+import { taskChildren, tasks } from './schema/tasks'
 import { only, openText, prepared, sealText, type FamilyStore } from './store'
 import { openChecklist } from './tasks'
 
@@ -36,6 +38,10 @@ export const isOpen = sql`${occurrences.status} in ('todo', 'rejected')`
 const isSubmitted = sql`${occurrences.status} = 'submitted'`
 const inFamily = eq(occurrences.familyId, placeholder('familyId'))
 const ofChild = eq(occurrences.childId, placeholder('childId'))
+const includesChild = sql`exists (select from ${taskChildren} where ${taskChildren.taskId} = ${occurrences.taskId} and ${taskChildren.childId} = ${placeholder('childId')})`
+const isOffered = sql`(${occurrences.childId} is null and ${occurrences.status} = 'todo' and ${includesChild})`
+// An unclaimed job is presented to each of its children as their own.
+const viewedChildId = sql<string>`coalesce(${occurrences.childId}, ${placeholder('childId')})`
 
 interface Listed {
   position: number
@@ -50,6 +56,7 @@ function occurrenceQuery(
     db
       .select({
         ...ownColumns,
+        childId: viewedChildId,
         icon: tasks.icon,
         notes: tasks.notes,
         checklist: tasks.checklist,
@@ -63,6 +70,7 @@ function occurrenceQuery(
   )
   return async (store, values, limit) => {
     const rows = await statement(store).execute({
+      childId: null,
       ...values,
       familyId: store.familyId,
       limit: limit ?? null,
@@ -73,7 +81,7 @@ function occurrenceQuery(
         ...row,
         title: openText(store, row.title),
         notes: openText(store, row.notes) ?? '',
-        availableFrom: shiftDay(row.dueDate, -earlyDays),
+        availableFrom: earlyDays === 0 ? row.dueDate : shiftDay(row.dueDate, -earlyDays),
         checklist: openChecklist(store, row.checklist),
         rejectReason: openText(store, row.rejectReason),
         praise: openText(store, row.praise),
@@ -82,41 +90,72 @@ function occurrenceQuery(
   }
 }
 
-const byId = occurrenceQuery(eq(occurrences.id, placeholder('id')))
+const byId = occurrenceQuery(
+  and(eq(occurrences.id, placeholder('id')), or(isNotNull(occurrences.childId), includesChild)),
+)
 
+/** Finds an unclaimed job only if `viewerId` is one of its task's children. */
 export async function findOccurrence(
   store: FamilyStore,
   id: string,
+  viewerId: string | null = null,
 ): Promise<Occurrence | undefined> {
-  return (await byId(store, { id }))[0]?.occurrence
+  return (await byId(store, { id, childId: viewerId }))[0]?.occurrence
 }
 
+const todayDate = sql`${placeholder('today')}::date`
+const isAvailableSoon = sql`${occurrences.dueDate} - ${occurrences.earlyDays} <= ${todayDate} + ${placeholder('daysAhead')}::int`
+
+// Each alternative is a bounded range of one index.
 const shownToday = occurrenceQuery(
-  and(
-    ofChild,
-    or(
-      between(occurrences.dueDate, placeholder('today'), placeholder('lastDay')),
-      and(isOpen, lt(occurrences.dueDate, placeholder('today'))),
-      gte(occurrences.submittedAt, placeholder('startsAt')),
+  or(
+    and(
+      ofChild,
+      between(occurrences.dueDate, todayDate, sql`${todayDate} + ${DAYS_AHEAD}::int`),
+      isAvailableSoon,
+    ),
+    and(ofChild, isOpen, lt(occurrences.dueDate, todayDate)),
+    and(ofChild, gte(occurrences.submittedAt, placeholder('startsAt'))),
+    and(isOffered, isAvailableSoon),
+    and(
+      ofChild,
+      isNotNull(occurrences.praise),
+      gte(occurrences.decidedAt, placeholder('praisedSince')),
+    ),
+    and(
+      ofChild,
+      isSubmitted,
+      isNotNull(occurrences.proofId),
+      gte(occurrences.submittedAt, placeholder('waitingSince')),
     ),
   ),
 )
 
-/** What is due from today to `lastDay`, with what an earlier day left open and what was sent in today. */
+/**
+ * What is available today or within `daysAhead` days, including unclaimed jobs, with what an
+ * earlier day left open, what was submitted today and what was praised since yesterday. It also
+ * looks `daysAhead` days back for proofs that await review, which the child can still take back.
+ */
 export async function listToday(
   store: FamilyStore,
   childId: string,
   { today, startsAt }: Calendar,
-  lastDay: Day,
+  daysAhead: number,
 ): Promise<Occurrence[]> {
-  return (await shownToday(store, { childId, today, startsAt, lastDay })).map(
-    (row) => row.occurrence,
-  )
+  const rows = await shownToday(store, {
+    childId,
+    today,
+    startsAt,
+    daysAhead,
+    praisedSince: after(startsAt, -DAY_MS),
+    waitingSince: after(startsAt, -daysAhead * DAY_MS),
+  })
+  return rows.map((row) => row.occurrence)
 }
 
 const dueBetween = occurrenceQuery(
   and(
-    ofChild,
+    or(ofChild, isOffered),
     between(occurrences.dueDate, placeholder('from'), placeholder('to')),
     sql`(${occurrences.dueDate}, ${occurrences.position}) > (${placeholder('afterDay')}, ${placeholder('afterPosition')})`,
   ),
@@ -175,17 +214,19 @@ function isOccurrence(store: FamilyStore, ids: string[]): SQL | undefined {
   return and(eq(occurrences.familyId, store.familyId), inArray(occurrences.id, ids))
 }
 
-export type OccurrencePatch = Partial<
-  Omit<Occurrence, 'id' | 'icon' | 'notes' | 'checklist' | 'autoApprove' | 'availableFrom'>
-> & {
-  beforeDecision?: EarlierState | null
-}
+type DerivedField = 'icon' | 'notes' | 'checklist' | 'autoApprove' | 'availableFrom'
 
-export async function updateOccurrence(
+export type OccurrencePatch = Partial<
+  Omit<Occurrence, 'id' | 'childId' | DerivedField> &
+    PlanningFields & { beforeDecision: EarlierState | null }
+>
+
+export async function updateOccurrences(
   store: FamilyStore,
-  id: string,
+  ids: string[],
   patch: OccurrencePatch,
 ): Promise<void> {
+  if (ids.length === 0) return
   await store.db
     .update(occurrences)
     .set({
@@ -194,7 +235,15 @@ export async function updateOccurrence(
       rejectReason: sealText(store, patch.rejectReason),
       praise: sealText(store, patch.praise),
     })
-    .where(isOccurrence(store, [id]))
+    .where(isOccurrence(store, ids))
+}
+
+export function updateOccurrence(
+  store: FamilyStore,
+  id: string,
+  patch: OccurrencePatch,
+): Promise<void> {
+  return updateOccurrences(store, [id], patch)
 }
 
 export async function deleteOccurrences(store: FamilyStore, ids: string[]): Promise<void> {

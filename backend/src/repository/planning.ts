@@ -1,39 +1,50 @@
+import { UNFINISHED } from '@tidyjar/api/inputs/decision'
 import { shiftDay, type Day } from '@tidyjar/dates'
 import { and, eq, gt, gte, inArray, lte, or, sql } from 'drizzle-orm'
+import type { UnfinishedOccurrence } from '../domain/pause'
 import type { NewOccurrence, PlannedOccurrence } from '../domain/plan'
+import type { Revision } from '../domain/plan-revision'
 import type { Deadline } from '../domain/zone-move'
-import { isOpen } from './occurrences'
+import { deleteOccurrences, isOpen, updateOccurrences } from './occurrences'
 import { children } from './schema/children'
 import { families } from './schema/families'
 import { occurrences } from './schema/occurrences'
 import { tasks } from './schema/tasks'
-import { sealText, type FamilyStore, type Store } from './store'
+import { prepared, sealText, type FamilyStore, type Store } from './store'
 
 /** A change of zone can leave a task open for this many days after its own. */
-const ZONE_SPAN_DAYS = 2
+export const ZONE_SPAN_DAYS = 2
 const UNDECIDED = { decidedBy: null, decidedAt: null, beforeDecision: null }
 
-/** What planning must know of: all from today on, any still to do, and all of a one-off's. */
-export function listPlanned(
-  store: FamilyStore,
-  taskIds: string[],
-  today: Day,
-): Promise<PlannedOccurrence[]> {
-  const { id, taskId, childId, dueDate, status, excuseCause, rewardCents, proofType, postponedAt } =
-    occurrences
-  const isOnce = eq(tasks.recurrence, 'once')
-  const firstDay = sql`least(case when ${isOnce} then ${tasks.recurrenceSince} end, ${today}::date)`
-  return store.db
+const { placeholder } = sql
+
+const unfinishedColumns = {
+  id: occurrences.id,
+  childId: occurrences.childId,
+  dueDate: occurrences.dueDate,
+  expiresAt: occurrences.expiresAt,
+  submittedAt: occurrences.submittedAt,
+  takenBackAt: occurrences.takenBackAt,
+}
+
+const plannedOccurrences = prepared((db) => {
+  const { taskId, dueDate, status } = occurrences
+  const firstDay = sql`least(case when ${tasks.recurrence} = 'once' then ${tasks.recurrenceSince} end, ${placeholder('today')}::date)`
+  return db
     .select({
-      id,
+      id: occurrences.id,
       taskId,
-      childId,
+      childId: occurrences.childId,
+      assignment: occurrences.assignment,
+      isSubstitute: occurrences.isSubstitute,
       dueDate,
+      earlyDays: occurrences.earlyDays,
       status,
-      excuseCause,
-      rewardCents,
-      proofType,
-      postponedAt,
+      excuseCause: occurrences.excuseCause,
+      rewardCents: occurrences.rewardCents,
+      proofType: occurrences.proofType,
+      postponedAt: occurrences.postponedAt,
+      submittedAt: occurrences.submittedAt,
     })
     .from(tasks)
     .innerJoin(
@@ -44,15 +55,37 @@ export function listPlanned(
         or(gte(dueDate, firstDay), eq(status, 'todo')),
       ),
     )
-    .where(and(eq(tasks.familyId, store.familyId), inArray(tasks.id, taskIds)))
-    .orderBy(occurrences.dueDate)
+    .where(
+      and(
+        eq(tasks.familyId, placeholder('familyId')),
+        sql`${tasks.id} = any(${placeholder('taskIds')})`,
+      ),
+    )
+    .orderBy(dueDate)
+})
+
+/** By task id: all occurrences from today on, any still to do, and all of a one-off's. */
+export async function listPlanned(
+  store: FamilyStore,
+  plannedTasks: { id: string }[],
+  today: Day,
+): Promise<Map<string, PlannedOccurrence[]>> {
+  const taskIds = plannedTasks.map((task) => task.id)
+  const byTaskId = new Map<string, PlannedOccurrence[]>(taskIds.map((id) => [id, []]))
+  const rows = await plannedOccurrences(store).execute({ familyId: store.familyId, taskIds, today })
+  for (const row of rows) byTaskId.get(row.taskId)?.push(row)
+  return byTaskId
 }
 
-export function listChildStates(store: FamilyStore): Promise<{ id: string; active: boolean }[]> {
-  return store.db
+const childStates = prepared((db) =>
+  db
     .select({ id: children.id, active: children.active })
     .from(children)
-    .where(eq(children.familyId, store.familyId))
+    .where(eq(children.familyId, placeholder('familyId'))),
+)
+
+export function listChildStates(store: FamilyStore): Promise<{ id: string; active: boolean }[]> {
+  return childStates(store).execute({ familyId: store.familyId })
 }
 
 /** Decided ones too, since an undo can open them again. */
@@ -72,35 +105,99 @@ export function listUnexpired(store: FamilyStore, today: Day, now: Date): Promis
     )
 }
 
+/** One statement with two parameters, however many rows there are. */
 export async function insertOccurrences(
   store: FamilyStore,
   planned: NewOccurrence[],
 ): Promise<void> {
-  // A statement takes at most 65,535 parameters.
-  const BATCH = 1000
-  for (let start = 0; start < planned.length; start += BATCH) {
-    const rows = planned
-      .slice(start, start + BATCH)
-      .map((row) => ({ ...row, familyId: store.familyId, title: sealText(store, row.title) }))
-    await store.db.insert(occurrences).values(rows)
+  if (planned.length === 0) return
+  const rows = planned.map((row) => ({ ...row, title: sealText(store, row.title).toString('hex') }))
+  await store.db.execute(sql`
+    insert into ${occurrences} (
+      family_id, task_id, child_id, assignment, is_substitute, due_date, early_days, due_time,
+      title, reward_cents, proof_type, status, excuse_cause, expires_at, closed_at
+    )
+    select
+      ${store.familyId}::uuid, "taskId", "childId", assignment, "isSubstitute", "dueDate",
+      "earlyDays", "dueTime", decode(title, 'hex'), "rewardCents", "proofType", status,
+      "excuseCause", "expiresAt", "closedAt"
+    from json_to_recordset(${JSON.stringify(rows)}) as planned (
+      "taskId" uuid, "childId" uuid, assignment text, "isSubstitute" boolean, "dueDate" date,
+      "earlyDays" integer, "dueTime" text, title text, "rewardCents" bigint, "proofType" text,
+      status text, "excuseCause" text, "expiresAt" timestamptz, "closedAt" timestamptz
+    )`)
+}
+
+/** Runs one statement per distinct patch. */
+export async function applyRevisions(store: FamilyStore, revisions: Revision[]): Promise<void> {
+  const batches = new Map<string, { patch: Revision['patch']; ids: string[] }>()
+  for (const { id, patch } of revisions) {
+    const key = JSON.stringify(patch)
+    const batch = batches.get(key) ?? { patch, ids: [] }
+    batch.ids.push(id)
+    batches.set(key, batch)
+  }
+  for (const { patch, ids } of batches.values()) {
+    await (patch ? updateOccurrences(store, ids, patch) : deleteOccurrences(store, ids))
   }
 }
 
-/** Marks as missed whatever ran out of time. The rejection of such a one no longer stands. */
-export function missExpired(
-  store: FamilyStore,
-  now: Date,
-): Promise<{ childId: string; dueDate: Day }[]> {
-  return store.db
+const expiry = prepared((db) =>
+  db
     .update(occurrences)
-    .set({ ...UNDECIDED, status: 'missed', closedAt: now })
-    .where(and(eq(occurrences.familyId, store.familyId), isOpen, lte(occurrences.expiresAt, now)))
-    .returning({ childId: occurrences.childId, dueDate: occurrences.dueDate })
+    .set({ ...UNDECIDED, status: 'missed', closedAt: sql`${placeholder('now')}` })
+    .where(
+      and(
+        eq(occurrences.familyId, placeholder('familyId')),
+        isOpen,
+        lte(occurrences.expiresAt, sql`${placeholder('now')}`),
+      ),
+    )
+    .returning(unfinishedColumns),
+)
+
+/** Marks as missed whatever ran out of time. The rejection of such a one no longer stands. */
+export function missExpired(store: FamilyStore, now: Date): Promise<UnfinishedOccurrence[]> {
+  return expiry(store).execute({ familyId: store.familyId, now })
 }
 
-/** Excuses all that a child still had to do, and gives the days that this changed. */
-export async function excuseOpen(store: FamilyStore, childId: string, now: Date): Promise<Day[]> {
-  const rows = await store.db
+/** The children's `todo`, `rejected` and `missed` occurrences with `expiresAt` in (`start`, `end`]. */
+export function listUnfinished(
+  store: FamilyStore,
+  childIds: string[],
+  start: Date,
+  end: Date,
+): Promise<UnfinishedOccurrence[]> {
+  return store.db
+    .select(unfinishedColumns)
+    .from(occurrences)
+    .where(
+      and(
+        eq(occurrences.familyId, store.familyId),
+        inArray(occurrences.childId, childIds),
+        inArray(occurrences.status, UNFINISHED),
+        gt(occurrences.expiresAt, start),
+        lte(occurrences.expiresAt, end),
+      ),
+    )
+}
+
+export function excuseForPause(store: FamilyStore, ids: string[], now: Date): Promise<void> {
+  return updateOccurrences(store, ids, {
+    ...UNDECIDED,
+    status: 'excused',
+    excuseCause: 'pause',
+    closedAt: now,
+  })
+}
+
+/** Excuses and returns all that a child still had to do. */
+export function excuseOpen(
+  store: FamilyStore,
+  childId: string,
+  now: Date,
+): Promise<UnfinishedOccurrence[]> {
+  return store.db
     .update(occurrences)
     .set({
       ...UNDECIDED,
@@ -110,8 +207,7 @@ export async function excuseOpen(store: FamilyStore, childId: string, now: Date)
       rejectReason: null,
     })
     .where(and(eq(occurrences.familyId, store.familyId), isOpen, eq(occurrences.childId, childId)))
-    .returning({ dueDate: occurrences.dueDate })
-  return rows.map((row) => row.dueDate)
+    .returning(unfinishedColumns)
 }
 
 /** The families past their midnight. After a change of zone, a task can also expire between two. */

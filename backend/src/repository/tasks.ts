@@ -3,7 +3,7 @@ import { and, asc, desc, eq, getTableColumns, gte, lt, sql, type SQL } from 'dri
 import type { Task } from '../domain/schedule'
 import { pageOf, readCursor, type Page } from './paging'
 import { taskChildren, tasks } from './schema/tasks'
-import { openText, sealText, type FamilyStore } from './store'
+import { openText, prepared, sealText, type FamilyStore } from './store'
 
 const PAGE_SIZE = 50
 
@@ -13,45 +13,68 @@ export function openChecklist(store: FamilyStore, sealed: Buffer | null): string
   return sealed ? (JSON.parse(openText(store, sealed)) as string[]) : []
 }
 
+const taskColumns = {
+  ...columns,
+  childIds: sql<
+    string[]
+  >`array(select child_id from ${taskChildren} where task_id = tasks.id order by position)`,
+}
+
+function openTask(
+  store: FamilyStore,
+  {
+    position: _position,
+    ...row
+  }: Omit<typeof tasks.$inferSelect, 'lastDay'> & Pick<Task, 'childIds'>,
+): Task {
+  return {
+    ...row,
+    title: openText(store, row.title),
+    notes: openText(store, row.notes) ?? '',
+    checklist: openChecklist(store, row.checklist),
+  }
+}
+
 /** Oldest first, or only the `newest` few, newest first. */
 async function selectTasks(
   store: FamilyStore,
   condition: SQL | undefined,
   newest?: number,
 ): Promise<{ position: number; task: Task }[]> {
-  const childIds = store.db
-    .select({ id: taskChildren.childId })
-    .from(taskChildren)
-    .where(eq(taskChildren.taskId, tasks.id))
-    .orderBy(asc(taskChildren.position))
   const query = store.db
-    .select({ ...columns, childIds: sql<string[]>`array${childIds}` })
+    .select(taskColumns)
     .from(tasks)
     .where(and(eq(tasks.familyId, store.familyId), condition))
   const rows = await (newest
     ? query.orderBy(desc(tasks.position)).limit(newest)
     : query.orderBy(asc(tasks.position)))
-  return rows.map(({ position, ...row }) => ({
-    position,
-    task: {
-      ...row,
-      title: openText(store, row.title),
-      notes: openText(store, row.notes) ?? '',
-      checklist: openChecklist(store, row.checklist),
-    },
-  }))
+  return rows.map((row) => ({ position: row.position, task: openTask(store, row) }))
 }
 
 export async function listTasks(store: FamilyStore, archived: boolean): Promise<Task[]> {
   return (await selectTasks(store, eq(tasks.archived, archived))).map((row) => row.task)
 }
 
+const currentTasks = prepared((db) =>
+  db
+    .select(taskColumns)
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.familyId, sql.placeholder('familyId')),
+        gte(tasks.lastDay, sql.placeholder('today')),
+      ),
+    )
+    .orderBy(asc(tasks.position)),
+)
+
 /** The tasks that can still come due. */
 export async function listCurrentTasks(store: FamilyStore, today: Day): Promise<Task[]> {
-  return (await selectTasks(store, gte(tasks.lastDay, today))).map((row) => row.task)
+  const rows = await currentTasks(store).execute({ familyId: store.familyId, today })
+  return rows.map((row) => openTask(store, row))
 }
 
-/** The archived tasks, and the one-offs whose day has passed. */
+/** The archived tasks, and those whose last day has passed. */
 export async function listPastTasks(
   store: FamilyStore,
   today: Day,

@@ -1,15 +1,20 @@
-import { dayAt, type Day } from '@tidyjar/dates'
-import { missingOccurrences, reviseOccurrences } from '../domain/plan'
+import { dayAt, shiftDay, type Day, type PausePeriod } from '@tidyjar/dates'
+import { expiresDuringPause, type UnfinishedOccurrence } from '../domain/pause'
+import { listMissingOccurrences, type PlanningContext } from '../domain/plan'
+import { reviseOccurrences } from '../domain/plan-revision'
 import type { Task } from '../domain/schedule'
 import { updateFamily } from '../repository/families'
-import { deleteOccurrences, updateOccurrence } from '../repository/occurrences'
+import { listPauses } from '../repository/pauses'
 import {
+  applyRevisions,
+  excuseForPause,
   excuseOpen,
   insertOccurrences,
   listChildStates,
   listFamiliesDue,
   listPlanned,
   missExpired,
+  ZONE_SPAN_DAYS,
 } from '../repository/planning'
 import { listCurrentTasks } from '../repository/tasks'
 import type { Context } from './context'
@@ -17,64 +22,98 @@ import { settleStreak } from './streaks'
 import { changeEachFamily, touchChild, type Change } from './transaction'
 
 /** Nothing is planned for a child whose parents stopped collecting. */
-function forActive(task: Task, children: { id: string; active: boolean }[]): Task {
-  const isActive = (id: string): boolean =>
-    children.some((child) => child.id === id && child.active)
-  return { ...task, childIds: task.childIds.filter(isActive) }
+function omitInactiveChildren(tasks: Task[], children: { id: string; active: boolean }[]): Task[] {
+  const activeIds = new Set(children.filter((child) => child.active).map((child) => child.id))
+  return tasks.map((task) => ({
+    ...task,
+    childIds: task.childIds.filter((id) => activeIds.has(id)),
+  }))
 }
 
-function earliest(first: Day, others: Day[]): Day {
-  return others.reduce((a, b) => (a < b ? a : b), first)
+async function loadPlanningContext(change: Change, firstDay: Day): Promise<PlanningContext> {
+  const { now, calendar, family } = change
+  const pauses = await listPauses(change, shiftDay(firstDay, -ZONE_SPAN_DAYS))
+  return { now, calendar, timeZone: family.timeZone, pauses }
 }
 
-async function planAhead(change: Change, tasks: Task[]): Promise<void> {
-  const existing = await listPlanned(
+async function planAhead(change: Change, tasks: Task[], context: PlanningContext): Promise<void> {
+  const existing = await listPlanned(change, tasks, change.calendar.today)
+  await insertOccurrences(
     change,
-    tasks.map((task) => task.id),
-    change.calendar.today,
+    tasks.flatMap((task) => listMissingOccurrences(task, existing.get(task.id) ?? [], context)),
   )
-  const missing = tasks.flatMap((task) =>
-    missingOccurrences(
-      task,
-      existing.filter((other) => other.taskId === task.id),
-      change.calendar,
-    ),
-  )
-  await insertOccurrences(change, missing)
 }
 
-/** Brings a task's occurrences into line with it, after it was saved. */
-export async function replanTask(change: Change, saved: Task): Promise<void> {
-  const task = forActive(saved, await listChildStates(change))
-  const { calendar, now, family } = change
-  const existing = await listPlanned(change, [task.id], calendar.today)
-  const revisions = reviseOccurrences(task, existing, { now, calendar, timeZone: family.timeZone })
-  await deleteOccurrences(
-    change,
-    revisions.filter(({ patch }) => !patch).map(({ occurrence }) => occurrence.id),
-  )
-  for (const { occurrence, patch } of revisions) {
-    if (patch) await updateOccurrence(change, occurrence.id, patch)
-  }
-  await planAhead(change, [task])
-  for (const childId of new Set([...task.childIds, ...existing.map((other) => other.childId)])) {
-    await settleStreak(change, childId, calendar.today)
+/** Recounts each child's streak from their earliest changed occurrence, or else from `firstDay`. */
+export async function settleStreaks(
+  change: Change,
+  childIds: string[],
+  changed: { childId: string | null; dueDate: Day }[] = [],
+  firstDay: Day = change.calendar.today,
+): Promise<void> {
+  for (const childId of new Set(childIds)) {
+    const earliestDay = changed
+      .filter((occurrence) => occurrence.childId === childId)
+      .reduce((day, { dueDate }) => (dueDate < day ? dueDate : day), firstDay)
+    await settleStreak(change, childId, earliestDay)
   }
 }
 
-/** Brings a child's occurrences into line, after collecting was stopped or resumed. */
-export async function replanChild(change: Change, childId: string): Promise<void> {
+/** Excuses and returns those of `unfinished` whose deadline is on a paused day. */
+export async function excusePaused(
+  change: Change,
+  unfinished: UnfinishedOccurrence[],
+  pauses: PausePeriod[],
+): Promise<UnfinishedOccurrence[]> {
+  const paused = unfinished.filter((occurrence) =>
+    expiresDuringPause(occurrence, pauses, change.family.timeZone),
+  )
+  await excuseForPause(
+    change,
+    paused.map((occurrence) => occurrence.id),
+    change.now,
+  )
+  return paused
+}
+
+/** For an occurrence that an undo or a take-back just left `missed`. Tells whether it was excused. */
+export async function excuseIfPaused(
+  change: Change,
+  occurrence: UnfinishedOccurrence,
+): Promise<boolean> {
+  const pauses = await listPauses(change, occurrence.dueDate)
+  return (await excusePaused(change, [occurrence], pauses)).length > 0
+}
+
+/** Updates the tasks' occurrences after a change to the tasks, their children or the pauses. */
+export async function replanTasks(change: Change, saved: Task[]): Promise<void> {
   const { today } = change.calendar
-  await catchUpDay(change)
-  for (const task of await listCurrentTasks(change, today)) {
-    if (task.childIds.includes(childId)) await replanTask(change, task)
-  }
-  if ((await touchChild(change, childId)).active) return
-  await settleStreak(
+  const tasks = omitInactiveChildren(saved, await listChildStates(change))
+  const context = await loadPlanningContext(change, today)
+  const existing = await listPlanned(change, tasks, today)
+  await applyRevisions(
     change,
-    childId,
-    earliest(today, await excuseOpen(change, childId, change.now)),
+    tasks.flatMap((task) => reviseOccurrences(task, existing.get(task.id) ?? [], context)),
   )
+  await planAhead(change, tasks, context)
+  const previousChildIds = [...existing.values()].flat().flatMap(({ childId }) => childId ?? [])
+  await settleStreaks(change, [...tasks.flatMap((task) => task.childIds), ...previousChildIds])
+}
+
+export function replanTask(change: Change, task: Task): Promise<void> {
+  return replanTasks(change, [task])
+}
+
+/** Updates a child's occurrences after collecting was stopped or resumed. */
+export async function replanChild(change: Change, childId: string): Promise<void> {
+  await catchUpDay(change)
+  const tasks = await listCurrentTasks(change, change.calendar.today)
+  await replanTasks(
+    change,
+    tasks.filter((task) => task.childIds.includes(childId)),
+  )
+  if ((await touchChild(change, childId)).active) return
+  await settleStreaks(change, [childId], await excuseOpen(change, childId, change.now))
 }
 
 /**
@@ -86,17 +125,20 @@ export async function startDay(
   firstNewDay: Day = dayAt(change.family.nextDayAt, change.family.timeZone),
 ): Promise<void> {
   const { today, endsAt } = change.calendar
-  const missed = await missExpired(change, change.now)
+  const firstDay = firstNewDay < today ? firstNewDay : today
+  const context = await loadPlanningContext(change, firstDay)
+  const expired = await missExpired(change, change.now)
+  await excusePaused(change, expired, context.pauses)
+
   const children = await listChildStates(change)
-  const tasks = await listCurrentTasks(change, today)
-  await planAhead(
+  const tasks = omitInactiveChildren(await listCurrentTasks(change, today), children)
+  await planAhead(change, tasks, context)
+  await settleStreaks(
     change,
-    tasks.map((task) => forActive(task, children)),
+    children.map((child) => child.id),
+    expired,
+    firstDay,
   )
-  for (const { id: childId } of children) {
-    const missedDays = missed.filter((row) => row.childId === childId).map((row) => row.dueDate)
-    await settleStreak(change, childId, earliest(today, [firstNewDay, ...missedDays]))
-  }
   await updateFamily(change, { nextDayAt: endsAt })
 }
 

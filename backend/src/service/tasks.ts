@@ -31,7 +31,20 @@ async function checkTask(change: Change, task: Task, before: Task | undefined): 
   if (task.recurrence === 'once' && isRescheduled && task.startDate < today) {
     throw new Refusal('invalid', 'tasks.errors.DATE_IN_PAST', { field: 'startDate' })
   }
+  if (task.endDate && task.endDate < task.startDate) {
+    throw new Refusal('invalid', 'schedule.errors.END_BEFORE_START', { field: 'endDate' })
+  }
   for (const childId of task.childIds) await touchChild(change, childId)
+  // A rotation that a child's deletion left with one child can still be edited.
+  const wasSoloRotation = before?.assignment === 'rotate' && before.childIds.length < 2
+  if (task.assignment === 'rotate' && task.childIds.length < 2 && !wasSoloRotation) {
+    throw new Refusal('invalid', 'schedule.errors.ROTATION_TOO_SMALL', { field: 'childIds' })
+  }
+  if (task.autoApprove && task.proofType !== 'none') {
+    throw new Refusal('invalid', 'schedule.errors.AUTO_APPROVE_NEEDS_NO_PROOF', {
+      field: 'autoApprove',
+    })
+  }
 
   const limit = change.runtime.limits.tasksPerFamily
   const becomesCurrent = isCurrent(task, today) && !(before && isCurrent(before, today))
@@ -40,11 +53,14 @@ async function checkTask(change: Change, task: Task, before: Task | undefined): 
   }
 }
 
-async function applyTask(change: Change, task: Task, before?: Task): Promise<Task> {
+async function applyTask(change: Change, draft: Task, before?: Task): Promise<Task> {
+  const task = draft.recurrence === 'once' ? { ...draft, endDate: null } : draft
   await checkTask(change, task, before)
   await catchUpDay(change)
   await saveTask(change, task)
   await replanTask(change, task)
+  // A child removed from an extra job has no occurrence of their own, but their list changes.
+  for (const childId of before?.childIds ?? []) change.touched.add(childId)
   const kind = !before
     ? 'taskCreated'
     : task.archived && !before.archived
@@ -61,30 +77,41 @@ async function applyTask(change: Change, task: Task, before?: Task): Promise<Tas
   return task
 }
 
+function addTask(change: Change, input: TaskInput): Promise<Task> {
+  return applyTask(change, {
+    id: randomUUID(),
+    familyId: change.familyId,
+    notes: '',
+    icon: 'sparkles',
+    assignment: 'each',
+    autoApprove: false,
+    checklist: [],
+    weekdays: [],
+    intervalWeeks: 1,
+    monthDay: getMonthDay(input.startDate ?? change.calendar.today),
+    endDate: null,
+    allowEarly: false,
+    dueTime: null,
+    startDate: change.calendar.today,
+    archived: false,
+    ...input,
+    recurrenceSince: change.calendar.today,
+    quietDay: null,
+    createdAt: change.now,
+  })
+}
+
 export function createTask(context: ParentContext, input: TaskInput): Promise<Task> {
-  return changeFamily(context, (change) =>
-    applyTask(change, {
-      id: randomUUID(),
-      familyId: change.familyId,
-      notes: '',
-      icon: 'sparkles',
-      assignment: 'each',
-      autoApprove: false,
-      checklist: [],
-      weekdays: [],
-      intervalWeeks: 1,
-      monthDay: getMonthDay(input.startDate ?? change.calendar.today),
-      endDate: null,
-      allowEarly: false,
-      dueTime: null,
-      startDate: change.calendar.today,
-      archived: false,
-      ...input,
-      recurrenceSince: change.calendar.today,
-      quietDay: null,
-      createdAt: change.now,
-    }),
-  )
+  return changeFamily(context, (change) => addTask(change, input))
+}
+
+/** Creates all of `inputs` in one transaction, or none. */
+export function createTasks(context: ParentContext, inputs: TaskInput[]): Promise<Page<Task>> {
+  return changeFamily(context, async (change) => {
+    const items: Task[] = []
+    for (const input of inputs) items.push(await addTask(change, input))
+    return { items, nextCursor: null }
+  })
 }
 
 export function editTask(
@@ -99,7 +126,9 @@ export function editTask(
     if (task.recurrence !== before.recurrence) {
       task.recurrenceSince = today
       if (!patch.startDate && task.startDate < today) task.startDate = today
+      task.monthDay = patch.monthDay ?? getMonthDay(task.startDate)
     }
+    if (task.proofType !== 'none' && patch.autoApprove === undefined) task.autoApprove = false
     if (addsFromTomorrow !== undefined) task.quietDay = addsFromTomorrow ? today : null
     // A one-off has no other day to start on.
     if (task.recurrence === 'once') task.quietDay = null

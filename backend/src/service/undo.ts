@@ -8,6 +8,8 @@ import type { ParentContext } from './access'
 import { checkSubmissionSeen } from './decision-checks'
 import { changeOccurrence } from './decisions'
 import { postEntry } from './ledger'
+import { viewOccurrence } from './occurrences'
+import { excuseIfPaused } from './planning'
 import { settleStreak } from './streaks'
 import { recordActivity } from './transaction'
 
@@ -22,6 +24,7 @@ export function undo(context: ParentContext, id: string, input: UndoInput): Prom
     // A rejection that stands again can be undone in its turn.
     const beforeDecision = restored.status === 'rejected' ? { status: 'submitted' as const } : null
     await updateOccurrence(change, id, { ...restored, beforeDecision })
+    const isExcused = restored.status === 'missed' && (await excuseIfPaused(change, occurrence))
 
     const amountCents = occurrence.status === 'approved' ? -rewardCents : undefined
     if (amountCents !== undefined) {
@@ -35,6 +38,6 @@ export function undo(context: ParentContext, id: string, input: UndoInput): Prom
       const amount = amountText(takenBackCents, change.family.currency, change.language)
       throw new Refusal('conflict', 'review.errors.UNDO_TAKES_BONUS', { values: { amount } })
     }
-    return { ...occurrence, ...restored }
+    return isExcused ? viewOccurrence(change, id) : { ...occurrence, ...restored }
   })
 }

@@ -12,7 +12,7 @@ import {
   pgTable,
   text,
   timestamp,
-  unique,
+  uniqueIndex,
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core'
@@ -28,7 +28,8 @@ export const occurrences = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     position: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     familyId: uuid().notNull(),
-    childId: uuid().notNull(),
+    /** Null for an extra job that no child has claimed. */
+    childId: uuid(),
     taskId: uuid()
       .notNull()
       .references(() => tasks.id, CASCADE),
@@ -63,7 +64,15 @@ export const occurrences = pgTable(
   },
   (table) => [
     ofChild('occurrences_child', table),
-    unique('occurrences_one_a_day').on(table.taskId, table.dueDate, table.childId),
+    // Exempts extra jobs: a child can claim one on a day for which an edit dropped their own row.
+    uniqueIndex('occurrences_one_a_day').on(
+      table.taskId,
+      table.dueDate,
+      sql`(case when assignment <> 'claim' then child_id end)`,
+    ),
+    index('occurrences_unclaimed')
+      .on(table.familyId, table.dueDate)
+      .where(sql`${table.childId} is null and ${table.status} = 'todo'`),
     index('occurrences_by_day').on(table.childId, table.dueDate, table.position),
     index('occurrences_by_submission').on(table.childId, table.submittedAt),
     index('occurrences_to_review')
@@ -75,12 +84,19 @@ export const occurrences = pgTable(
     index('occurrences_expiring')
       .on(table.expiresAt)
       .where(sql`${table.status} in ('todo', 'rejected')`),
+    index('occurrences_praised')
+      .on(table.childId, table.decidedAt)
+      .where(sql`${table.praise} is not null`),
     index('occurrences_by_proof')
       .on(table.proofId)
       .where(sql`${table.proofId} is not null`),
     oneOf('occurrences_status', table.status, OCCURRENCE_STATUSES),
     oneOf('occurrences_proof_type', table.proofType, PROOF_TYPES),
     oneOf('occurrences_assignment', table.assignment, ASSIGNMENTS),
+    check(
+      'occurrences_claim',
+      sql`(${table.childId} is null) = (${table.assignment} = 'claim' and ${table.claimedAt} is null)`,
+    ),
     check('occurrences_reward', sql`${table.rewardCents} >= 0`),
     check(
       'occurrences_submitted',

@@ -14,6 +14,7 @@ import { ledgerRoutes } from './ledger'
 import { meRoutes } from './me'
 import { notificationRoutes } from './notifications'
 import { occurrenceRoutes } from './occurrences'
+import { pauseRoutes } from './pauses'
 import { paymentHandleRoutes } from './payment-handles'
 import { payoutRequestRoutes } from './payout-requests'
 import { privacyRoutes } from './privacy'
@@ -21,6 +22,7 @@ import { proofRoutes } from './proofs'
 import { serverInfoRoutes } from './server-info'
 import { streakRoutes } from './streaks'
 import { taskRoutes } from './tasks'
+import { weekRoutes } from './week'
 
 const RESOURCES = [
   activityRoutes,
@@ -38,6 +40,7 @@ const RESOURCES = [
   meRoutes,
   notificationRoutes,
   occurrenceRoutes,
+  pauseRoutes,
   paymentHandleRoutes,
   payoutRequestRoutes,
   privacyRoutes,
@@ -45,6 +48,7 @@ const RESOURCES = [
   serverInfoRoutes,
   streakRoutes,
   taskRoutes,
+  weekRoutes,
 ]
 
 export const routes = createRouter()

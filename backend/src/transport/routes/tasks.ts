@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi'
-import { taskFields, taskInput, taskPatch } from '@tidyjar/api/inputs/task'
+import { taskBatchInput, taskFields, taskInput, taskPatch } from '@tidyjar/api/inputs/task'
 import { z } from 'zod'
-import { createTask, editTask, viewTask, viewTasks } from '../../service/tasks'
+import { createTask, createTasks, editTask, viewTask, viewTasks } from '../../service/tasks'
 import { forParents } from '../middleware/guards'
 import { createRouter } from '../router'
 import { body, created, cursorQuery, idParams, listOf, ok } from '../shapes'
@@ -28,6 +28,18 @@ taskRoutes.openapi(
     responses: created(taskReply),
   }),
   async (c) => c.json(await createTask(c.var.caller, c.req.valid('json')), 201),
+)
+
+taskRoutes.openapi(
+  createRoute({
+    ...forParents,
+    method: 'post',
+    path: '/tasks/batch',
+    summary: 'Create several tasks: all of them, or none',
+    request: { body: body(taskBatchInput) },
+    responses: created(listOf(taskReply)),
+  }),
+  async (c) => c.json(await createTasks(c.var.caller, c.req.valid('json').tasks), 201),
 )
 
 taskRoutes.openapi(

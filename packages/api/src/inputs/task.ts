@@ -84,6 +84,8 @@ export const taskInput = taskFields.partial({
   archived: true,
 })
 
+export const taskBatchInput = z.object({ tasks: z.array(taskInput).min(1).max(50) })
+
 export const taskPatch = taskFields
   .extend({
     addsFromTomorrow: z

@@ -10,3 +10,4 @@ export {
 export { useDevices, useSignOutDevice, type Device } from './model/use-devices'
 export { ChildPill } from './ui/child-pill'
 export { ChildPicker } from './ui/child-picker'
+export { ChildOrAllPicker } from './ui/child-or-all-picker'

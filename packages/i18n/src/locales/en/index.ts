@@ -22,12 +22,14 @@ import ledger from './ledger.json' with { type: 'json' }
 import myMoney from './my-money.json' with { type: 'json' }
 import myTasks from './my-tasks.json' with { type: 'json' }
 import notifications from './notifications.json' with { type: 'json' }
+import pauses from './pauses.json' with { type: 'json' }
 import payoutRequests from './payout-requests.json' with { type: 'json' }
 import payout from './payout.json' with { type: 'json' }
 import privacy from './privacy.json' with { type: 'json' }
 import proofs from './proofs.json' with { type: 'json' }
 import review from './review.json' with { type: 'json' }
 import savings from './savings.json' with { type: 'json' }
+import schedule from './schedule.json' with { type: 'json' }
 import settings from './settings.json' with { type: 'json' }
 import streaks from './streaks.json' with { type: 'json' }
 import taskIcons from './task-icons.json' with { type: 'json' }
@@ -59,12 +61,14 @@ export const en = {
   myMoney,
   myTasks,
   notifications,
+  pauses,
   payoutRequests,
   payout,
   privacy,
   proofs,
   review,
   savings,
+  schedule,
   settings,
   streaks,
   taskIcons,

@@ -5,14 +5,17 @@ import { ChildPill } from './child-pill'
 
 interface Props {
   options: Child[]
-  value: string
+  value: string | null
   label: string
+  /** A radio button shown before the children. */
+  firstOption?: ReactNode
   onChange: (childId: string) => void
 }
 
-export function ChildPicker({ options, value, label, onChange }: Props): ReactNode {
+export function ChildPicker({ options, value, label, firstOption, onChange }: Props): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {firstOption}
       {options.map((child) => (
         <ChildPill
           key={child.id}

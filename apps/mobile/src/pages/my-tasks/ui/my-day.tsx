@@ -1,24 +1,26 @@
 import type { ReactNode } from 'react'
 import type { Child } from '@/entities/child'
-import { useMyOccurrences } from '@/entities/occurrence'
+import { useMyOccurrences, useMyPausedDays } from '@/entities/occurrence'
 import { RefusedSubmissions, useQueuedSubmissions } from '@/entities/submission'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
 import { useNow } from '@/shared/lib/use-now'
 import { QueryState } from '@/shared/ui/query-state'
 import { Text } from '@/shared/ui/text'
-import { dayList } from '../model/day-list'
+import { buildDayList } from '../model/day-list'
 import { MoneyCard } from './money-card'
 import { StreakNote } from './streak-note'
 import { TaskSections } from './task-sections'
 
 export function MyDay({ child }: { child: Child }): ReactNode {
   const query = useMyOccurrences(child.id)
-  const list = dayList(
+  const format = useFormat()
+  const isPaused = useMyPausedDays(child.id).includes(format.today)
+  const list = buildDayList(
     query.data ?? [],
     useQueuedSubmissions(query.data),
     useNow(5000),
-    useFormat(),
+    format,
   )
   const toEarnCents = list.toDo.reduce((sum, { rewardCents }) => sum + rewardCents, 0)
   return (
@@ -29,7 +31,7 @@ export function MyDay({ child }: { child: Child }): ReactNode {
         {() => (
           <>
             <StreakNote openDay={child.streakOpenDay} list={list} />
-            <TaskSections list={list} />
+            <TaskSections list={list} isPaused={isPaused} />
           </>
         )}
       </QueryState>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ComponentType, ReactNode } from 'react'
 import { useFamily } from '@/entities/family'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
@@ -7,52 +7,77 @@ import { Columns } from '@/shared/ui/columns'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { Section } from '@/shared/ui/section'
 import type { DayList } from '../model/day-list'
+import { JobCard } from './job-card'
 import { SentCard } from './sent-card'
 import { ToDoCard } from './to-do-card'
 
-function Cards({ title, children }: { title: string; children: ReactNode[] }): ReactNode {
-  if (children.length === 0) return null
+interface Props {
+  list: DayList
+  isPaused: boolean
+}
+
+function CardSection<Task extends { id: string }>({
+  title,
+  tasks,
+  card: TaskCard,
+}: {
+  title: string
+  tasks: Task[]
+  card: ComponentType<{ task: Task }>
+}): ReactNode {
+  if (tasks.length === 0) return null
   return (
     <Section title={title}>
-      <Columns>{children}</Columns>
+      <Columns>
+        {tasks.map((task) => (
+          <TaskCard key={task.id} task={task} />
+        ))}
+      </Columns>
     </Section>
   )
 }
 
-export function TaskSections({ list: { toDo, sent, closed } }: { list: DayList }): ReactNode {
+function DaySummary({ list, isPaused }: Props): ReactNode {
   const { today } = useFormat()
-  const knowsToday = useFamily().days.some(({ day }) => day === today)
-  const isEmpty = toDo.length + sent.length + closed.length === 0
+  const { toDo, early, jobs, sent, closed } = list
+  const isCalendarCurrent = useFamily().days.some(({ day }) => day === today)
+  if (!isCalendarCurrent)
+    return <Banner tone="warning" icon="cloud-offline" message={t('myTasks.outOfDate')} />
+  if (toDo.length > 0) return null
+  if (isPaused) {
+    return (
+      <EmptyState
+        icon="happy"
+        tone="success"
+        title={t('myTasks.paused.title')}
+        message={t('myTasks.paused.message')}
+      />
+    )
+  }
+  if (sent.length > 0) return <Banner tone="success" icon="happy" message={t('myTasks.allDone')} />
+  if (early.length + jobs.length + closed.length > 0) return null
+  return (
+    <EmptyState
+      icon="sunny"
+      title={t('myTasks.empty.title')}
+      message={t('myTasks.empty.message')}
+    />
+  )
+}
+
+export function TaskSections({ list, isPaused }: Props): ReactNode {
   return (
     <>
-      {!knowsToday && (
-        <Banner tone="warning" icon="cloud-offline" message={t('myTasks.outOfDate')} />
+      <DaySummary list={list} isPaused={isPaused} />
+      <CardSection title={t('myTasks.toDo')} tasks={list.toDo} card={ToDoCard} />
+      {!isPaused && (
+        <CardSection title={t('myTasks.jobs.title')} tasks={list.jobs} card={JobCard} />
       )}
-      {knowsToday && isEmpty && (
-        <EmptyState
-          icon="sunny"
-          title={t('myTasks.empty.title')}
-          message={t('myTasks.empty.message')}
-        />
-      )}
-      {knowsToday && toDo.length === 0 && sent.length > 0 && (
-        <Banner tone="success" icon="happy" message={t('myTasks.allDone')} />
-      )}
-      <Cards title={t('myTasks.toDo')}>
-        {toDo.map((task) => (
-          <ToDoCard key={task.id} task={task} />
-        ))}
-      </Cards>
-      <Cards title={t('myTasks.sent')}>
-        {sent.map((task) => (
-          <SentCard key={task.id} task={task} />
-        ))}
-      </Cards>
-      <Cards title={t('myTasks.closed')}>
-        {closed.map((task) => (
-          <SentCard key={task.id} task={task} />
-        ))}
-      </Cards>
+      <CardSection title={t('myTasks.early')} tasks={list.early} card={ToDoCard} />
+      <CardSection title={t('myTasks.sent')} tasks={list.sent} card={SentCard} />
+      <CardSection title={t('myTasks.praised')} tasks={list.praised} card={SentCard} />
+      <CardSection title={t('myTasks.stillWaiting')} tasks={list.waiting} card={SentCard} />
+      <CardSection title={t('myTasks.closed')} tasks={list.closed} card={SentCard} />
     </>
   )
 }

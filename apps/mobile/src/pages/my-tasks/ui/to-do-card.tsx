@@ -1,65 +1,32 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { twMerge } from 'tailwind-merge'
-import { StatusChip, statusTone } from '@/entities/occurrence'
+import { useOccurrenceAction } from '@/entities/occurrence'
 import { queueSubmission } from '@/entities/submission'
 import { t } from '@/shared/i18n'
-import { useFormat } from '@/shared/lib/format'
-import { Card, CARD } from '@/shared/ui/card'
-import { Chip } from '@/shared/ui/chip'
+import { useOnline } from '@/shared/lib/use-online'
+import { Button } from '@/shared/ui/button'
+import { Card } from '@/shared/ui/card'
 import { Icon } from '@/shared/ui/icon'
 import { IconButton } from '@/shared/ui/icon-button'
-import { IconTile } from '@/shared/ui/icon-tile'
 import { Pressable } from '@/shared/ui/pressable'
-import { Text } from '@/shared/ui/text'
 import { showError } from '@/shared/ui/toast'
-import type { DayList } from '../model/day-list'
+import type { OpenTask } from '../model/day-list'
+import { TaskDetails } from './task-details'
 
 const ACTION = 'size-12 items-center justify-center rounded-full bg-primary'
+const BODY = 'grow gap-3 rounded-3xl p-4'
+const SUBMIT_ICONS = { photo: 'camera', video: 'videocam', none: 'list' } as const
 
 interface Props {
-  task: DayList['toDo'][number]
+  task: OpenTask
 }
 
-function Details({ task, action }: Props & { action: ReactNode }): ReactNode {
-  const format = useFormat()
-  const { status, dueDate, dueTime, rewardCents } = task
-  const facts = [
-    rewardCents > 0 && format.amount(rewardCents),
-    dueDate === format.today
-      ? dueTime && t('tasks.dueBy', { time: format.time(dueTime) })
-      : format.relativeDay(dueDate),
-  ].filter(Boolean)
-  return (
-    <>
-      <View className="flex-row items-center gap-3">
-        <IconTile name={task.icon} tone={statusTone(status)} />
-        <View className="flex-1">
-          <Text variant="strong">{task.title}</Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-            {facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
-            {status === 'rejected' && <StatusChip occurrence={task} />}
-            {task.isLate && <Chip icon="alarm" tone="warning" label={t('myTasks.late')} />}
-          </View>
-        </View>
-        {action}
-      </View>
-      {task.notes ? <Text variant="caption">{task.notes}</Text> : null}
-      {task.rejectReason ? (
-        <View className="rounded-2xl bg-muted px-3 py-2">
-          <Text>{t('myTasks.reason', { reason: task.rejectReason })}</Text>
-        </View>
-      ) : null}
-    </>
-  )
-}
-
-export function ToDoCard({ task }: Props): ReactNode {
-  const { id, title, proofType } = task
-  // Sending can't be taken back, so a stray tap on the card must not do it.
-  if (proofType === 'none') {
-    const done = (
+function TaskBody({ task }: Props): ReactNode {
+  const { id, title, proofType, checklist } = task
+  // This submits without another step, so only the button does it and not the whole card.
+  if (proofType === 'none' && checklist.length === 0) {
+    const doneButton = (
       <IconButton
         icon="checkmark"
         tone="onPrimary"
@@ -69,19 +36,45 @@ export function ToDoCard({ task }: Props): ReactNode {
       />
     )
     return (
-      <Card className="grow">
-        <Details task={task} action={done} />
-      </Card>
+      <View className={BODY}>
+        <TaskDetails task={task} action={doneButton} />
+      </View>
     )
   }
-  const camera = (
+  const submitIcon = (
     <View role="img" aria-label={t(`myTasks.needs.${proofType}`)} className={ACTION}>
-      <Icon name={proofType === 'photo' ? 'camera' : 'videocam'} tone="onPrimary" size={24} />
+      <Icon name={SUBMIT_ICONS[proofType]} tone="onPrimary" size={24} />
     </View>
   )
   return (
-    <Pressable className={twMerge(CARD, 'grow')} onPress={() => router.push(`/submit/${id}`)}>
-      <Details task={task} action={camera} />
+    <Pressable className={BODY} onPress={() => router.push(`/submit/${id}`)}>
+      <TaskDetails task={task} action={submitIcon} />
     </Pressable>
+  )
+}
+
+function GiveBackButton({ task: { id, title } }: Props): ReactNode {
+  const giveBack = useOccurrenceAction('give-back')
+  const isOnline = useOnline()
+  return (
+    <Button
+      variant="plain"
+      icon="arrow-undo"
+      label={t('myTasks.jobs.giveBack')}
+      aria-label={t('myTasks.jobs.giveBackLabel', { title })}
+      className="mx-4 rounded-none border-t border-line"
+      loading={giveBack.isPending}
+      disabled={!isOnline}
+      onPress={() => giveBack.mutateAsync(id).catch(showError)}
+    />
+  )
+}
+
+export function ToDoCard({ task }: Props): ReactNode {
+  return (
+    <Card className="grow gap-0 p-0">
+      <TaskBody task={task} />
+      {task.claimedAt !== null && <GiveBackButton task={task} />}
+    </Card>
   )
 }

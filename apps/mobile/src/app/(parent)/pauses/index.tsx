@@ -1,0 +1,1 @@
+export { PausesScreen as default } from '@/pages/pauses'

@@ -1,0 +1,1 @@
+export { NewPauseScreen as default } from '@/pages/pauses'

@@ -1,0 +1,1 @@
+export { useAddPause, usePauses, useRemovePause, type Pause } from './model/use-pauses'

@@ -1,0 +1,51 @@
+import { hasExpired, type Occurrence } from '../domain/occurrence'
+import { notFound, Refusal } from '../domain/refusal'
+import { UNSUBMITTED } from '../domain/submission'
+import { updateOccurrence } from '../repository/occurrences'
+import { deleteProof, findProof } from '../repository/proofs'
+import { findTask } from '../repository/tasks'
+import type { ChildContext } from './access'
+import { eraseFiles } from './media-retention'
+import { viewOccurrence } from './occurrences'
+import { catchUpDay, excuseIfPaused, replanTask } from './planning'
+import { settleStreak } from './streaks'
+import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
+
+/** Returns the occurrence to `todo`, or closes it if its deadline has passed. */
+async function reopenOccurrence(change: Change, occurrence: Occurrence): Promise<void> {
+  const { id, childId, taskId, dueDate } = occurrence
+  const patch = { ...UNSUBMITTED, takenBackAt: change.now }
+  if (hasExpired({ ...occurrence, ...patch }, change.now)) {
+    await updateOccurrence(change, id, { ...patch, status: 'missed', closedAt: change.now })
+    await excuseIfPaused(change, occurrence)
+  } else {
+    await updateOccurrence(change, id, patch)
+    // Edits and pauses skipped it while it was submitted.
+    await replanTask(change, (await findTask(change, taskId)) ?? notFound())
+  }
+  await settleStreak(change, childId, dueDate)
+}
+
+/** Withdraws a submission that no parent has reviewed, and deletes its media. */
+export async function takeBackSubmission(context: ChildContext, id: string): Promise<Occurrence> {
+  const { occurrence, storageKey } = await changeFamily(context, async (change) => {
+    await catchUpDay(change)
+    const submission = await viewOccurrence(change, id)
+    const { childId, status, proofId, title } = submission
+    await touchChild(change, childId)
+    if (status === 'approved' || status === 'rejected') {
+      throw new Refusal('conflict', 'schedule.errors.ALREADY_REVIEWED')
+    }
+    if (status !== 'submitted') {
+      if (submission.takenBackAt) return { occurrence: submission }
+      throw new Refusal('conflict', 'schedule.errors.NOTHING_TO_TAKE_BACK')
+    }
+    const proof = proofId ? await findProof(change, proofId) : undefined
+    if (proof) await deleteProof(change, proof.id)
+    await recordActivity(change, { kind: 'takenBack', childId, subject: title })
+    await reopenOccurrence(change, submission)
+    return { occurrence: await viewOccurrence(change, id), storageKey: proof?.storageKey }
+  })
+  if (storageKey) await eraseFiles(context, storageKey)
+  return occurrence
+}
