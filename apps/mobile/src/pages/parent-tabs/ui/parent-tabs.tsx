@@ -5,6 +5,7 @@ import { useReviews } from '@/entities/review'
 import { AdjustmentSheet } from '@/features/adjust-balance'
 import { PayoutSheet } from '@/features/record-payout'
 import { t } from '@/shared/i18n'
+import { usePendingRequests } from '@/widgets/payout-requests'
 import { FloatingTabs } from '@/widgets/tab-bar'
 
 const MONEY_ACTIONS = [
@@ -13,7 +14,7 @@ const MONEY_ACTIONS = [
 ] as const
 
 export function ParentTabs(): ReactNode {
-  const waiting = useReviews().data?.total
+  const waiting = (useReviews().data?.total ?? 0) + usePendingRequests().length
   const hasChildren = useFamily().children.length > 0
   const [opened, setOpened] = useState<(typeof MONEY_ACTIONS)[number]>()
   return (
