@@ -24,6 +24,7 @@ export async function makeFullFamily(server: TestServer) {
     tasks: task.id,
     occurrences: occurrence.id,
     proofs: occurrence.proofId,
+    pauses: (await parent.post('/family/pauses', { from: '2027-03-01', to: '2027-03-02' })).id,
     goals: (await addGoal(child)).id,
     'payout-requests': (await child.post('/payout-requests', { amountCents: 100 })).id,
     invites: (await parent.post('/family/invites', { email: 'alex@tidyjar.test' })).id,

@@ -25,6 +25,12 @@ export function FamilySection(): ReactNode {
           leading={<IconTile name="people" />}
           onPress={() => router.push('/co-parent')}
         />
+        <Row
+          title={t('pauses.title')}
+          caption={t('pauses.caption')}
+          leading={<IconTile name="pause-circle" />}
+          onPress={() => router.push('/pauses')}
+        />
       </Card>
     </Section>
   )
