@@ -316,6 +316,9 @@ CREATE TABLE "sessions" (
 	"child_id" uuid,
 	"device_id" text,
 	"device_kind" text,
+	"handed_over_by" uuid,
+	"failed_attempts" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
 	"chain_hash" "bytea" NOT NULL,
 	"refresh_hash" "bytea" NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
@@ -475,6 +478,7 @@ ALTER TABLE "proofs" ADD CONSTRAINT "proofs_child" FOREIGN KEY ("family_id","chi
 ALTER TABLE "join_codes" ADD CONSTRAINT "join_codes_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_parent_id_parents_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_handed_over_by_parents_id_fk" FOREIGN KEY ("handed_over_by") REFERENCES "public"."parents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_bonuses" ADD CONSTRAINT "paid_bonuses_rule_id_streak_rules_id_fk" FOREIGN KEY ("rule_id") REFERENCES "public"."streak_rules"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_bonuses" ADD CONSTRAINT "paid_bonuses_child" FOREIGN KEY ("family_id","child_id") REFERENCES "public"."children"("family_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revoked_bonuses" ADD CONSTRAINT "revoked_bonuses_rule_id_streak_rules_id_fk" FOREIGN KEY ("rule_id") REFERENCES "public"."streak_rules"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -522,6 +526,7 @@ CREATE INDEX "proofs_by_occurrence" ON "proofs" USING btree ("occurrence_id");--
 CREATE INDEX "proofs_expiring" ON "proofs" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "join_attempts_tried" ON "join_attempts" USING btree ("tried_at");--> statement-breakpoint
 CREATE INDEX "sessions_parent" ON "sessions" USING btree ("parent_id");--> statement-breakpoint
+CREATE INDEX "sessions_handed_over_by" ON "sessions" USING btree ("handed_over_by");--> statement-breakpoint
 CREATE INDEX "sessions_last_used" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "paid_bonuses_by_rule" ON "paid_bonuses" USING btree ("rule_id","child_id","day");--> statement-breakpoint
 CREATE INDEX "paid_bonuses_by_child" ON "paid_bonuses" USING btree ("child_id","day");--> statement-breakpoint

@@ -12,7 +12,9 @@ export function startFakeServer() {
   const answersByKey = new Map<string | null, Answer>()
   const mishaps: { ending: string; answer: () => Promise<Answer | Response | void> }[] = []
 
-  function route(path: string, body: any): Answer {
+  function route(path: string, body: any, memberId: string): Answer {
+    if (path === '/auth/profile') return signIn.getProfile()
+    if (path === '/auth/pin') return signIn.verifyPin(body)
     if (path === `/children/${CHILD_ID}/occurrences`)
       return { status: 200, body: { items: occurrences, nextCursor: null } }
     if (path === '/proofs') {
@@ -26,6 +28,7 @@ export function startFakeServer() {
     if (path.endsWith('/submit'))
       Object.assign(occurrence, body, {
         status: 'submitted',
+        submittedBy: memberId,
         submittedAt: new Date().toISOString(),
       })
     return { status: 200, body: occurrence }
@@ -34,9 +37,10 @@ export function startFakeServer() {
   function handle(path: string, headers: Headers, body: any): Answer {
     if (path === '/auth/join') return signIn.join(body)
     if (path === '/auth/refresh') return signIn.refresh(body)
-    if (!signIn.accepts(headers)) return refusal(401, 'UNAUTHENTICATED')
+    const memberId = signIn.getMemberId(headers)
+    if (!memberId) return refusal(401, 'UNAUTHENTICATED')
     const key = headers.get('idempotency-key')
-    const answer = answersByKey.get(key) ?? route(path, body)
+    const answer = answersByKey.get(key) ?? route(path, body, memberId)
     if (key && answer.status < 300) answersByKey.set(key, answer)
     return answer
   }
@@ -49,7 +53,13 @@ export function startFakeServer() {
     once: (ending: string, answer: (typeof mishaps)[number]['answer']) =>
       mishaps.push({ ending, answer }),
     addOccurrence(fields = {}) {
-      const task = { title: 'Make your bed', notes: '', rewardCents: 200, proofType: 'photo' }
+      const task = {
+        title: 'Make your bed',
+        notes: '',
+        checklist: [],
+        rewardCents: 200,
+        proofType: 'photo',
+      }
       const state = { id: randomUUID(), dueDate: '2027-01-04', status: 'todo', submittedAt: null }
       return occurrences[occurrences.push({ ...task, ...state, ...fields }) - 1]
     },

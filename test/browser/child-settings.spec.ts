@@ -28,7 +28,7 @@ test('a child joins by QR code and PIN, and is signed out remotely', async ({
   await button(page, /^PIN/).click()
   await field(page, 'New PIN').fill('2468')
   await button(page, 'Save PIN').click()
-  await expect(text(page, 'Asked for when a device joins')).toBeVisible()
+  await expect(text(page, 'Asked for when joining or switching')).toBeVisible()
   await button(page, 'Make a new code').click()
   await button(page, 'Text').click()
   await field(page, 'Mobile number').fill('+1 212 555 0123')

@@ -95,3 +95,29 @@ test('a denied camera offers the gallery, which names what it cannot take and sh
     await expect(text(page, 'Submitted')).toHaveCount(2)
   })
 })
+
+test('Send is disabled until the checklist is ticked, with a photo and without proof', async ({
+  openDevice,
+  server,
+}) => {
+  const { parent, child } = await makeFamily(server)
+  const checklist = ['Sheet pulled flat', 'Pillow on top']
+  await makeTask(parent, [child], { proofType: 'photo', checklist })
+  await makeTask(parent, [child], { title: 'Pack your bag', checklist: ['Lunch box'] })
+  const page = await joinAsChild(await openDevice(), parent, child)
+
+  await taskCard(page, 'Make your bed').click()
+  await page.getByRole('checkbox', { name: 'Sheet pulled flat' }).check()
+  await button(page, 'Take photo').click()
+  await expect(text(page, 'Tick 1 more step to send.')).toBeVisible()
+  await expect(button(page, 'Send')).toBeDisabled()
+  await page.getByRole('checkbox', { name: 'Pillow on top' }).check()
+  await button(page, 'Send').click()
+
+  await taskCard(page, 'Pack your bag').click()
+  await expect(button(page, 'Send')).toBeDisabled()
+  await page.getByRole('checkbox', { name: 'Lunch box' }).check()
+  await button(page, 'Send').click()
+  await expect(text(page, 'Submitted')).toHaveCount(2)
+  expect(await arrivals(server)).toEqual({ proofs: 1, submissions: 2 })
+})

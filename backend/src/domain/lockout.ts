@@ -1,7 +1,7 @@
+import { FAILURES_PER_LOCK, LOCK_MINUTES } from '@tidyjar/api/inputs/auth'
 import { after, MINUTE_MS } from '@tidyjar/dates'
 
-const FAILURES_PER_LOCK = 5
-const LOCK_MS = 15 * MINUTE_MS
+const LOCK_MS = LOCK_MINUTES * MINUTE_MS
 
 export interface Attempts {
   failedAttempts: number

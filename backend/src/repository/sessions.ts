@@ -16,12 +16,12 @@ export interface Actor {
 
 export type Device = Pick<
   typeof sessions.$inferSelect,
-  'deviceKind' | 'lastUsedAt' | 'createdAt'
+  'deviceKind' | 'handedOverBy' | 'lastUsedAt' | 'createdAt'
 > & { deviceId: string }
 
 export type SessionOwner =
   | { parentId: string }
-  | { childId: string; deviceId: string; deviceKind?: Device['deviceKind'] }
+  | { childId: string; deviceId: string; deviceKind?: Device['deviceKind']; handedOverBy?: string }
 
 const actorColumns = {
   role: sql<Actor['role']>`case when ${sessions.parentId} is null then 'child' else 'parent' end`,
@@ -44,7 +44,10 @@ export async function insertSession(
   const rows = await store.db
     .insert(sessions)
     .values({ ...owner, ...tokens, createdAt: now })
-    .onConflictDoUpdate({ target: [sessions.childId, sessions.deviceId], set: tokens })
+    .onConflictDoUpdate({
+      target: [sessions.childId, sessions.deviceId],
+      set: { handedOverBy: null, ...owner, ...tokens },
+    })
     .returning(actorColumns)
   return only(rows)
 }
@@ -139,9 +142,15 @@ export async function deleteSessionsOf(
 
 /** The most recently used first. */
 export function listDevices(store: Store, childId: string): Promise<Device[]> {
-  const { deviceKind, lastUsedAt, createdAt } = sessions
+  const { deviceKind, handedOverBy, lastUsedAt, createdAt } = sessions
   return store.db
-    .select({ deviceId: sql<string>`${sessions.deviceId}`, deviceKind, lastUsedAt, createdAt })
+    .select({
+      deviceId: sql<string>`${sessions.deviceId}`,
+      deviceKind,
+      handedOverBy,
+      lastUsedAt,
+      createdAt,
+    })
     .from(sessions)
     .where(eq(sessions.childId, childId))
     .orderBy(desc(lastUsedAt))

@@ -2,6 +2,7 @@ import { unusedColor, type ChildInput, type ChildPatch } from '@tidyjar/api/inpu
 import { hashSecret } from '../crypto/secrets'
 import { notFound, Refusal } from '../domain/refusal'
 import { insertChild, listChildren, updateChild, type Child } from '../repository/children'
+import { hasSharedDevice, resetPinAttempts } from '../repository/devices'
 import { deleteJoinCode } from '../repository/join-codes'
 import { deleteSessionsOf } from '../repository/sessions'
 import type { ParentContext } from './access'
@@ -59,6 +60,11 @@ export async function editChild(
   const details = { ...profile, pinHash: pin && (await hashSecret(pin)) }
   return changeFamily(context, async (change) => {
     const before = await touchChild(change, childId)
+    if (pin === null && before.pinHash && (await hasSharedDevice(change, childId))) {
+      const values = { name: before.displayName }
+      throw new Refusal('conflict', 'sharedDevice.errors.PIN_IN_USE', { values })
+    }
+    if (pin) await resetPinAttempts(change, childId)
     if (Object.values(details).some((value) => value !== undefined)) {
       await updateChild(change, childId, details)
       await recordActivity(change, { kind: 'childChanged', childId })

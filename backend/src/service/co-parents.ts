@@ -1,5 +1,6 @@
 import { notFound, Refusal } from '../domain/refusal'
 import { listChildren } from '../repository/children'
+import { deleteHandOverSessions } from '../repository/devices'
 import { updateFamily, type Family } from '../repository/families'
 import { deleteJoinCode } from '../repository/join-codes'
 import { listParents, setParentFamily, type Parent } from '../repository/parents'
@@ -53,6 +54,7 @@ export async function releaseParent(
 
   await updateFamily(change, { ownerParentId: staying.id })
   await setParentFamily(change, parentId, null)
+  await deleteHandOverSessions(change, parentId)
   await deleteRepliesOf(change, [parentId])
   await deleteFamilyMailTo(change, parentId)
   await recordActivity(change, { kind: 'parentLeft' })

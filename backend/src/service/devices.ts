@@ -1,4 +1,5 @@
-import { notFound } from '../domain/refusal'
+import type { HandOverInput } from '@tidyjar/api/inputs/auth'
+import { notFound, Refusal } from '../domain/refusal'
 import type { Page } from '../repository/paging'
 import {
   deleteSession,
@@ -7,6 +8,7 @@ import {
   type Device,
 } from '../repository/sessions'
 import { checkChildVisible, type ParentContext } from './access'
+import { startSession, type SignIn } from './sessions'
 import { changeFamily, recordActivity, touchChild } from './transaction'
 
 export async function viewDevices(context: ParentContext, childId: string): Promise<Page<Device>> {
@@ -26,5 +28,18 @@ export function signOutDevice(
       (await findDeviceSessionId(change, childId, deviceId)) ?? notFound(),
     )
     await recordActivity(change, { kind: 'deviceSignedOut', childId })
+  })
+}
+
+/** Leaves the parent's session alone: the app ends it once it has stored the child's tokens. */
+export function handOverDevice(
+  context: ParentContext,
+  childId: string,
+  device: HandOverInput,
+): Promise<SignIn> {
+  return changeFamily(context, async (change) => {
+    const { active } = await touchChild(change, childId)
+    if (!active) throw new Refusal('conflict', 'children.errors.COLLECTING_STOPPED')
+    return startSession(change, { ...device, childId, handedOverBy: change.actor.id })
   })
 }

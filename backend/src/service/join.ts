@@ -13,11 +13,14 @@ import {
 } from '../repository/join-codes'
 import { listParents } from '../repository/parents'
 import type { Context } from './context'
+import { toDeviceProfile, type DeviceProfile } from './device-profile'
 import { mailParent } from './mail'
 import { startSession, type SignIn } from './sessions'
 import { changeFamily, recordActivity, touchChild, transact, type Change } from './transaction'
 
 const WRONG_PINS_PER_CODE = 15
+
+type JoinResult = SignIn & { profile: DeviceProfile }
 
 function lockedOut(now: Date, ...counts: (Attempts | undefined)[]): Refusal | undefined {
   const lockedUntil = lockEnd(now, ...counts)
@@ -58,8 +61,8 @@ async function announceDevice(change: Change, child: ChildRecord): Promise<void>
 
 async function redeemCode(
   change: Change,
-  { code, pin, deviceId, deviceKind }: JoinInput,
-): Promise<SignIn | Refusal> {
+  { code, pin, deviceId, deviceKind, shared }: JoinInput,
+): Promise<JoinResult | Refusal> {
   // Read again, now under the family's lock.
   const joinCode = await findJoinCode(change, code)
   const lock = lockedOut(
@@ -73,6 +76,7 @@ async function redeemCode(
   if (joinCode.expiresAt <= change.now) return countFailure(change, deviceId, 'CODE_EXPIRED')
 
   const child = await touchChild(change, joinCode.childId)
+  if (shared && !child.pinHash) return new Refusal('conflict', 'sharedDevice.errors.PIN_NOT_SET')
   if (child.pinHash) {
     if (!pin) return new Refusal('invalid', 'auth.errors.PIN_REQUIRED', { field: 'pin' })
     if (!(await secretMatches(child.pinHash, pin))) {
@@ -86,10 +90,11 @@ async function redeemCode(
   await deleteDeviceAttempts(change, deviceId)
   await updateJoinCode(change, child.id, { deviceId })
   if (!joinCode.deviceId) await announceDevice(change, child)
-  return startSession(change, { childId: child.id, deviceId, deviceKind })
+  const signIn = await startSession(change, { childId: child.id, deviceId, deviceKind })
+  return { ...signIn, profile: toDeviceProfile(change, child) }
 }
 
-export async function joinFamily(context: Context, input: JoinInput): Promise<SignIn> {
+export async function joinFamily(context: Context, input: JoinInput): Promise<JoinResult> {
   const joinCode = await findJoinCode(context, input.code)
   // A refusal is returned and not thrown, so that the count of failures is committed.
   const outcome = joinCode

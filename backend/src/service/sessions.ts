@@ -2,6 +2,7 @@ import { after, DAY_MS } from '@tidyjar/dates'
 import { firstRefreshToken, nextRefreshToken, signAccessToken } from '../crypto/tokens'
 import { Refusal } from '../domain/refusal'
 import { publishSignOut } from '../repository/changes'
+import { deleteHandOverSessions } from '../repository/devices'
 import { deleteAttemptsBefore } from '../repository/join-codes'
 import { deleteRepliesBefore } from '../repository/saved-replies'
 import {
@@ -73,7 +74,10 @@ export async function endSessionsOf(
 }
 
 export function endAllSessions(context: AccountContext): Promise<void> {
-  return endSessionsOf(context, context.actor.id)
+  return transact(context, async (inner) => {
+    await endSessionsOf(inner, inner.actor.id)
+    await deleteHandOverSessions(inner, inner.actor.id)
+  })
 }
 
 export async function pruneSignIns(context: Context): Promise<void> {

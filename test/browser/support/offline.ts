@@ -16,7 +16,7 @@ export async function goOffline(page: Page) {
     .poll(
       async () => {
         const before = last
-        ;[last] = await savedCaches(page)
+        last = (await savedCaches(page)).join() || undefined
         return last !== undefined && last === before
       },
       { intervals: [400] },

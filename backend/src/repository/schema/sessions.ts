@@ -14,6 +14,11 @@ export const sessions = pgTable(
     childId: uuid().references(() => children.id, CASCADE),
     deviceId: text(),
     deviceKind: text({ enum: DEVICE_KINDS }),
+    /** The parent whose own device this child session runs on. */
+    handedOverBy: uuid().references(() => parents.id, CASCADE),
+    /** Wrong PINs sent to `POST /auth/pin`. */
+    failedAttempts: integer().notNull().default(0),
+    lockedUntil: timestamp(INSTANT),
     chainHash: bytea().notNull().unique('sessions_chain'),
     refreshHash: bytea().notNull(),
     lastUsedAt: timestamp(INSTANT).notNull(),
@@ -21,6 +26,7 @@ export const sessions = pgTable(
   },
   (table) => [
     index('sessions_parent').on(table.parentId),
+    index('sessions_handed_over_by').on(table.handedOverBy),
     index('sessions_last_used').on(table.lastUsedAt),
     unique('sessions_device').on(table.childId, table.deviceId),
     check('sessions_one_member', sql`num_nonnulls(${table.parentId}, ${table.childId}) = 1`),

@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi'
 import {
   joinInput,
+  pinInput,
   resetInput,
   resetRequestInput,
   signInInput,
@@ -8,10 +9,12 @@ import {
 } from '@tidyjar/api/inputs/auth'
 import { z } from 'zod'
 import { signIn, signUp } from '../../service/accounts'
+import { verifyPin, viewDeviceProfile } from '../../service/device-profile'
 import { joinFamily } from '../../service/join'
 import { requestReset, resetPassword } from '../../service/passwords'
 import { endSession, refreshSession } from '../../service/sessions'
-import { forSignedIn } from '../middleware/guards'
+import { forChildren, forSignedIn } from '../middleware/guards'
+import { deviceProfileReply } from '../replies/device-profile'
 import { signInReply } from '../replies/sign-in'
 import { createRouter } from '../router'
 import { body, created, noContent, ok } from '../shapes'
@@ -46,7 +49,7 @@ authRoutes.openapi(
     path: '/auth/join',
     summary: "Bind a device to a child by the child's join code",
     request: { body: body(joinInput) },
-    responses: ok(signInReply),
+    responses: ok(z.object({ ...signInReply.shape, profile: deviceProfileReply })),
   }),
   async (c) => c.json(await joinFamily(c.var.visitor, c.req.valid('json')), 200),
 )
@@ -99,4 +102,27 @@ authRoutes.openapi(
     responses: ok(signInReply),
   }),
   async (c) => c.json(await resetPassword(c.var.visitor, c.req.valid('json')), 200),
+)
+
+authRoutes.openapi(
+  createRoute({
+    ...forChildren,
+    method: 'get',
+    path: '/auth/profile',
+    summary: "The calling child's name, color and PIN version, for a shared device",
+    responses: ok(deviceProfileReply),
+  }),
+  async (c) => c.json(await viewDeviceProfile(c.var.caller), 200),
+)
+
+authRoutes.openapi(
+  createRoute({
+    ...forChildren,
+    method: 'post',
+    path: '/auth/pin',
+    summary: "Verify the calling child's PIN",
+    request: { body: body(pinInput) },
+    responses: ok(deviceProfileReply),
+  }),
+  async (c) => c.json(await verifyPin(c.var.caller, c.req.valid('json').pin), 200),
 )

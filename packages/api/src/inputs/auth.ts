@@ -3,11 +3,14 @@ import { emailField, mailedCodeField, typedCode, typedText } from './fields'
 
 export const JOIN_CODE_LENGTH = 8
 export const RESET_CODE_LENGTH = 8
+export const PIN_LENGTH = 4
+export const FAILURES_PER_LOCK = 5
+export const LOCK_MINUTES = 15
 export const DEVICE_KINDS = ['iphone', 'ipad', 'android', 'browser'] as const
 
 export const passwordField = z.string().min(8).max(128)
 export const currentPasswordField = z.string().min(1).max(128)
-export const pinField = typedCode(/^\d{4}$/, 'fields.pin')
+export const pinField = typedCode(new RegExp(`^\\d{${PIN_LENGTH}}$`), 'fields.pin')
 export const deviceIdField = z.string().regex(/^[\w.:-]{1,128}$/)
 
 export const signUpInput = z.object({
@@ -42,11 +45,17 @@ export const joinInput = z.object({
   pin: pinField.optional(),
   deviceId: deviceIdField,
   deviceKind: z.enum(DEVICE_KINDS).optional(),
+  shared: z.boolean().optional().describe('Other children use this device, so a PIN is required'),
 })
+
+export const pinInput = z.object({ pin: pinField })
+
+export const handOverInput = joinInput.pick({ deviceId: true, deviceKind: true })
 
 export type SignUpInput = z.output<typeof signUpInput>
 export type SignInInput = z.output<typeof signInInput>
 export type JoinInput = z.output<typeof joinInput>
+export type HandOverInput = z.output<typeof handOverInput>
 export type ResetInput = z.output<typeof resetInput>
 export type ProfileInput = z.output<typeof profileInput>
 export type PasswordChangeInput = z.output<typeof passwordChangeInput>

@@ -1,4 +1,4 @@
-export { queueSubmission, unsentCount } from './model/queue'
+export { forgetSubmission, queueSubmission, unsentCount, watchQueue } from './model/queue'
 export type { ProofFile } from './model/submission'
 export { useQueuedSubmissions, useUploadQueue, type QueuedSubmission } from './model/use-queue'
 export { RefusedSubmissions } from './ui/refused-submissions'

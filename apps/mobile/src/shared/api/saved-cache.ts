@@ -4,8 +4,9 @@ import type { DehydrateOptions, InfiniteData } from '@tanstack/react-query'
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client'
 import Constants from 'expo-constants'
 import { sealedStorage } from '../lib/sealed-storage'
+import { createStore } from '../lib/store'
 import { CACHE_MS, queryClient } from './query-client'
-import { currentMember } from './session'
+import { currentMember, deviceMemberIds, type Member } from './session'
 
 const PREFIX = 'cache.'
 const SAVE_EVERY_MS = 250
@@ -25,19 +26,22 @@ const dehydrateOptions: DehydrateOptions = {
       : data,
 }
 
-function openCache(key: string): { restored: Promise<void>; wipe: () => Promise<void> } {
-  let isWiped = false
-  // A slow read or a throttled write can end after the sign-out.
+/** The member whose saved answers have been loaded into `queryClient`. */
+export const restoredMember = createStore<Member | null>(null)
+
+function openCache(member: Member): ReturnType<typeof persistQueryClient> {
+  // A slow read or a throttled write can finish after a sign-out or a profile switch.
+  const isActive = (): boolean => currentMember.get() === member
   const storage: typeof sealedStorage = {
     ...sealedStorage,
-    getItem: (name) => sealedStorage.getItem(name).then((text) => (isWiped ? null : text)),
-    setItem: async (name, text) => (isWiped ? undefined : sealedStorage.setItem(name, text)),
+    getItem: (name) => sealedStorage.getItem(name).then((text) => (isActive() ? text : null)),
+    setItem: async (name, text) => (isActive() ? sealedStorage.setItem(name, text) : undefined),
   }
-  const [stopSaving, restored] = persistQueryClient({
+  return persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({
       storage,
-      key,
+      key: PREFIX + member.memberId,
       throttleTime: SAVE_EVERY_MS,
       retry: removeOldestQuery,
     }),
@@ -45,36 +49,35 @@ function openCache(key: string): { restored: Promise<void>; wipe: () => Promise<
     buster: Constants.expoConfig?.version,
     dehydrateOptions,
   })
-  function wipe(): Promise<void> {
-    isWiped = true
-    stopSaving()
-    return sealedStorage.removeItem(key)
-  }
-  return { restored, wipe }
 }
 
-/** The app may have been closed between a sign-out and its wipe. */
-async function wipeLeftovers(keptKey: string | null): Promise<void> {
+/** Deletes the cache of every member who has no sign-in on this device. */
+async function deleteOrphanedCaches(): Promise<void> {
   for (const key of await AsyncStorage.getAllKeys()) {
-    if (key.startsWith(PREFIX) && key !== keptKey) await sealedStorage.removeItem(key)
+    if (key.startsWith(PREFIX) && !deviceMemberIds.get().includes(key.slice(PREFIX.length)))
+      await sealedStorage.removeItem(key)
   }
 }
 
-let cache: ReturnType<typeof openCache> | null = null
+let stopSaving: (() => void) | undefined
 
-/** The app works without its cache, so storage that fails stops nothing. */
-async function followMember(): Promise<void> {
+async function loadActiveCache(): Promise<void> {
   const member = currentMember.get()
-  const key = member && PREFIX + member.memberId
-  const wiped = cache?.wipe()
-  cache = key ? openCache(key) : null
-  await Promise.allSettled([wiped, wipeLeftovers(key), cache?.restored])
+  stopSaving?.()
+  if (!member) return
+  const [unsubscribe, restored] = openCache(member)
+  stopSaving = unsubscribe
+  // The app works without its cache, so a storage failure is ignored.
+  await restored.catch(() => undefined)
+  // The app received no change events for this member while the cache was closed.
+  await queryClient.invalidateQueries({ refetchType: 'none' })
+  if (currentMember.get() === member) restoredMember.set(member)
 }
 
-/** Loads the signed-in member's saved answers. From then on it saves them, and wipes them at sign-out. */
+/** Loads the active member's cache. From then on it follows profile switches and sign-outs. */
 export async function restoreCache(): Promise<void> {
-  currentMember.subscribe(followMember)
-  await followMember()
-  // However young they are, the app heard of no change while it was closed.
-  await queryClient.invalidateQueries({ refetchType: 'none' })
+  currentMember.subscribe(loadActiveCache)
+  deviceMemberIds.subscribe(() => void deleteOrphanedCaches().catch(() => undefined))
+  // The app may have been closed between a sign-out and the deletion of its cache.
+  await Promise.allSettled([deleteOrphanedCaches(), loadActiveCache()])
 }

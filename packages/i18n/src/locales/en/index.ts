@@ -15,6 +15,7 @@ import deletion from './deletion.json' with { type: 'json' }
 import family from './family.json' with { type: 'json' }
 import fields from './fields.json' with { type: 'json' }
 import goals from './goals.json' with { type: 'json' }
+import handOver from './hand-over.json' with { type: 'json' }
 import interest from './interest.json' with { type: 'json' }
 import jars from './jars.json' with { type: 'json' }
 import keypad from './keypad.json' with { type: 'json' }
@@ -31,6 +32,7 @@ import review from './review.json' with { type: 'json' }
 import savings from './savings.json' with { type: 'json' }
 import schedule from './schedule.json' with { type: 'json' }
 import settings from './settings.json' with { type: 'json' }
+import sharedDevice from './shared-device.json' with { type: 'json' }
 import streaks from './streaks.json' with { type: 'json' }
 import taskIcons from './task-icons.json' with { type: 'json' }
 import tasks from './tasks.json' with { type: 'json' }
@@ -54,6 +56,7 @@ export const en = {
   family,
   fields,
   goals,
+  handOver,
   interest,
   jars,
   keypad,
@@ -70,6 +73,7 @@ export const en = {
   savings,
   schedule,
   settings,
+  sharedDevice,
   streaks,
   taskIcons,
   tasks,

@@ -1,18 +1,18 @@
 import { ApiError, dataOf } from '@tidyjar/api'
-import { api } from '@/shared/api/client'
+import { createMemberClient } from '@/shared/api/client'
 import { freshKeys, updateSubmission } from './queue'
 import type { Submission } from './submission'
 import { uploadFile, type OnProgress } from './upload'
 
 async function uploadAndSubmit(submission: Submission, onProgress: OnProgress): Promise<void> {
-  const { id, occurrenceId, completedAt, submitKey } = submission
+  const { id, memberId, occurrenceId, completedAt, submitKey } = submission
   let { proofId } = submission
   if (submission.proofType !== 'none' && !proofId) {
     proofId = await uploadFile(submission, onProgress)
     await updateSubmission(id, { proofId })
   }
   const { submittedAt } = await dataOf(
-    api.POST('/occurrences/{id}/submit', {
+    createMemberClient(memberId).POST('/occurrences/{id}/submit', {
       params: { path: { id: occurrenceId } },
       headers: { 'idempotency-key': submitKey },
       body: { proofId, completedAt },

@@ -1,7 +1,13 @@
 import { onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Text } from 'react-native'
-import { currentSignIn, updateSignIn } from '@/shared/api/session'
+import {
+  currentSignIn,
+  deviceMemberIds,
+  setActiveMember,
+  updateMemberSignIn,
+  updateSignIn,
+} from '@/shared/api/session'
 import {
   queueSubmission,
   RefusedSubmissions,
@@ -11,7 +17,7 @@ import {
 } from '..'
 import { cacheFile, phoneFiles } from '../../../../../../test/app/fake-files'
 import { startFakeServer } from '../../../../../../test/app/fake-server'
-import { refusal } from '../../../../../../test/app/fake-sign-in'
+import { CHILD_ID, refusal } from '../../../../../../test/app/fake-sign-in'
 import { returnToApp } from '../../../../../../test/app/phone'
 
 jest.mock('expo-file-system', () => require('../../../../../../test/app/fake-files'))
@@ -50,7 +56,7 @@ async function queuePhoto(content = 'bed', task = server.addOccurrence()) {
 
 beforeEach(async () => {
   server = startFakeServer()
-  await updateSignIn(() => null)
+  for (const memberId of deviceMemberIds.get()) await updateMemberSignIn(memberId, () => null)
   await jest.advanceTimersByTimeAsync(0)
   await updateSignIn(() => server.signIn.issue().body)
   render(<Queue />)
@@ -160,4 +166,41 @@ test('a parent signing the device out wipes the queue', async () => {
   await act(() => updateSignIn(() => server.signIn.issue().body))
   await pass(60_000)
   expect([unsentCount(), server.media.size]).toEqual([0, 0])
+})
+
+describe('on a shared device', () => {
+  async function switchToSibling() {
+    await act(() => setActiveMember(null))
+    await act(() => updateSignIn(() => server.signIn.issue('theo').body))
+  }
+
+  test("an inactive child's item uploads with that child's renewed token", async () => {
+    server.isReachable = false
+    const task = await queuePhoto()
+    server.signIn.expireAccess()
+    await switchToSibling()
+    server.isReachable = true
+    await pass(1000)
+    expect(task).toMatchObject({ status: 'submitted', submittedBy: CHILD_ID })
+  })
+
+  test("a child's refused item is hidden from the sibling", async () => {
+    server.once('/proofs', async () => refusal(413, 'MEDIA_FULL', 'The space is full.'))
+    await queuePhoto()
+    await switchToSibling()
+    expect([statuses(), unsentCount()]).toEqual(['', 0])
+    expect(screen.queryByText('The space is full.')).toBeNull()
+  })
+
+  test("a remote sign-out deletes only that child's items", async () => {
+    server.isReachable = false
+    await queuePhoto('bed')
+    await switchToSibling()
+    await queuePhoto('dog')
+    server.signIn.removeDevice(CHILD_ID)
+    server.isReachable = true
+    await pass(1000)
+    expect([...server.media.values()]).toEqual(['dog'])
+    expect([deviceMemberIds.get(), savedFiles()]).toEqual([['theo'], []])
+  })
 })

@@ -1,7 +1,7 @@
 import { after, DAY_MS } from '@tidyjar/dates'
 import { randomUUID } from 'expo-crypto'
 import { serverNow } from '@/shared/api/server-clock'
-import { currentMember } from '@/shared/api/session'
+import { currentMember, deviceMemberIds } from '@/shared/api/session'
 import { secureStorage } from '@/shared/lib/secure-storage'
 import { createStore } from '@/shared/lib/store'
 import { device } from '../lib/device'
@@ -12,7 +12,7 @@ const LOCK = 'upload-queue'
 /** A cached list reaches a week ahead, so none can show a task as to do for longer than this. */
 const RECEIPT_MS = 8 * DAY_MS
 
-/** The signed-in member's submissions, as last read from the device. */
+/** Every member's submissions, as last read from the device. Screens use `useOwnSubmissions`. */
 export const submissions = createStore<Submission[]>([])
 
 function isOwn({ memberId }: Submission): boolean {
@@ -20,9 +20,7 @@ function isOwn({ memberId }: Submission): boolean {
 }
 
 export function loadQueue(): Promise<void> {
-  return secureStorage.exclusively(LOCK, async () =>
-    submissions.set((await device.readQueue()).filter(isOwn)),
-  )
+  return secureStorage.exclusively(LOCK, async () => submissions.set(await device.readQueue()))
 }
 
 /** A browser's tabs share one queue, so each change starts from the saved one, under a lock. */
@@ -34,7 +32,7 @@ function changeQueue(
       ({ submittedAt }) => !submittedAt || serverNow() < after(new Date(submittedAt), RECEIPT_MS),
     )
     await device.writeQueue(next)
-    submissions.set(next.filter(isOwn))
+    submissions.set(next)
     await device.deleteFilesExcept(next.filter((item) => !item.submittedAt).map(({ id }) => id))
   })
 }
@@ -78,12 +76,31 @@ export function removeSubmission(id: string): Promise<void> {
   return changeQueue((saved) => saved.filter((item) => item.id !== id))
 }
 
-/** How many of the member's submissions the server doesn't have. */
-export function unsentCount(): number {
-  return submissions.get().filter(({ submittedAt }) => !submittedAt).length
+/** Drops the active member's item for `occurrenceId`, such as the receipt of one taken back. */
+export function forgetSubmission(occurrenceId: string): Promise<void> {
+  return changeQueue((saved) =>
+    saved.filter((item) => !(isOwn(item) && item.occurrenceId === occurrenceId)),
+  )
+}
+
+/** How many submissions of `memberId` the server doesn't have. */
+export function unsentCount(memberId = currentMember.get()?.memberId): number {
+  return submissions.get().filter((item) => item.memberId === memberId && !item.submittedAt).length
+}
+
+/** Calls `listener` once the queue has been read and after each change. Returns an unsubscribe. */
+export function watchQueue(listener: () => void): () => void {
+  void loadQueue()
+  return submissions.subscribe(listener)
+}
+
+function deleteOrphanedSubmissions(): Promise<void> {
+  return changeQueue((saved) =>
+    saved.filter(({ memberId }) => deviceMemberIds.get().includes(memberId)),
+  )
 }
 
 device.onOutsideWrite?.(() => void loadQueue())
 
 // However a sign-in ends, its work leaves the device with it.
-currentMember.subscribe(() => void changeQueue((saved) => saved.filter(isOwn)))
+deviceMemberIds.subscribe(() => void deleteOrphanedSubmissions())

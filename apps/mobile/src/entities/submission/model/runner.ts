@@ -1,10 +1,11 @@
 import { onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { queryClient } from '@/shared/api/query-client'
+import { currentMember } from '@/shared/api/session'
 import { secureStorage } from '@/shared/lib/secure-storage'
 import { createStore } from '@/shared/lib/store'
 import { deliver } from './deliver'
-import { loadQueue, submissions } from './queue'
+import { loadQueue, submissions, watchQueue } from './queue'
 import { isPending, type Submission } from './submission'
 
 const FIRST_WAIT_MS = 1000
@@ -34,9 +35,9 @@ function backOff(failures: number, signal: AbortSignal): Promise<void> {
   })
 }
 
-/** Each kind of proof takes turns by itself, across tabs, so a long video holds up no photo. */
-function takeTurn({ id, proofType }: Submission): Promise<void> {
-  return secureStorage.exclusively(`sending-${proofType}`, async () => {
+/** One lock per member and proof type, across tabs, so a long video blocks no photo or sibling. */
+function attemptDelivery({ id, memberId, proofType }: Submission): Promise<void> {
+  return secureStorage.exclusively(`sending.${memberId}.${proofType}`, async () => {
     // Another tab may have sent it meanwhile.
     await loadQueue()
     const saved = submissions.get().find((item) => item.id === id)
@@ -49,8 +50,10 @@ async function keepTrying(submission: Submission, signal: AbortSignal): Promise<
   if (onlineManager.isOnline()) setProgress(submission.id, 0)
   for (let failures = 0; !signal.aborted; failures++) {
     try {
-      await takeTurn(submission).finally(() => setProgress(submission.id, undefined))
-      return void queryClient.invalidateQueries()
+      await attemptDelivery(submission).finally(() => setProgress(submission.id, undefined))
+      if (submission.memberId === currentMember.get()?.memberId)
+        void queryClient.invalidateQueries()
+      return
     } catch {
       if (!signal.aborted) await backOff(failures, signal)
     }
@@ -74,8 +77,7 @@ export function runQueue(): () => void {
     }
   }
 
-  const unsubscribe = submissions.subscribe(startPending)
-  void loadQueue()
+  const unsubscribe = watchQueue(startPending)
   return () => {
     unsubscribe()
     controller.abort()

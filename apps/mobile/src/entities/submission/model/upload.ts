@@ -1,9 +1,9 @@
 import { ApiError, dataOf, type Schemas } from '@tidyjar/api'
 import { withAccessToken } from '@/shared/api/access-token'
-import { api } from '@/shared/api/client'
+import { createMemberClient } from '@/shared/api/client'
 import { noteReached } from '@/shared/api/connection'
 import { unreachable } from '@/shared/api/send'
-import { currentMember } from '@/shared/api/session'
+import { deviceMemberIds, getSignIn } from '@/shared/api/session'
 import { SERVER_URL } from '@/shared/config/server-url'
 import { language, t } from '@/shared/i18n'
 import { device } from '../lib/device'
@@ -16,13 +16,15 @@ const STALL_MS = 60_000
 export type OnProgress = (share: number) => void
 
 async function transfer(
-  { id, occurrenceId, uploadKey }: Submission,
+  { id, memberId, occurrenceId, uploadKey }: Submission,
   authorization: Record<string, string>,
   onProgress: OnProgress,
 ): Promise<TransferReply> {
   const controller = new AbortController()
   const abort = (): void => controller.abort()
-  const stopWatchingSignIn = currentMember.subscribe(abort)
+  const stopWatchingSignIn = deviceMemberIds.subscribe(() => {
+    if (!getSignIn(memberId)) abort()
+  })
   let stall = setTimeout(abort, STALL_MS)
   try {
     const reply = await device.postFile(id, {
@@ -50,13 +52,19 @@ async function transfer(
 
 /** Sends a submission's saved file, and gives the proof's id. */
 export async function uploadFile(submission: Submission, onProgress: OnProgress): Promise<string> {
-  if (!(await device.hasFile(submission.id)))
+  const { id, memberId, occurrenceId } = submission
+  if (!(await device.hasFile(id)))
     throw new ApiError(410, { code: 'FILE_LOST', message: t('uploads.fileLost') })
   // A small call first finds an expired token, a dead connection or a deleted task at no cost.
-  await dataOf(api.GET('/occurrences/{id}', { params: { path: { id: submission.occurrenceId } } }))
+  await dataOf(
+    createMemberClient(memberId).GET('/occurrences/{id}', {
+      params: { path: { id: occurrenceId } },
+    }),
+  )
 
-  const { status, body } = await withAccessToken((headers) =>
-    transfer(submission, headers, onProgress),
+  const { status, body } = await withAccessToken(
+    (headers) => transfer(submission, headers, onProgress),
+    memberId,
   )
   if (status >= 300) throw new ApiError(status, JSON.parse(body) as Schemas['Error'])
   return (JSON.parse(body) as { id: string }).id

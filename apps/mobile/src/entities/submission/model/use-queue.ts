@@ -1,5 +1,6 @@
 import type { Schemas } from '@tidyjar/api'
 import { useEffect } from 'react'
+import { currentMember } from '@/shared/api/session'
 import { useStore } from '@/shared/lib/store'
 import { submissions } from './queue'
 import { progressById, runQueue } from './runner'
@@ -11,6 +12,12 @@ export interface QueuedSubmission extends Pick<Submission, 'occurrenceId' | 'tit
   status: 'waiting' | 'sending' | 'sent' | 'refused'
   /** From 0 to 1. */
   progress: number
+}
+
+/** The active member's part of the device's queue. */
+export function useOwnSubmissions(): Submission[] {
+  const member = useStore(currentMember)
+  return useStore(submissions).filter(({ memberId }) => memberId === member?.memberId)
 }
 
 function statusOf(item: Submission, progress: number | undefined): QueuedSubmission['status'] {
@@ -33,7 +40,7 @@ export function useQueuedSubmissions(
 ): ReadonlyMap<string, QueuedSubmission> {
   const progress = useStore(progressById)
   const queued = new Map<string, QueuedSubmission>()
-  for (const item of useStore(submissions)) {
+  for (const item of useOwnSubmissions()) {
     const { id, occurrenceId, title, refusal, submittedAt } = item
     if (submittedAt && !listed.some((one) => one.id === occurrenceId && isBehind(one, submittedAt)))
       continue
@@ -43,7 +50,7 @@ export function useQueuedSubmissions(
   return queued
 }
 
-/** Sends the signed-in child's queue for as long as it is mounted. */
+/** Sends the submissions of every child on the device, active or not, for as long as it is mounted. */
 export function useUploadQueue(): void {
   useEffect(() => runQueue(), [])
 }

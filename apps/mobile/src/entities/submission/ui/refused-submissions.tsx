@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { t } from '@/shared/i18n'
-import { useStore } from '@/shared/lib/store'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
 import { IconTile } from '@/shared/ui/icon-tile'
 import { Text } from '@/shared/ui/text'
 import { showError } from '@/shared/ui/toast'
-import { removeSubmission, submissions, updateSubmission } from '../model/queue'
+import { removeSubmission, updateSubmission } from '../model/queue'
+import { useOwnSubmissions } from '../model/use-queue'
 
 /** Each refusal, with its file kept until the child decides. Its task may have left today's list. */
 export function RefusedSubmissions(): ReactNode {
-  return useStore(submissions)
+  return useOwnSubmissions()
     .filter(({ refusal }) => refusal !== undefined)
     .map(({ id, title, refusal }) => (
       <Card key={id}>

@@ -5,12 +5,12 @@ import { t } from '@/shared/i18n'
 import { confirm } from '@/shared/ui/dialog'
 
 /** Asks before the screen closes on a photo or video that isn't in the queue yet. */
-export function useLeaveGuard(isUnsent: boolean, mediaType: MediaType): void {
+export function useLeaveGuard(unsentMediaType: MediaType | undefined): void {
   const navigation = useNavigation()
-  usePreventRemove(isUnsent, async ({ data }) => {
+  usePreventRemove(unsentMediaType !== undefined, async ({ data }) => {
     const leaves = await confirm({
       title: t('capture.leave.title'),
-      message: t(`capture.${mediaType}.leave`),
+      message: unsentMediaType && t(`capture.${unsentMediaType}.leave`),
       label: t('capture.leave.confirm'),
       cancelLabel: t('capture.leave.cancel'),
       variant: 'danger',

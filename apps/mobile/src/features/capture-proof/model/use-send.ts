@@ -14,7 +14,7 @@ interface Sending {
 }
 
 /** Hands the file to the queue and watches its first try. Unless that is refused, the screen closes. */
-export function useSend({ id, title }: Occurrence, file: ProofFile): Sending {
+export function useSend({ id, title }: Occurrence, file: ProofFile | undefined): Sending {
   const [step, setStep] = useState<
     'unsent' | 'saving' | 'notSaved' | 'queued' | 'sent' | 'waiting'
   >('unsent')
@@ -23,7 +23,8 @@ export function useSend({ id, title }: Occurrence, file: ProofFile): Sending {
   if (step === 'queued' && !queued) setStep('sent')
   if (step === 'queued' && queued?.status === 'waiting') setStep('waiting')
 
-  useLeaveGuard(step === 'unsent' || step === 'saving' || step === 'notSaved', file.mediaType)
+  const isUnsent = step === 'unsent' || step === 'saving' || step === 'notSaved'
+  useLeaveGuard(isUnsent ? file?.mediaType : undefined)
   useEffect(() => {
     if (step !== 'sent' && step !== 'waiting') return
     showToast({ message: t(`capture.${step}`), icon: step === 'sent' ? undefined : 'cloud-upload' })

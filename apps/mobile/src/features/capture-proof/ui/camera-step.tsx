@@ -9,6 +9,7 @@ import { IconButton } from '@/shared/ui/icon-button'
 import { Spinner } from '@/shared/ui/spinner'
 import { useCamera } from '../lib/camera'
 import { gallery } from '../lib/gallery'
+import type { Checklist } from '../model/use-checklist'
 import { useCountdown } from '../model/use-countdown'
 import type { Draft } from '../model/use-draft'
 import { useLeaveGuard } from '../model/use-leave-guard'
@@ -22,18 +23,19 @@ const SIDE_BUTTON = { tone: 'primary', className: 'size-14 bg-primary-tint' } as
 
 interface Props {
   occurrence: Occurrence
+  checklist: Checklist
   mediaType: MediaType
   draft: Draft
 }
 
-export function CameraStep({ occurrence, mediaType, draft }: Props): ReactNode {
+export function CameraStep({ occurrence, checklist, mediaType, draft }: Props): ReactNode {
   const camera = useCamera(mediaType)
   const [isCapturing, setIsCapturing] = useState(false)
   const isPreparing = draft.preparing !== undefined
   const isBusy = isCapturing || isPreparing
   const isRecording = mediaType === 'video' && isCapturing && !isPreparing
   const leftSec = useCountdown(isRecording)
-  useLeaveGuard(isRecording, mediaType)
+  useLeaveGuard(isRecording ? mediaType : undefined)
 
   function handleShutter(): void {
     draft.clear()
@@ -49,7 +51,7 @@ export function CameraStep({ occurrence, mediaType, draft }: Props): ReactNode {
     disabled: isBusy,
     onPress: () => void draft.take(gallery.pick(mediaType, occurrence.id)),
   } as const
-  const frame = { occurrence, problem: draft.problem }
+  const frame = { occurrence, checklist, problem: draft.problem }
   const shrinking = draft.preparing ? (
     <LabeledProgress label={t('capture.shrinking')} share={draft.preparing} />
   ) : null

@@ -4,7 +4,9 @@ import type { Occurrence } from '@/entities/occurrence'
 import type { ProofFile } from '@/entities/submission'
 import { t } from '@/shared/i18n'
 import { Button } from '@/shared/ui/button'
+import { Icon } from '@/shared/ui/icon'
 import { Text } from '@/shared/ui/text'
+import type { Checklist } from '../model/use-checklist'
 import { useSend } from '../model/use-send'
 import { LabeledProgress } from './labeled-progress'
 import { Preview } from './preview'
@@ -12,45 +14,59 @@ import { TaskFrame } from './task-frame'
 
 interface Props {
   occurrence: Occurrence
-  file: ProofFile
+  checklist: Checklist
+  /** Undefined for a task that needs no proof. */
+  file: ProofFile | undefined
   onRetake: () => void
 }
 
-export function SendStep({ occurrence, file, onRetake }: Props): ReactNode {
+export function SendStep({ occurrence, checklist, file, onRetake }: Props): ReactNode {
   const { send, progress, problem } = useSend(occurrence, file)
   const isSending = progress !== undefined
+  const { uncheckedCount } = checklist
   const controls = (
     <>
       <View className="min-h-10 justify-center">
-        {isSending ? (
+        {isSending && file ? (
           <LabeledProgress label={t(`capture.${file.mediaType}.sending`)} share={progress} />
         ) : (
-          <Text variant="caption" className="text-center">
-            {t('capture.whoSees')}
+          <Text variant="caption" aria-live="polite" className="text-center">
+            {uncheckedCount > 0
+              ? t('capture.checklist.remaining', { count: uncheckedCount })
+              : t('capture.whoSees')}
           </Text>
         )}
       </View>
       <View className="flex-row gap-3">
-        <Button
-          variant="secondary"
-          className="px-7"
-          label={t('capture.retake')}
-          disabled={isSending}
-          onPress={onRetake}
-        />
+        {file && (
+          <Button
+            variant="secondary"
+            className="px-7"
+            label={t('capture.retake')}
+            disabled={isSending}
+            onPress={onRetake}
+          />
+        )}
         <Button
           icon="paper-plane"
           className="flex-1"
           label={t('capture.send')}
           loading={isSending}
+          disabled={uncheckedCount > 0}
           onPress={send}
         />
       </View>
     </>
   )
   return (
-    <TaskFrame occurrence={occurrence} problem={problem} controls={controls}>
-      <Preview file={file} />
+    <TaskFrame occurrence={occurrence} checklist={checklist} problem={problem} controls={controls}>
+      {file ? (
+        <Preview file={file} />
+      ) : (
+        <View className="grow items-center justify-center bg-primary-tint">
+          <Icon name={occurrence.icon} tone="primary" size={112} />
+        </View>
+      )}
     </TaskFrame>
   )
 }

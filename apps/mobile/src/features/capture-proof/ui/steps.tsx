@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import type { Occurrence } from '@/entities/occurrence'
+import { useChecklist } from '../model/use-checklist'
 import { useDraft } from '../model/use-draft'
 import { CameraStep } from './camera-step'
 import { SendStep } from './send-step'
@@ -7,9 +8,10 @@ import { SendStep } from './send-step'
 export default function Steps({ occurrence }: { occurrence: Occurrence }): ReactNode {
   const mediaType = occurrence.proofType === 'video' ? 'video' : 'photo'
   const draft = useDraft(occurrence.id, mediaType)
-  return draft.file ? (
-    <SendStep occurrence={occurrence} file={draft.file} onRetake={draft.clear} />
+  const task = { occurrence, checklist: useChecklist(occurrence.checklist) }
+  return draft.file || occurrence.proofType === 'none' ? (
+    <SendStep {...task} file={draft.file} onRetake={draft.clear} />
   ) : (
-    <CameraStep key={mediaType} occurrence={occurrence} mediaType={mediaType} draft={draft} />
+    <CameraStep key={mediaType} {...task} mediaType={mediaType} draft={draft} />
   )
 }

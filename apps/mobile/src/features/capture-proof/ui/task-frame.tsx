@@ -9,15 +9,24 @@ import { Chip } from '@/shared/ui/chip'
 import { Icon } from '@/shared/ui/icon'
 import { Screen } from '@/shared/ui/screen'
 import { Text } from '@/shared/ui/text'
+import type { Checklist } from '../model/use-checklist'
+import { ChecklistCard } from './checklist-card'
 
 interface Props extends PropsWithChildren {
   occurrence: Occurrence
+  checklist?: Checklist
   problem?: string
   controls?: ReactNode
 }
 
 /** The task around a stage, which holds the viewfinder or what was taken. */
-export function TaskFrame({ occurrence, problem, controls, children }: Props): ReactNode {
+export function TaskFrame({
+  occurrence,
+  checklist,
+  problem,
+  controls,
+  children,
+}: Props): ReactNode {
   const { title, notes, rewardCents, rejectReason } = occurrence
   const format = useFormat()
   return (
@@ -42,6 +51,7 @@ export function TaskFrame({ occurrence, problem, controls, children }: Props): R
           message={t('capture.rejected', { reason: rejectReason })}
         />
       ) : null}
+      {checklist && <ChecklistCard items={checklist.items} />}
       {notes ? (
         <Card className="flex-row">
           <Icon name="document-text" tone="primary" />

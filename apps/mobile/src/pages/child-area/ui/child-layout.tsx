@@ -2,9 +2,10 @@ import type { ReactNode } from 'react'
 import { FamilyGate } from '@/entities/family'
 import { useMyOccurrences } from '@/entities/occurrence'
 import { useMember } from '@/entities/session'
-import { useUploadQueue } from '@/entities/submission'
 import { useCaptureStartup } from '@/features/capture-proof'
 import { useLiveUpdates } from '@/features/live-updates'
+import { restoredMember } from '@/shared/api/saved-cache'
+import { useStore } from '@/shared/lib/store'
 import { ScreenStack } from '@/shared/ui/screen-stack'
 import { Celebration } from '@/widgets/celebration'
 
@@ -19,7 +20,6 @@ function ChildScreens(): ReactNode {
 }
 
 function ChildArea({ childId }: { childId: string }): ReactNode {
-  useUploadQueue()
   useLiveUpdates()
   // Asked for here, so that it loads beside the family and not after it.
   useMyOccurrences(childId)
@@ -32,5 +32,8 @@ function ChildArea({ childId }: { childId: string }): ReactNode {
 
 export function ChildLayout(): ReactNode {
   const member = useMember()
-  return member?.role === 'child' && <ChildArea key={member.memberId} childId={member.memberId} />
+  // Without this, an offline profile switch would show "No connection" until the cache has loaded.
+  const isCacheRestored = useStore(restoredMember) === member
+  if (member?.role !== 'child' || !isCacheRestored) return null
+  return <ChildArea key={member.memberId} childId={member.memberId} />
 }

@@ -24,7 +24,8 @@ function DeviceRow({ child, device }: { child: Child; device: Device }): ReactNo
   const isOnline = useOnline()
   const signOut = useSignOutDevice(child.id, device.deviceId)
   const kind = device.deviceKind ?? 'other'
-  const title = t(`children.devices.kinds.${kind}`)
+  const kindLabel = t(`children.devices.kinds.${kind}`)
+  const title = device.handedOverBy ? t('handOver.deviceLabel', { device: kindLabel }) : kindLabel
 
   async function handleSignOut(): Promise<void> {
     const isSure = await confirm({

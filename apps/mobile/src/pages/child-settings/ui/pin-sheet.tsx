@@ -1,6 +1,5 @@
-import { pinField } from '@tidyjar/api/inputs/auth'
+import { pinInput } from '@tidyjar/api/inputs/auth'
 import type { ReactNode } from 'react'
-import { z } from 'zod'
 import { useEditChild, type Child } from '@/entities/child'
 import { t } from '@/shared/i18n'
 import { errorText } from '@/shared/lib/error-text'
@@ -10,8 +9,6 @@ import { Button } from '@/shared/ui/button'
 import { KEYBOARDS, SubmitButton, TextField } from '@/shared/ui/form'
 import { Sheet } from '@/shared/ui/sheet'
 import { showToast } from '@/shared/ui/toast'
-
-const schema = z.object({ pin: pinField })
 
 export function PinSheet({ child, onClose }: { child: Child; onClose: () => void }): ReactNode {
   const isOnline = useOnline()
@@ -23,7 +20,11 @@ export function PinSheet({ child, onClose }: { child: Child; onClose: () => void
     showToast({ message: t(pin ? 'children.pinSheet.saved' : 'children.pinSheet.removed') })
   }
 
-  const { form, submit } = useZodForm({ schema, defaultValues: { pin: '' }, onSubmit: save })
+  const { form, submit } = useZodForm({
+    schema: pinInput,
+    defaultValues: { pin: '' },
+    onSubmit: save,
+  })
 
   function handleRemove(): void {
     save({ pin: null }).catch((error: unknown) =>

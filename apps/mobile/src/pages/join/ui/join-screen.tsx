@@ -11,7 +11,6 @@ import { KEYBOARDS, SubmitButton, TextField } from '@/shared/ui/form'
 import { IconTile } from '@/shared/ui/icon-tile'
 import { Screen } from '@/shared/ui/screen'
 import { Text } from '@/shared/ui/text'
-import { deviceKind } from '../model/device-kind'
 import { useLockout } from '../model/use-lockout'
 import { ScanButton } from './scan-button'
 
@@ -31,8 +30,7 @@ export function JoinScreen(): ReactNode {
   const { form, submit } = useZodForm({
     schema,
     defaultValues: { code: '', pin: '' },
-    onSubmit: (input) =>
-      join.mutateAsync({ ...input, deviceKind: deviceKind() }).catch(handleRefusal),
+    onSubmit: (input) => join.mutateAsync(input).catch(handleRefusal),
   })
 
   function handleScan(code: string): void {

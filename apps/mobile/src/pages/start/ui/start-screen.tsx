@@ -1,9 +1,12 @@
 import { Redirect } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useMember } from '@/entities/session'
+import { useJoinedChildren, useMember } from '@/entities/session'
 
-const STARTS = { parent: '/home', child: '/my-tasks', nobody: '/welcome' } as const
+const START_ROUTES = { parent: '/home', child: '/my-tasks' } as const
 
 export function StartScreen(): ReactNode {
-  return <Redirect href={STARTS[useMember()?.role ?? 'nobody']} />
+  const member = useMember()
+  const hasProfiles = useJoinedChildren().length > 0
+  if (member) return <Redirect href={START_ROUTES[member.role]} />
+  return <Redirect href={hasProfiles ? '/profiles' : '/welcome'} />
 }

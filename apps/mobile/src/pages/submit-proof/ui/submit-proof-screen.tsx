@@ -24,10 +24,9 @@ function standingOf(
 ): keyof typeof CLOSED | 'open' {
   if (queued && queued.status !== 'refused') return queued.status === 'sent' ? 'sent' : 'waiting'
   if (!occurrence) return 'gone'
-  const { status, proofType, dueDate } = occurrence
+  const { status, availableFrom } = occurrence
   if (status === 'submitted' || status === 'approved') return 'sent'
-  const isToDo = (status === 'todo' || status === 'rejected') && dueDate <= today
-  return isToDo && proofType !== 'none' ? 'open' : 'gone'
+  return status === 'rejected' || (status === 'todo' && availableFrom <= today) ? 'open' : 'gone'
 }
 
 export function SubmitProofScreen(): ReactNode {

@@ -1,0 +1,1 @@
+export { ShareDeviceScreen as default } from '@/pages/share-device'

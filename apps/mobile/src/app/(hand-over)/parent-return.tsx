@@ -1,0 +1,1 @@
+export { ParentReturnScreen as default } from '@/pages/parent-return'

@@ -1,0 +1,1 @@
+export { UnlockProfileScreen as default } from '@/pages/unlock-profile'

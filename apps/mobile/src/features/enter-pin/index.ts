@@ -1,0 +1,1 @@
+export { PinEntry } from './ui/pin-entry'

@@ -1,0 +1,1 @@
+export { ParentReturnScreen } from './ui/parent-return-screen'

@@ -1,0 +1,1 @@
+export { ProfilePickerScreen } from './ui/profile-picker-screen'

@@ -1,0 +1,1 @@
+export { ShareDeviceScreen } from './ui/share-device-screen'

@@ -1,0 +1,1 @@
+export { UnlockProfileScreen } from './ui/unlock-profile-screen'
