@@ -17,7 +17,10 @@ const buildManifest = {
   version: rootManifest.version,
   private: true,
   type: 'module',
-  scripts: { start: 'node server/main.js' },
+  scripts: {
+    start: 'node server/main.js',
+    'rotate-master-key': 'node server/rotate-master-key.js',
+  },
   dependencies,
   engines: rootManifest.engines,
 }
@@ -29,7 +32,7 @@ const buildManifest = {
 export async function bundleServer(outputDirectory: string): Promise<string[]> {
   const { metafile } = await build({
     absWorkingDir: PROJECT_DIRECTORY,
-    entryPoints: ['backend/src/main.ts'],
+    entryPoints: ['backend/src/main.ts', 'backend/src/rotate-master-key.ts'],
     outdir: join(outputDirectory, 'server'),
     bundle: true,
     platform: 'node',

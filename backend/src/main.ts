@@ -3,10 +3,11 @@ import { DEFAULT_LIMITS } from './domain/limits'
 import { createLogger } from './logger'
 import { createSmtpMailer } from './mail/smtp-mailer'
 import { createFolderStore } from './media/folder-store'
+import { openS3Store } from './media/s3-store'
 import { SITE_DIRECTORY } from './paths'
 import { startServer } from './server'
-import { readSettings } from './settings'
-import { shutDownOnSignal } from './shutdown'
+import { getMasterKeys, readS3Options, readSettings } from './settings'
+import { exitWithError, shutDownOnSignal } from './shutdown'
 import { listen } from './transport/listen'
 import { requireHttps } from './transport/require-https'
 import type { ApiEnv } from './transport/router'
@@ -14,17 +15,23 @@ import { createSite } from './transport/site'
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env)
+  const s3Options = readS3Options(process.env)
+  const { master, previousMaster } = getMasterKeys(settings)
   const logger = createLogger(settings.LOG_LEVEL)
   const sender = settings.MAIL_FROM ?? `Tidyjar <tidyjar@${new URL(settings.PUBLIC_URL).hostname}>`
   if (settings.PUBLIC_URL.startsWith('https:') && settings.TRUSTED_PROXIES === 0)
     logger.warn("TRUSTED_PROXIES is 0, so all clients share the rate limits of the proxy's address")
+  // graphile-worker does not await the query that completes a job, so a lost database connection
+  // would otherwise terminate the process.
+  process.on('unhandledRejection', (err) => logger.error({ err }, 'unhandled rejection'))
 
   const server = await startServer({
     databaseUrl: settings.DATABASE_URL,
-    masterKey: { version: settings.MASTER_KEY_VERSION, secret: settings.MASTER_KEY },
+    masterKey: master,
+    previousMasterKey: previousMaster,
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(settings.SMTP_URL, sender),
-    mediaStore: createFolderStore(settings.MEDIA_DIR),
+    mediaStore: s3Options ? await openS3Store(s3Options) : createFolderStore(settings.MEDIA_DIR),
     limits: { ...DEFAULT_LIMITS, trustedProxies: settings.TRUSTED_PROXIES },
     logger,
     publicUrl: settings.PUBLIC_URL,
@@ -39,7 +46,4 @@ async function main(): Promise<void> {
   logger.info({ host: settings.HOST, port: listener.port }, 'listening')
 }
 
-main().catch((error: unknown) => {
-  console.error(`Tidyjar can't start.\n${error instanceof Error ? error.message : String(error)}`)
-  process.exit(1)
-})
+main().catch((error: unknown) => exitWithError("Tidyjar can't start.", error))

@@ -3,7 +3,7 @@ import type { VersionedKey } from './crypto/cipher'
 import { sweep } from './jobs/sweep'
 import { startWorker } from './jobs/worker'
 import { openChangeFeed } from './repository/changes'
-import { openDatabase } from './repository/database'
+import { closeDatabase, openDatabase } from './repository/database'
 import { createContext, type Parts, type Runtime } from './service/context'
 import { deliverMail } from './service/mail'
 import { createApi } from './transport/app'
@@ -12,6 +12,8 @@ import type { ApiEnv } from './transport/router'
 export interface ServerOptions extends Parts {
   databaseUrl: string
   masterKey: VersionedKey
+  /** Set only during a rotation. */
+  previousMasterKey?: VersionedKey
 }
 
 export interface Server {
@@ -25,9 +27,11 @@ export interface Server {
 export async function startServer({
   databaseUrl,
   masterKey,
+  previousMasterKey,
   ...parts
 }: ServerOptions): Promise<Server> {
-  const database = await openDatabase(databaseUrl, masterKey, parts.logger)
+  const masterKeys = { master: masterKey, previousMaster: previousMasterKey }
+  const database = await openDatabase(databaseUrl, masterKeys, parts.logger)
   const changes = await openChangeFeed(databaseUrl, parts.logger)
   const runtime = { ...parts, database, changes }
   const worker = await startWorker(runtime)
@@ -41,7 +45,7 @@ export async function startServer({
     async stop(): Promise<void> {
       await changes.close()
       await worker.stop()
-      await database.pool.end()
+      await closeDatabase(database)
     },
   }
 }

@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm'
 import type { Server } from './server'
 import type { Listener } from './transport/listen'
 
@@ -28,4 +29,17 @@ export function shutDownOnSignal(server: Server, listener: Listener): void {
       shutdown ??= shutDown(server, listener)
     })
   }
+}
+
+function describeError(error: unknown): string {
+  // A host name with several addresses fails with an AggregateError whose own message is empty.
+  if (error instanceof AggregateError) return error.errors.map(describeError).join('\n')
+  return error instanceof Error ? error.message : String(error)
+}
+
+export function exitWithError(summary: string, error: unknown): never {
+  // A query's own message quotes its parameters.
+  const cause = error instanceof DrizzleQueryError ? error.cause : error
+  console.error(`${summary}\n${describeError(cause)}`)
+  process.exit(1)
 }

@@ -7,9 +7,17 @@ import type { MediaStore } from './media-store'
 
 const BUFFER_BYTES = 512 * 1024
 
-export function createFolderStore(folder: string): MediaStore {
-  // Subfolders keep any one directory from holding millions of files.
-  const pathOf = (key: string): string => join(folder, key.slice(0, 2), key)
+/** A new file survives a power cut only once its directory entry is flushed too. */
+async function flushDirectory(path: string): Promise<void> {
+  // Windows cannot flush a directory.
+  if (process.platform === 'win32') return
+  const handle = await open(path)
+  await handle.sync().finally(() => handle.close())
+}
+
+export function createFolderStore(directory: string): MediaStore {
+  // Subdirectories keep any one directory from holding millions of files.
+  const pathOf = (key: string): string => join(directory, key.slice(0, 2), key)
   const remove = (key: string): Promise<void> => rm(pathOf(key), { force: true })
   return {
     async put(key, content): Promise<void> {
@@ -19,6 +27,7 @@ export function createFolderStore(folder: string): MediaStore {
           content,
           createWriteStream(pathOf(key), { flush: true, mode: 0o600, highWaterMark: BUFFER_BYTES }),
         )
+        await flushDirectory(dirname(pathOf(key)))
       } catch (error) {
         await remove(key)
         throw error

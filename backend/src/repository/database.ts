@@ -1,13 +1,11 @@
-import { eq } from 'drizzle-orm'
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import { Pool, type PoolClient } from 'pg'
 import type { Logger } from 'pino'
-import { newKey, unwrapKey, wrapKey, type VersionedKey } from '../crypto/cipher'
-import { createKeyring, type Keyring } from '../crypto/keyring'
+import type { Keyring } from '../crypto/keyring'
+import type { MasterKeys } from '../crypto/master-keys'
 import { MIGRATIONS_DIRECTORY } from '../paths'
-import { serverKey } from './schema/system'
-import { only } from './store'
+import { getApplicationName, loadKeyring } from './master-key'
 
 export interface Database {
   pool: Pool
@@ -18,28 +16,21 @@ export interface Database {
 const MIGRATION_LOCK = 7_410_001
 const CONFIG = { casing: 'snake_case' } as const
 
-async function loadKeyring(db: NodePgDatabase, master: VersionedKey): Promise<Keyring> {
-  await db
-    .insert(serverKey)
-    .values({ wrappedKey: wrapKey(master, newKey()) })
-    .onConflictDoNothing()
-  const { wrappedKey } = only(
-    await db.select().from(serverKey).where(eq(serverKey.singleton, true)),
-  )
-  try {
-    return await createKeyring(master, unwrapKey(master, wrappedKey))
-  } catch (cause) {
-    throw new Error('MASTER_KEY is not the key that this database is sealed with.', { cause })
-  }
-}
-
 /** Connects, migrates, and checks the master key. */
 export async function openDatabase(
   url: string,
-  master: VersionedKey,
+  masterKeys: MasterKeys,
   logger: Logger,
 ): Promise<Database> {
-  const pool = new Pool({ connectionString: url, connectionTimeoutMillis: 10_000 })
+  const pool = new Pool({
+    connectionString: url,
+    application_name: getApplicationName(masterKeys.master),
+    connectionTimeoutMillis: 10_000,
+    // After a network partition, the probes fail this server's queries and the timeout frees its locks.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    idle_in_transaction_session_timeout: 120_000,
+  })
   // Without listeners, a dropped connection would end the process.
   const handleError = (err: Error): void => logger.warn({ err }, 'database connection lost')
   pool.on('error', handleError).on('connect', (client) => client.on('error', handleError))
@@ -53,7 +44,7 @@ export async function openDatabase(
       client.release(true)
     }
     const db = drizzle(pool, CONFIG)
-    return { pool, db, keys: await loadKeyring(db, master) }
+    return { pool, db, keys: await loadKeyring(db, masterKeys) }
   } catch (error) {
     await pool.end()
     throw error
@@ -79,4 +70,11 @@ export async function inTransaction<Result>(
 
 export async function ping(pool: Pool): Promise<void> {
   await pool.query('select 1')
+}
+
+export async function closeDatabase({ pool }: Database): Promise<void> {
+  // `end` abandons callers that still wait for a connection, such as the job queue recording its
+  // last job. The pool serves callers in order, so after this query none is left.
+  await Promise.allSettled([ping(pool)])
+  await pool.end()
 }

@@ -3,6 +3,9 @@ import type { ApiEnv } from './router'
 
 const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?$/i
 
+/** The readiness and liveness checks, which a load balancer sends to each server directly. */
+const PROBE_PATHS = ['/api/health', '/api/server']
+
 const HTTPS_REQUIRED = {
   code: 'HTTPS_REQUIRED',
   message: 'Use HTTPS. The proxy that terminates TLS must send X-Forwarded-Proto: https.',
@@ -20,8 +23,7 @@ export function requireHttps(publicUrl: string): MiddlewareHandler<ApiEnv> {
   return async (c, next) => {
     const protocol = c.req.header('x-forwarded-proto')
     const isSecure = protocol?.startsWith('https') || isLoopbackHost(c.req.header('host') ?? '')
-    // Load balancers probe each server directly.
-    if (isSecure || c.req.path.startsWith('/api/health')) return next()
+    if (isSecure || PROBE_PATHS.includes(c.req.path)) return next()
     // Behind a proxy that omits the header, a redirect would loop.
     if (!protocol || c.req.path.startsWith('/api/')) return c.json(HTTPS_REQUIRED, 403)
     const { pathname, search } = new URL(c.req.url)

@@ -10,7 +10,7 @@ serverInfoRoutes.openapi(
   createRoute({
     method: 'get',
     path: '/health',
-    summary: 'Answers 200 once the server can take calls',
+    summary: 'Answers 200 while the server can take calls, and 503 without its database',
     responses: ok(z.object({ status: z.literal('ok') })),
   }),
   async (c) => {

@@ -31,6 +31,7 @@ import proofs from './proofs.json' with { type: 'json' }
 import review from './review.json' with { type: 'json' }
 import savings from './savings.json' with { type: 'json' }
 import schedule from './schedule.json' with { type: 'json' }
+import server from './server.json' with { type: 'json' }
 import settings from './settings.json' with { type: 'json' }
 import sharedDevice from './shared-device.json' with { type: 'json' }
 import streaks from './streaks.json' with { type: 'json' }
@@ -72,6 +73,7 @@ export const en = {
   review,
   savings,
   schedule,
+  server,
   settings,
   sharedDevice,
   streaks,
