@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne } from 'drizzle-orm'
+import { and, eq, isNull, ne, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { Attempts } from '../domain/lockout'
 import { publishSignOut } from './changes'
@@ -6,7 +6,6 @@ import type { ChildRecord } from './children'
 import { children } from './schema/children'
 import { sessions } from './schema/sessions'
 import { openText, prepared, type FamilyStore, type Store } from './store'
-import { sql } from 'drizzle-orm'
 
 export type ProfileRecord = Pick<ChildRecord, 'displayName' | 'avatarColor' | 'pinHash'>
 

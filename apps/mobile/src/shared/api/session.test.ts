@@ -1,7 +1,13 @@
 import { randomUUID } from 'expo-crypto'
 import { secureStorage } from '../lib/secure-storage'
-import { deviceSignIns, restoreSignIn, setActiveMember, updateSignIn } from './session'
-import { MAX_SIGN_INS } from './session-storage'
+import {
+  currentSignIn,
+  deviceSignIns,
+  restoreSignIn,
+  setActiveMember,
+  updateSignIn,
+} from './session'
+import { MAX_SIGN_INS, readSignIn } from './session-storage'
 
 const SECURE_STORE_LIMIT_BYTES = 2048
 
@@ -28,4 +34,17 @@ test('a full device restores every sign-in from values of under 2 KB', async () 
   deviceSignIns.set([])
   await restoreSignIn()
   expect(deviceSignIns.get()).toEqual(signIns)
+})
+
+test("a restart after a hand-over finds the child's sign-in and no parent token", async () => {
+  const tokens = { accessToken: 'access', refreshToken: 'refresh' }
+  const handOver = { parentEmail: 'sam@tidyjar.test' }
+  await updateSignIn(() => ({ ...tokens, role: 'parent', memberId: 'sam' }))
+  expect(await readSignIn('sam')).not.toBeNull()
+  await updateSignIn(() => ({ ...tokens, role: 'child', memberId: 'maya', handOver }))
+
+  deviceSignIns.set([])
+  await restoreSignIn()
+  expect(currentSignIn()).toMatchObject({ role: 'child', handOver })
+  expect(await readSignIn('sam')).toBeNull()
 })

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { queryClient } from '@/shared/api/query-client'
-import { currentMember } from '@/shared/api/session'
+import { currentMember, getSignIn } from '@/shared/api/session'
 import { secureStorage } from '@/shared/lib/secure-storage'
 import { createStore } from '@/shared/lib/store'
 import { deliver } from './deliver'
@@ -69,6 +69,8 @@ export function runQueue(): () => void {
     if (controller.signal.aborted) return
     for (const submission of submissions.get()) {
       if (!isPending(submission) || started.has(submission.id)) continue
+      // The app may have been killed between a sign-out and the deletion of its items.
+      if (!getSignIn(submission.memberId)) continue
       started.add(submission.id)
       void keepTrying(submission, controller.signal).then(() => {
         started.delete(submission.id)

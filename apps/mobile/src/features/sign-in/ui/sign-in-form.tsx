@@ -1,5 +1,6 @@
 import { signInInput } from '@tidyjar/api/inputs/auth'
 import type { ReactNode } from 'react'
+import { Platform } from 'react-native'
 import { typedEmail, useSignIn } from '@/entities/session'
 import { t } from '@/shared/i18n'
 import { useZodForm } from '@/shared/lib/form'
@@ -8,10 +9,15 @@ import { KEYBOARDS, SubmitButton, TextField } from '@/shared/ui/form'
 import { Screen } from '@/shared/ui/screen'
 import { Text } from '@/shared/ui/text'
 
+// Browsers ignore `off` on a password field, but don't prefill one marked `new-password`.
+const NO_AUTOFILL = { autoComplete: Platform.OS === 'web' ? 'new-password' : 'off' } as const
+
 interface Props {
   title: string
   intro?: string
   defaultEmail?: string
+  /** Asks the system not to fill in a saved password, since a child may be holding the device. */
+  disableAutofill?: boolean
   secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>
   onForgotPassword: () => void
 }
@@ -21,6 +27,7 @@ export function SignInForm({
   title,
   intro,
   defaultEmail = '',
+  disableAutofill,
   secondaryAction,
   onForgotPassword,
 }: Props): ReactNode {
@@ -59,6 +66,7 @@ export function SignInForm({
         name="password"
         label={t('auth.password')}
         {...KEYBOARDS.password}
+        {...(disableAutofill && NO_AUTOFILL)}
         onSubmitEditing={submit}
       />
       <Button

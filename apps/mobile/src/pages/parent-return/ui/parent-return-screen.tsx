@@ -8,6 +8,7 @@ import { t } from '@/shared/i18n'
 export function ParentReturnScreen(): ReactNode {
   return (
     <SignInForm
+      disableAutofill
       title={t('handOver.return.title')}
       intro={t('handOver.return.intro')}
       defaultEmail={useActiveSignIn()?.handOver?.parentEmail}

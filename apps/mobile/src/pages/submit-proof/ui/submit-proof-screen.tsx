@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
-import { useMyOccurrences, type Occurrence } from '@/entities/occurrence'
+import { canSubmitOn, useMyOccurrences, type Occurrence } from '@/entities/occurrence'
 import { useMember } from '@/entities/session'
 import { useQueuedSubmissions, type QueuedSubmission } from '@/entities/submission'
 import { CaptureProof } from '@/features/capture-proof'
@@ -24,9 +24,9 @@ function standingOf(
 ): keyof typeof CLOSED | 'open' {
   if (queued && queued.status !== 'refused') return queued.status === 'sent' ? 'sent' : 'waiting'
   if (!occurrence) return 'gone'
-  const { status, availableFrom } = occurrence
+  const { status } = occurrence
   if (status === 'submitted' || status === 'approved') return 'sent'
-  return status === 'rejected' || (status === 'todo' && availableFrom <= today) ? 'open' : 'gone'
+  return canSubmitOn(occurrence, today) ? 'open' : 'gone'
 }
 
 export function SubmitProofScreen(): ReactNode {
