@@ -1,4 +1,5 @@
 import { dataOf, type Schemas } from '@tidyjar/api'
+import { weekdayOf } from '@tidyjar/dates'
 import type { Member } from './members'
 import { drawPhoto } from './photos'
 
@@ -8,56 +9,49 @@ export interface DemoChild extends Member {
   color: string
 }
 
-async function uploadPhoto(child: DemoChild, { id, icon }: Occurrence): Promise<string> {
+async function uploadPhoto(child: DemoChild, { id, icon, dueDate }: Occurrence): Promise<string> {
   const form = new FormData()
   form.set('occurrenceId', id)
-  form.set('file', new Blob([await drawPhoto(icon === 'paw' ? 'dog' : 'bed', child.color)]))
+  form.set(
+    'file',
+    new Blob([await drawPhoto(icon === 'paw' ? 'dog' : 'bed', child.color, weekdayOf(dueDate))]),
+  )
   const proof = await dataOf(
     child.api.POST('/proofs', { body: { occurrenceId: id, file: '' }, bodySerializer: () => form }),
   )
   return proof.id
 }
 
-/** Sends in those of today's tasks that the child gets round to. */
+/** Submits the child's own tasks of today that pass `shouldSubmit`. Extra jobs stay unclaimed. */
 export async function doChores(
   child: DemoChild,
-  getsDone: (occurrence: Occurrence) => boolean,
+  shouldSubmit: (occurrence: Occurrence) => boolean,
 ): Promise<Occurrence[]> {
   const { items } = await dataOf(
     child.api.GET('/children/{id}/occurrences', { params: { path: { id: child.id } } }),
   )
-  const done = items.filter((occurrence) => occurrence.status === 'todo' && getsDone(occurrence))
-  for (const occurrence of done) {
+  const ownTasks = items.filter(
+    ({ status, assignment }) => status === 'todo' && assignment !== 'claim',
+  )
+  const submissions: Occurrence[] = []
+  for (const occurrence of ownTasks.filter(shouldSubmit)) {
     const proofId = occurrence.proofType === 'photo' ? await uploadPhoto(child, occurrence) : null
-    await dataOf(
-      child.api.POST('/occurrences/{id}/submit', {
-        params: { path: { id: occurrence.id } },
-        body: { proofId },
-      }),
+    const params = { path: { id: occurrence.id } }
+    submissions.push(
+      await dataOf(child.api.POST('/occurrences/{id}/submit', { params, body: { proofId } })),
     )
   }
-  return done
+  return submissions
 }
 
-export async function approveAll(parent: Member, sent: Occurrence[]): Promise<void> {
-  await Promise.all(
-    sent.map(({ id }) =>
-      dataOf(parent.api.POST('/occurrences/{id}/approve', { params: { path: { id } } })),
-    ),
-  )
-}
-
-export async function payOut(
+export async function approveAll(
   parent: Member,
-  child: Member,
-  amountCents: number,
-  note: string,
+  submissions: Occurrence[],
+  praise?: string,
 ): Promise<void> {
-  const params = { header: { 'idempotency-key': crypto.randomUUID() } }
-  await dataOf(
-    parent.api.POST('/payouts', {
-      params,
-      body: { childId: child.id, amountCents, method: 'cash', note },
-    }),
+  const items = submissions.flatMap(({ id, submittedAt }) =>
+    submittedAt ? { id, submittedAt } : [],
   )
+  if (items.length > 0)
+    await dataOf(parent.api.POST('/reviews/approve', { body: { items, praise } }))
 }

@@ -1,7 +1,5 @@
 import { connect, dataOf } from '@tidyjar/api'
 import { AVATAR_COLORS } from '@tidyjar/api/inputs/child'
-import type { TaskInput } from '@tidyjar/api/inputs/task'
-import type { Day } from '@tidyjar/dates'
 import type { DevServer } from '../server/dev-server'
 import type { DemoChild } from './daily-life'
 import { DEMO_PARENT } from './logins'
@@ -9,7 +7,7 @@ import { addJoinedChild, foundFamily, memberOf, type Member } from './members'
 
 export type Household = Record<'sam' | 'alex', Member> & Record<'maya' | 'theo' | 'ivy', DemoChild>
 
-export async function gatherHousehold(
+export async function createHousehold(
   server: Pick<DevServer, 'url' | 'outbox'>,
   timeZone: string,
 ): Promise<Household> {
@@ -36,60 +34,4 @@ export async function gatherHousehold(
     theo: await child('Theo', teal),
     ivy: await child('Ivy', pink),
   }
-}
-
-/** Photo tasks start later than the others, because photos are the slow part of seeding. */
-export async function setUpChores(
-  { sam, maya, theo, ivy }: Household,
-  photosFrom: Day,
-): Promise<void> {
-  const daily = { recurrence: 'daily', proofType: 'none' } as const
-  const withPhoto = { ...daily, proofType: 'photo', startDate: photosFrom } as const
-  const tasks: TaskInput[] = [
-    {
-      ...withPhoto,
-      title: 'Make your bed',
-      icon: 'bed',
-      rewardCents: 50,
-      childIds: [maya.id, theo.id, ivy.id],
-    },
-    {
-      ...withPhoto,
-      title: 'Walk the dog',
-      icon: 'paw',
-      rewardCents: 150,
-      childIds: [maya.id],
-      dueTime: '18:00',
-      notes: 'Once around the park. Take a bag.',
-    },
-    {
-      ...daily,
-      title: 'Read 20 minutes',
-      icon: 'book',
-      rewardCents: 25,
-      childIds: [maya.id, theo.id],
-    },
-    { ...daily, title: 'Feed the fish', icon: 'fish', rewardCents: 10, childIds: [ivy.id] },
-    {
-      ...daily,
-      title: 'Take out the trash',
-      icon: 'trash',
-      rewardCents: 75,
-      childIds: [theo.id],
-      recurrence: 'weekdays',
-      weekdays: [1, 4],
-    },
-  ]
-  for (const body of tasks) await dataOf(sam.api.POST('/tasks', { body }))
-
-  for (const [{ id }, amountCents] of [
-    [maya, 500],
-    [theo, 300],
-  ] as const) {
-    const body = { amountCents, frequency: 'weekly', weekday: 1, enabled: true } as const
-    await dataOf(sam.api.PUT('/children/{id}/allowance', { params: { path: { id } }, body }))
-  }
-  await dataOf(
-    sam.api.POST('/streak-rules', { body: { days: 7, bonusCents: 100, repeatable: true } }),
-  )
 }

@@ -21,8 +21,9 @@ const SCENES = {
 
 export type Scene = keyof typeof SCENES
 
-/** A drawing in place of a child's photo. */
-export function drawPhoto(scene: Scene, color: string): Promise<Buffer> {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="800" viewBox="0 0 400 400">${SCENES[scene](color)}</svg>`
+/** A drawing in place of a child's photo. `cropOffset` keeps two days' photos from being duplicates. */
+export function drawPhoto(scene: Scene, color: string, cropOffset: number): Promise<Buffer> {
+  const viewBox = `${cropOffset * 5} ${cropOffset * 5} 360 360`
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="800" viewBox="${viewBox}">${SCENES[scene](color)}</svg>`
   return sharp(Buffer.from(svg)).jpeg().toBuffer()
 }

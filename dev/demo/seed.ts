@@ -1,9 +1,11 @@
 import { findParentByEmail } from '@tidyjar/backend/repository/parents'
 import { after, dayAt, instantAt, shiftDay, zoneName, type WallTime } from '@tidyjar/dates'
 import type { DevServer } from '../server/dev-server'
-import { approveAll, doChores, payOut } from './daily-life'
-import { gatherHousehold, setUpChores } from './household'
+import { createHousehold } from './household'
 import { DEMO_PARENT } from './logins'
+import { createMoneyRules, recordCashPayout } from './money'
+import { approveAll, doChores } from './daily-life'
+import { createTasks } from './tasks'
 
 const HISTORY_DAYS = 42
 const PHOTO_DAYS = 4
@@ -20,28 +22,29 @@ export async function seedDemoFamily(server: Omit<DevServer, 'stop'>): Promise<v
     server.moveClock(instantAt(shiftDay(today, -daysAgo), time, timeZone))
 
   await goTo(HISTORY_DAYS, '09:00')
-  const household = await gatherHousehold(server, timeZone)
+  const household = await createHousehold(server, timeZone)
   const { sam, alex, maya, theo, ivy } = household
-  await setUpChores(household, shiftDay(today, -PHOTO_DAYS))
+  await createTasks(household, shiftDay(today, -PHOTO_DAYS))
+  await createMoneyRules(household)
 
-  const lazyDays = new Map([
+  const missedDaysAgo = new Map([
     [maya, [7, 30]],
     [theo, [3, 16, 17, 33]],
     [ivy, [12, 25]],
   ])
   for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo--) {
     await goTo(daysAgo, `17:${10 + ((daysAgo * 7) % 50)}`)
-    const sent = await Promise.all(
-      [...lazyDays].map(([child, days]) => doChores(child, () => !days.includes(daysAgo))),
+    const submissions = await Promise.all(
+      [...missedDaysAgo].map(([child, days]) => doChores(child, () => !days.includes(daysAgo))),
     )
-    await approveAll(daysAgo % 3 === 0 ? alex : sam, sent.flat())
-    if (daysAgo === 20) await payOut(sam, maya, 1200, 'Cinema')
-    if (daysAgo === 9) await payOut(alex, theo, 1500, 'Football cards')
-    if (daysAgo === 2) await payOut(sam, ivy, 200, 'Stickers')
+    await approveAll(daysAgo % 3 === 0 ? alex : sam, submissions.flat())
+    if (daysAgo === 20) await recordCashPayout(sam, maya, 1200, 'Cinema')
+    if (daysAgo === 9) await recordCashPayout(alex, theo, 1500, 'Football cards')
+    if (daysAgo === 2) await recordCashPayout(sam, ivy, 200, 'Stickers')
   }
 
   await server.moveClock(after(new Date(), offsetMs))
-  await approveAll(sam, await doChores(ivy, () => true))
+  await approveAll(sam, await doChores(ivy, () => true), 'Great job!')
   await doChores(maya, ({ icon }) => icon !== 'paw')
   await doChores(theo, ({ icon }) => icon === 'bed')
   server.outbox.items.length = 0
