@@ -161,3 +161,15 @@ test('a bad rule names its field, and nothing is saved', async () => {
   }
   expect(await parent.get('/allowances')).toEqual({ items: [], nextCursor: null })
 })
+
+test('the next payday that is shown skips a pause of the allowance', async () => {
+  const { parent, child } = await makeFamily(server)
+  await setAllowance(parent, child)
+  await parent.post(`/children/${child.id}/pauses`, {
+    from: '2027-01-10',
+    to: '2027-01-18',
+    pausesAllowance: true,
+  })
+  expect((await parent.get('/allowances')).items).toMatchObject([{ nextDay: '2027-01-25' }])
+  expect((await child.get(`/children/${child.id}/money`)).allowance.nextDay).toBe('2027-01-25')
+})

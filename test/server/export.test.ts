@@ -50,7 +50,10 @@ test("it holds the family's text and media, and no secrets or other family", asy
   expect(data).toMatchObject({
     family: { name: 'The Riveras', consentedBy: parent.id },
     parents: [{ email: parent.email, role: 'owner' }, { email: coParent.email }],
-    children: [{ displayName: '../Zoë', balanceCents: 350 }],
+    children: [{ displayName: '../Zoë', balanceCents: 350, saveCents: 250, giveCents: 50 }],
+    goals: [{ name: 'Helmet for ../Zoë' }],
+    interestRules: [{ rateBasisPoints: 1000 }],
+    payoutRequests: [{ note: 'Helmet for ../Zoë', declineReason: 'Later, ../Zoë' }],
     devices: [{ childId: child.id, deviceId: child.deviceId }],
     paymentHandles: [{ handles: { venmo: 'kid-number-0' } }],
   })
@@ -74,10 +77,10 @@ test('in the ledger, text never becomes a formula and amounts stay numbers', asy
   ])
     await parent.post('/adjustments', { childId: child.id, amountCents, note })
   expect((await exportOf(parent)).csv.map((line) => line.replace(/00:0\d/, '00:00'))).toEqual([
-    '\uFEFF"Date","Time","Child","Type","Amount","Balance","Currency","Method","Note"',
-    `"2027-01-05","00:00","'@Zoë","adjustment",-1.50,-1.50,"USD",,"'=1+1"`,
-    `"2027-01-05","00:00","'@Zoë","adjustment",10.00,8.50,"USD",,"'-2, ""or so""\nmaybe"`,
-    `"2027-01-05","00:00","'@Zoë","adjustment",-0.05,8.45,"USD",,"'+A1"`,
+    '\uFEFF"Date","Time","Child","Type","Amount","Balance","Currency","Method","Note","Save jar change","Give jar change"',
+    `"2027-01-05","00:00","'@Zoë","adjustment",-1.50,-1.50,"USD",,"'=1+1",0.00,0.00`,
+    `"2027-01-05","00:00","'@Zoë","adjustment",10.00,8.50,"USD",,"'-2, ""or so""\nmaybe",0.00,0.00`,
+    `"2027-01-05","00:00","'@Zoë","adjustment",-0.05,8.45,"USD",,"'+A1",0.00,0.00`,
     '',
   ])
 })

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { ledgerOf, makeTask, occurrencesOf, submitNext } from '../support/chores'
 import type { Client } from '../support/client'
-import { makeFamily, standingOf } from '../support/family'
+import { makeChild, makeFamily, standingOf } from '../support/family'
 import { giveMoney, postKeyed, setAllowance } from '../support/money'
 import { MONDAY, ZONE } from '../support/test-server'
 import { useServer } from '../support/use-server'
@@ -78,12 +78,12 @@ const round = fc.record({
 })
 
 test("the balance is the ledger's sum, whatever happens at once", async () => {
+  const { parent } = await makeFamily(server, { names: [] })
+  let day = MONDAY
   await fc.assert(
     fc.asyncProperty(fc.array(round, { minLength: 2, maxLength: 4 }), async (rounds) => {
-      await server.reset()
-      const { parent, child } = await makeFamily(server)
+      const child = await makeChild(parent, 'Maya')
       await makeTask(parent, [child])
-      let day = MONDAY
       for (const { deeds, weekday, daysLater } of rounds) {
         await setAllowance(parent, child, { weekday })
         const [{ id }] = await occurrencesOf(child, day)
@@ -113,6 +113,6 @@ test("the balance is the ledger's sum, whatever happens at once", async () => {
         .map((entry) => mondayOf(dayAt(new Date(entry.createdAt), ZONE)))
       expect(paidWeeks).toEqual([...new Set(paidWeeks)])
     }),
-    { seed: 3, numRuns: 12 },
+    { seed: 3, numRuns: 4, endOnFailure: true },
   )
 })

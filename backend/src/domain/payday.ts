@@ -49,6 +49,7 @@ export function paydayInZone(nextDay: Day, now: Date, timeZone: string): Payday 
 export const NO_PAYDAY = { nextDay: null, nextRunAt: null }
 
 interface DueRun {
+  day: Day
   runAt: Date
   /** The schedule to store once this run is paid. */
   nextSchedule: Payday & { lastPaidDay: Day }
@@ -64,7 +65,7 @@ export function listDueRuns(
   let { nextDay: day, nextRunAt: runAt } = schedule
   while (day && runAt && runAt <= now) {
     const next = paydayAfter({ ...schedule, lastPaidDay: day }, runAt, timeZone)
-    runs.push({ runAt, nextSchedule: { ...next, lastPaidDay: day } })
+    runs.push({ day, runAt, nextSchedule: { ...next, lastPaidDay: day } })
     day = next.nextDay
     runAt = next.nextRunAt
   }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, notExists } from 'drizzle-orm'
+import { and, eq, isNotNull, notExists, sql } from 'drizzle-orm'
 import { children } from './schema/children'
 import { families, parents } from './schema/families'
 import { occurrences } from './schema/occurrences'
@@ -17,11 +17,18 @@ export async function deleteChildRow(store: FamilyStore, id: string): Promise<vo
     eq(tasks.familyId, familyId),
     notExists(db.select().from(taskChildren).where(eq(taskChildren.taskId, tasks.id))),
   )
+  // Neither an unclaimed job nor an occurrence that an edit dropped is a sibling's history.
   const hasNoHistory = notExists(
     db
       .select()
       .from(occurrences)
-      .where(and(eq(occurrences.taskId, tasks.id), isNotNull(occurrences.childId))),
+      .where(
+        and(
+          eq(occurrences.taskId, tasks.id),
+          isNotNull(occurrences.childId),
+          sql`${occurrences.excuseCause} is distinct from 'edit'`,
+        ),
+      ),
   )
   await db.delete(tasks).where(and(isUnassigned, hasNoHistory))
   await db.update(tasks).set({ archived: true }).where(isUnassigned)

@@ -1,5 +1,7 @@
 import type { AllowanceInput } from '@tidyjar/api/inputs/allowance'
+import { DAY_MS, isPausedOn, type Day } from '@tidyjar/dates'
 import { checkAmount } from '../domain/limits'
+import type { Pause } from '../domain/pause'
 import { listDueRuns, NO_PAYDAY, paydayAfter, paydayInZone } from '../domain/payday'
 import {
   listAllowances,
@@ -7,6 +9,7 @@ import {
   saveAllowance,
   type Allowance,
 } from '../repository/allowances'
+import { listPauses } from '../repository/pauses'
 import type { ParentContext } from './access'
 import type { Context, FamilyContext } from './context'
 import { postEntry } from './ledger'
@@ -17,6 +20,9 @@ import {
   touchChild,
   type Change,
 } from './transaction'
+
+/** How far past a paused payday to search for one that is not paused. */
+const LOOKAHEAD_MS = 400 * DAY_MS
 
 export type AllowanceRule = Required<AllowanceInput> &
   Pick<Allowance, 'id' | 'childId' | 'nextDay' | 'nextRunAt'>
@@ -35,15 +41,42 @@ export function toAllowanceRule({
   }
 }
 
+async function listAllowancePauses(context: FamilyContext, firstDay: Day): Promise<Pause[]> {
+  return (await listPauses(context, firstDay)).filter((pause) => pause.pausesAllowance)
+}
+
+/** Advances `nextDay` and `nextRunAt` to the first payday that `pauses` do not skip. */
+function skipPausedPaydays(allowance: Allowance, pauses: Pause[], timeZone: string): Allowance {
+  const { childId, nextDay, nextRunAt } = allowance
+  if (!nextDay || !nextRunAt || !isPausedOn(pauses, childId, nextDay)) return allowance
+  const runs = listDueRuns(allowance, new Date(nextRunAt.getTime() + LOOKAHEAD_MS), timeZone)
+  const run = runs.find(({ day }) => !isPausedOn(pauses, childId, day))
+  return { ...allowance, nextDay: run?.day ?? null, nextRunAt: run?.runAt ?? null }
+}
+
+/** The rule with the next payday that will be paid. A pause never changes the stored schedule. */
+export async function viewAllowance(
+  context: FamilyContext,
+  allowance: Allowance,
+): Promise<AllowanceRule> {
+  if (!allowance.nextDay) return toAllowanceRule(allowance)
+  const pauses = await listAllowancePauses(context, allowance.nextDay)
+  const upcoming = skipPausedPaydays(allowance, pauses, context.family.timeZone)
+  return { ...toAllowanceRule(upcoming), enabled: true }
+}
+
 /** Pays every run that has come due, each dated at its scheduled time. */
 export async function payDueAllowances(change: Change): Promise<void> {
   for (const allowance of await listAllowances(change)) {
     const { id, childId, amountCents } = allowance
     const runs = listDueRuns(allowance, change.now, change.family.timeZone)
-    for (const { runAt, nextSchedule } of runs) {
+    if (!runs[0]) continue
+    const pauses = await listAllowancePauses(change, runs[0].day)
+    const { active } = await touchChild(change, childId)
+    for (const { day, runAt, nextSchedule } of runs) {
       const run = { ...change, actor: null, now: runAt }
-      // While collecting is stopped for a child, their paydays pass and are not made up later.
-      if ((await touchChild(change, childId)).active) {
+      // The payday of an inactive or paused child is skipped, and is not paid later.
+      if (active && !isPausedOn(pauses, childId, day)) {
         await postEntry(run, { type: 'allowance', childId, amountCents, refId: id, note: '' })
         await recordActivity(run, { kind: 'allowancePaid', childId, amountCents })
       }
@@ -84,7 +117,8 @@ export function setAllowance(
       childId,
       amountCents: enabled ? amountCents : undefined,
     })
-    return toAllowanceRule(
+    return viewAllowance(
+      change,
       await saveAllowance(change, { childId, amountCents, ...schedule, ...payday }),
     )
   })
@@ -101,5 +135,6 @@ export async function rescheduleAllowances(change: Change, timeZone: string): Pr
 }
 
 export async function viewAllowances(context: FamilyContext): Promise<AllowanceRule[]> {
-  return (await listAllowances(context)).map(toAllowanceRule)
+  const allowances = await listAllowances(context)
+  return Promise.all(allowances.map((allowance) => viewAllowance(context, allowance)))
 }

@@ -20,6 +20,8 @@ const LEDGER_COLUMNS = [
   'currency',
   'method',
   'note',
+  'saveCents',
+  'giveCents',
 ] as const
 
 export function nameOf(children: Child[], childId: string): string {

@@ -10,7 +10,10 @@ export const allowanceReply = z
     weekday: z.int().nullable(),
     monthDay: z.int().nullable(),
     enabled: z.boolean(),
-    nextRunAt: z.iso.datetime().nullable().describe('Null while the allowance is off'),
+    nextRunAt: z.iso
+      .datetime()
+      .nullable()
+      .describe('Skips paused paydays. Null if the allowance is off or none is left'),
     nextDay: z.iso.date().nullable().describe("The family's day at `nextRunAt`"),
   })
   .meta({ id: 'AllowanceRule' })

@@ -38,31 +38,30 @@ function kindOf({ type, amountCents, refId, method }: LedgerEntry): keyof typeof
   return amountCents > 0 ? 'approvedAgain' : 'undone'
 }
 
-/** The change to each jar, or an empty string if the entry affects only Spend. */
-function describeSplit(entry: LedgerEntry, format: Format): string {
-  if (entry.saveCents === 0 && entry.giveCents === 0) return ''
+/** The change to each jar. Spend holds the remainder, so only a transfer lists it. */
+function describeSplit(entry: LedgerEntry, format: Format): string[] {
   const changes = getJarBalances(entry.amountCents, entry)
-  return JARS.filter((jar) => changes[`${jar}Cents`] !== 0)
+  return JARS.filter((jar) => jar !== 'spend' || entry.type === 'transfer')
+    .filter((jar) => changes[`${jar}Cents`] !== 0)
     .map((jar) =>
       t('jars.option', {
         jar: t(`jars.names.${jar}`),
         amount: format.change(changes[`${jar}Cents`]),
       }),
     )
-    .join(' · ')
 }
 
 export function EntryRow({ entry }: { entry: LedgerEntry }): ReactNode {
   const format = useFormat()
   const kind = kindOf(entry)
-  const what = t(`ledger.kinds.${kind}`)
-  const split = describeSplit(entry, format)
+  const kindLabel = t(`ledger.kinds.${kind}`)
+  const details = [...(entry.note ? [kindLabel] : []), ...describeSplit(entry, format)]
   return (
     <View accessible testID="ledger-entry" className="px-5 py-1.5">
       <Row
         leading={<IconTile name={entry.icon ?? KINDS[kind].icon} tone={KINDS[kind].tone} />}
-        title={entry.note || what}
-        caption={entry.note ? what : split}
+        title={entry.note || kindLabel}
+        caption={details.join(' · ')}
         trailing={
           entry.type !== 'transfer' && (
             <Text variant="strong" tone={entry.amountCents > 0 ? 'success' : 'ink'}>
@@ -71,11 +70,6 @@ export function EntryRow({ entry }: { entry: LedgerEntry }): ReactNode {
           )
         }
       />
-      {entry.note && split ? (
-        <Text variant="caption" className="pl-14">
-          {split}
-        </Text>
-      ) : null}
     </View>
   )
 }

@@ -17,6 +17,7 @@ import { AllowanceSheet } from './allowance-sheet'
 
 function RuleSummary({ child, rule }: { child: Child; rule: AllowanceRule }): ReactNode {
   const format = useFormat()
+  const holdReason = child.active ? 'allowance.paused' : 'allowance.stopped'
   return (
     <>
       <Text variant="strong" className="mb-1">
@@ -32,11 +33,7 @@ function RuleSummary({ child, rule }: { child: Child; rule: AllowanceRule }): Re
           label={t('allowance.next', { day: format.relativeDay(rule.nextDay) })}
         />
       ) : (
-        <Chip
-          tone="soft"
-          icon="pause"
-          label={t(rule.enabled ? 'allowance.stopped' : 'allowance.off')}
-        />
+        <Chip tone="soft" icon="pause" label={t(rule.enabled ? holdReason : 'allowance.off')} />
       )}
     </>
   )

@@ -32,7 +32,8 @@ export function AllowanceSheet({ child, rule, onClose }: Props): ReactNode {
       const { nextDay } = await setAllowance.mutateAsync(input)
       onClose()
       const day = nextDay && format.relativeDay(nextDay)
-      showToast({ message: day ? t('allowance.saved', { day }) : t('allowance.savedOff') })
+      const noPaydayKey = input.enabled ? 'allowance.savedPaused' : 'allowance.savedOff'
+      showToast({ message: day ? t('allowance.saved', { day }) : t(noPaydayKey) })
     },
   })
   const { control } = form

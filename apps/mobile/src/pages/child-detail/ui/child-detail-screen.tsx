@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useFamily } from '@/entities/family'
 import { LedgerList } from '@/entities/ledger'
 import { AllowanceCard } from '@/features/edit-allowance'
+import { HandOverRow } from '@/features/hand-over'
 import { t } from '@/shared/i18n'
 import { Avatar } from '@/shared/ui/avatar'
 import { Card } from '@/shared/ui/card'
@@ -57,11 +58,18 @@ export function ChildDetailScreen(): ReactNode {
             <PayoutRequests childId={id} />
             <AllowanceCard child={child} />
             <Card>
+              {child.active && <HandOverRow child={child} />}
               <Row
                 title={t('savings.link')}
                 caption={t('savings.linkCaption')}
                 leading={<IconTile name="flag" tone="success" />}
                 onPress={() => router.push(`/children/${id}/savings`)}
+              />
+              <Row
+                title={t('pauses.title')}
+                caption={t('pauses.caption')}
+                leading={<IconTile name="pause-circle" tone="warning" />}
+                onPress={() => router.push(`/pauses?childId=${id}`)}
               />
             </Card>
             <TasksByDay child={child} />
