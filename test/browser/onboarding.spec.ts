@@ -1,6 +1,9 @@
 import { makeFamily } from '../support/family'
+import { checkbox } from './support/controls'
 import { expect, test } from './support/fixtures'
-import { button, field, signInAsParent, text } from './support/steps'
+import { countInputs, typeInto } from './support/input-counter'
+import { sendPhoto } from './support/proof-steps'
+import { button, field, signInAsParent, tab, text } from './support/steps'
 
 test('check 1: a parent signs up, creates a family, consents and adds a child', async ({
   openDevice,
@@ -63,4 +66,46 @@ test("a sign-in outlives its access token, and a parent can't open a child's scr
   await page.goto('/join')
   await expect(text(page, 'Wednesday, January 20')).toBeVisible()
   await expect(page).toHaveURL(/home/)
+})
+
+test('first open to first approved photo takes at most 20 taps over both devices', async ({
+  openDevice,
+  server,
+}) => {
+  const phone = await openDevice()
+  await phone.goto('/')
+  const getParentCounts = await countInputs(phone)
+  await button(phone, "I'm a parent").click()
+  await typeInto(field(phone, 'Your name'), 'Sam')
+  await typeInto(field(phone, 'E-mail'), 'sam@tidyjar.test')
+  await typeInto(field(phone, 'Password'), 'long enough')
+  await button(phone, 'Create account').click()
+  await typeInto(field(phone, 'Family name'), 'The Riveras')
+  await button(phone, 'Create family').click()
+  await button(phone, 'Add your first child').click()
+  await typeInto(
+    field(phone, 'Consent code'),
+    await server.outbox.waitFor('sam@tidyjar.test', /\b\d{6}\b/),
+  )
+  await button(phone, 'I agree').click()
+  await typeInto(field(phone, "Child's name"), 'Maya')
+  await button(phone, 'Add child').click()
+  const joinCode = await phone.getByTestId('join-code').innerText()
+  await button(phone, 'Pick tasks from ideas').click()
+  await checkbox(phone, /^Make your bed/).click()
+  await button(phone, 'Add 1 task').click()
+
+  const tablet = await openDevice()
+  await tablet.goto('/')
+  const getChildCounts = await countInputs(tablet)
+  await button(tablet, 'I have a join code').click()
+  await typeInto(field(tablet, 'Join code'), joinCode)
+  await button(tablet, 'Join').click()
+  await sendPhoto(tablet)
+
+  await tab(phone, 'Review').click()
+  await button(phone, 'Approve').click()
+  await expect(text(phone, '$0.50 added for Maya')).toBeVisible()
+  const tapCount = (await getParentCounts()).tapCount + (await getChildCounts()).tapCount
+  expect(tapCount).toBe(19)
 })

@@ -1,22 +1,28 @@
 import type { Page } from '@playwright/test'
 import sharp from 'sharp'
 import { ledgerOf, makeTask, submitNext } from '../support/chores'
+import type { Client } from '../support/client'
 import { makeFamily } from '../support/family'
-import { submitWithFile } from '../support/media'
+import { makePhoto, submitWithFile } from '../support/media'
+import { checkbox } from './support/controls'
 import { expect, test } from './support/fixtures'
+import { countInputs } from './support/input-counter'
+import { pickFile, taskCard } from './support/proof-steps'
 import { button, field, joinAsChild, signInAsParent, tab, text } from './support/steps'
 
 const card = (page: Page, name: string) => page.getByRole('group', { name, exact: true })
+
+async function submitTask(parent: Client, child: Client, title: string) {
+  await makeTask(parent, [child], { title })
+  await submitNext(child)
+}
 
 test('check 5: a double tap approves once, and never the next card', async ({
   openDevice,
   server,
 }) => {
   const { parent, child } = await makeFamily(server)
-  for (const title of ['Make your bed', 'Feed the cat']) {
-    await makeTask(parent, [child], { title })
-    await submitNext(child)
-  }
+  for (const title of ['Make your bed', 'Feed the cat']) await submitTask(parent, child, title)
   const page = await signInAsParent(await openDevice(), parent)
   await tab(page, 'Review').click()
 
@@ -26,7 +32,7 @@ test('check 5: a double tap approves once, and never the next card', async ({
   await page.route('**/approve', (route) => answered.then(() => route.continue()))
   // Both taps are made inside the page, so that the second lands just as the next card arrives.
   await card(page, 'Make your bed')
-    .getByRole('button', { name: 'Approve' })
+    .getByRole('button', { name: 'Approve', exact: true })
     .evaluate(async (approve: any) => {
       const { ownerDocument } = approve
       approve.click()
@@ -105,4 +111,82 @@ test('a queue of ten photos downloads at most 1 MB', async ({ openDevice, server
   await expect(page.getByRole('group').locator('img')).toHaveCount(10)
   expect(downloads).toHaveLength(10)
   expect(Buffer.concat(await Promise.all(downloads)).length).toBeLessThanOrEqual(1_000_000)
+})
+
+test('ten submissions are approved in at most 3 taps and one call', async ({
+  openDevice,
+  server,
+}) => {
+  const { parent, child } = await makeFamily(server)
+  for (let number = 1; number <= 10; number++) await submitTask(parent, child, `Task ${number}`)
+  const page = await signInAsParent(await openDevice(), parent)
+  const approvalUrls: string[] = []
+  page.on('request', (request) => {
+    if (request.url().endsWith('/approve')) approvalUrls.push(request.url())
+  })
+  const getInputCounts = await countInputs(page)
+
+  await tab(page, 'Review').click()
+  await button(page, 'Select').click()
+  await button(page, 'Approve 10').click()
+
+  await expect(text(page, '10 approved, $20.00 added')).toBeVisible()
+  expect((await getInputCounts()).tapCount).toBe(3)
+  expect(approvalUrls).toHaveLength(1)
+  expect(await ledgerOf(child)).toHaveLength(10)
+})
+
+test('a selection leaves out what was unticked and what arrives later', async ({
+  openDevice,
+  server,
+}) => {
+  const { parent, child } = await makeFamily(server)
+  for (const title of ['Read', 'Sweep', 'Dust']) await submitTask(parent, child, title)
+  const page = await signInAsParent(await openDevice(), parent)
+  await tab(page, 'Review').click()
+  await button(page, 'Select').click()
+  await checkbox(page, /^Sweep/).click()
+  await submitTask(parent, child, 'Mop')
+  await expect(checkbox(page, /^Mop/)).not.toBeChecked()
+
+  await button(page, 'Approve 2').click()
+  await expect(page.getByRole('group')).toHaveText([/Sweep/, /Mop/])
+  await button(page, 'Undo').click()
+  await expect(tab(page, 'Review, 4 waiting')).toBeVisible()
+})
+
+test('the child sees the praise that a parent picks', async ({ openDevice, server }) => {
+  const { parent, child } = await makeFamily(server)
+  await submitTask(parent, child, 'Make your bed')
+  const page = await signInAsParent(await openDevice(), parent)
+  await tab(page, 'Review').click()
+  await button(page, 'Approve with praise').click()
+  await button(page, 'That was a big help').click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Approve', exact: true }).click()
+  await expect(text(page, '$2.00 added for Maya')).toBeVisible()
+
+  const tablet = await joinAsChild(await openDevice(), parent, child)
+  await expect(text(tablet, /That was a big help/).first()).toBeVisible()
+})
+
+test('a gallery photo that is picked twice is marked, and starts unselected', async ({
+  openDevice,
+  server,
+}) => {
+  const { parent, child } = await makeFamily(server)
+  const titles = ['Make your bed', 'Tidy your room']
+  for (const title of titles) await makeTask(parent, [child], { title, proofType: 'photo' })
+  const tablet = await joinAsChild(await openDevice(), parent, child)
+  for (const title of titles) {
+    await taskCard(tablet, title).click()
+    await pickFile(tablet, 'room.jpg', 'image/jpeg', await makePhoto())
+    await button(tablet, 'Send').click()
+  }
+  const page = await signInAsParent(await openDevice(), parent)
+  await tab(page, 'Review').click()
+
+  await expect(card(page, 'Tidy your room')).toContainText('Same photo as before')
+  await expect(card(page, 'Make your bed')).not.toContainText('Same photo as before')
+  await button(page, 'Select').click()
+  await expect(checkbox(page, /^Tidy your room/)).not.toBeChecked()
 })

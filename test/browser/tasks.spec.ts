@@ -2,31 +2,39 @@ import type { Page } from '@playwright/test'
 import { daysOf, makeTask, occurrencesOf, submitNext, TUESDAY, WEDNESDAY } from '../support/chores'
 import { makeFamily } from '../support/family'
 import { MONDAY } from '../support/test-server'
+import { checkbox, radio } from './support/controls'
 import { expect, test } from './support/fixtures'
+import { countInputs, typeInto } from './support/input-counter'
 import { button, field, signInAsParent, tab, text } from './support/steps'
 
-const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true })
-const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true })
+async function openNewTask(page: Page, parent: { email: string }, title: string) {
+  await signInAsParent(page, parent)
+  await tab(page, 'Tasks').click()
+  await button(page, 'Create a task').click()
+  await field(page, 'Title').fill(title)
+  return page
+}
 
 async function save(page: Page, label = 'Save task') {
   await button(page, label).click()
   await expect(field(page, 'Title')).toBeHidden()
 }
 
-test('a daily photo chore for three children takes six taps and one typed field', async ({
+test('a daily photo chore for three children takes at most 6 taps and one typed field', async ({
   server,
   openDevice,
 }) => {
   const { parent, children } = await makeFamily(server, { names: ['Maya', 'Theo', 'Ivy'] })
   const page = await signInAsParent(await openDevice(), parent)
+  const getInputCounts = await countInputs(page)
 
   await button(page, 'Quick actions').click()
   await text(page, 'New task').click()
-  await expect(field(page, 'Title')).toBeFocused()
-  await page.keyboard.insertText('Walk the dog')
+  await typeInto(field(page, 'Title'), 'Walk the dog')
   for (const name of ['Maya', 'Theo', 'Ivy']) await checkbox(page, name).click()
   await save(page)
 
+  expect(await getInputCounts()).toEqual({ tapCount: 6, typedFieldCount: 1 })
   for (const child of children) {
     expect(await occurrencesOf(child, TUESDAY)).toMatchObject([
       { title: 'Walk the dog', icon: 'paw', proofType: 'photo', rewardCents: 100 },
@@ -56,7 +64,7 @@ test('a parent creates, edits, archives and restores a task', async ({ server, o
   await radio(page, 'Video').click()
   await button(page, 'Icon: Sparkles').click()
   await radio(page, 'Music').click()
-  await button(page, 'Add notes').click()
+  await button(page, 'Notes and checklist').click()
   await field(page, 'Notes').fill('Scales first')
   await save(page)
   await expect(text(page, /^Tue, Fri · by 6:30\sPM$/)).toBeVisible()
@@ -109,4 +117,89 @@ test('a task saved at bedtime can start tomorrow, and a past one-off can be set 
   await button(page, 'Start tomorrow').click()
   await expect(text(page, 'Task saved')).toBeVisible()
   expect(await daysOf(child)).toEqual([MONDAY, WEDNESDAY])
+})
+
+test('the editor shows who is next in a rotation, as the server then plans it', async ({
+  server,
+  openDevice,
+}) => {
+  const { parent, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
+  const page = await openNewTask(await openDevice(), parent, 'Walk the dog')
+  await checkbox(page, 'Theo').click()
+  await expect(radio(page, 'Take turns')).toBeHidden()
+  await checkbox(page, 'Maya').click()
+  await radio(page, 'Take turns').click()
+  await radio(page, 'Weekdays').click()
+  for (const day of ['Wednesday', 'Friday']) await checkbox(page, day).click()
+
+  await expect(text(page, 'Next: Theo on Wednesday, Maya on Friday')).toBeVisible()
+  await save(page)
+  expect(await daysOf(children[1]!)).toEqual([WEDNESDAY])
+  expect(await daysOf(children[0]!)).toEqual(['2027-01-08'])
+})
+
+test('a rotation of one child gets a message, and can be saved as an extra job', async ({
+  server,
+  openDevice,
+}) => {
+  const { parent, child } = await makeFamily(server, { names: ['Maya', 'Theo'] })
+  const page = await openNewTask(await openDevice(), parent, 'Wash the car')
+  for (const name of ['Maya', 'Theo']) await checkbox(page, name).click()
+  await radio(page, 'Take turns').click()
+  await checkbox(page, 'Theo').click()
+  await button(page, 'Save task').click()
+  await expect(page.getByRole('alert')).toContainText(/two children/)
+
+  await radio(page, 'First to claim').click()
+  await expect(page.getByRole('alert')).toBeHidden()
+  await save(page)
+  expect(await occurrencesOf(child)).toMatchObject([{ assignment: 'claim' }])
+})
+
+test('More offers every N weeks, an end date and monthly', async ({ server, openDevice }) => {
+  const { parent } = await makeFamily(server)
+  const page = await openNewTask(await openDevice(), parent, 'Mow the lawn')
+  await radio(page, 'More').click()
+  await radio(page, 'Weekly').click()
+  await button(page, 'Less often').click()
+  await checkbox(page, 'Saturday').click()
+  await page.getByRole('switch', { name: "Any day before it's due" }).click()
+  await page.getByLabel('Ends', { exact: true }).fill('2027-01-01')
+  await button(page, 'Save task').click()
+  await expect(page.getByRole('alert')).toContainText(/before the first day/)
+  await page.getByLabel('Ends', { exact: true }).fill('2027-06-30')
+  await save(page)
+
+  await text(page, 'Sat every 2 weeks · until Jun 30').click()
+  await radio(page, 'Monthly').click()
+  await field(page, 'Day of the month').fill('31')
+  await expect(text(page, 'Next due: Sun, Jan 31')).toBeVisible()
+  await save(page)
+  expect((await parent.get('/tasks')).items).toMatchObject([
+    { recurrence: 'monthly', monthDay: 31, endDate: '2027-06-30', allowEarly: true },
+  ])
+})
+
+test('a task without proof is saved with auto-approval and a checklist', async ({
+  server,
+  openDevice,
+}) => {
+  const { parent, child } = await makeFamily(server)
+  const page = await openNewTask(await openDevice(), parent, 'Get ready for school')
+  await expect(page.getByRole('switch')).toHaveCount(0)
+  await radio(page, 'None').click()
+  await page.getByRole('switch', { name: 'Approve automatically' }).click()
+  await button(page, 'Notes and checklist').click()
+  await button(page, 'Add a step').click()
+  for (const [index, step] of ['Lunch box', 'Umbrella', 'Homework'].entries()) {
+    await expect(field(page, `Step ${index + 1}`)).toBeFocused()
+    await page.keyboard.insertText(step)
+    await page.keyboard.press('Enter')
+  }
+  await button(page, 'Remove step 2').click()
+  await save(page)
+
+  expect(await occurrencesOf(child)).toMatchObject([
+    { autoApprove: true, checklist: ['Lunch box', 'Homework'] },
+  ])
 })

@@ -1,4 +1,4 @@
-import { and, eq, exists, ne, or, sql } from 'drizzle-orm'
+import { and, eq, exists, ne, not, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { occurrences } from './schema/occurrences'
 import { proofHashes, proofs } from './schema/proofs'
@@ -6,8 +6,10 @@ import { prepared, type FamilyStore } from './store'
 
 const { placeholder } = sql
 const duplicates = alias(proofs, 'duplicates')
+const submissions = alias(occurrences, 'submissions')
 
-const repeatedProofQuery = prepared((db) => {
+/** A condition on `proofs`: the same file was reviewed, or belongs to another submission. */
+function hasDuplicate(db: FamilyStore['db']): SQL {
   const reviewedMatch = db
     .select({ childId: proofHashes.childId })
     .from(proofHashes)
@@ -17,11 +19,11 @@ const repeatedProofQuery = prepared((db) => {
         eq(proofHashes.contentHash, proofs.contentHash),
       ),
     )
-  // The join leaves out uploads that were retried or taken back: no occurrence refers to them.
+  // The join leaves out the uploads of a retry, to which no occurrence refers.
   const submittedMatch = db
     .select({ id: duplicates.id })
     .from(duplicates)
-    .innerJoin(occurrences, eq(occurrences.proofId, duplicates.id))
+    .innerJoin(submissions, eq(submissions.proofId, duplicates.id))
     .where(
       and(
         eq(duplicates.familyId, proofs.familyId),
@@ -29,20 +31,42 @@ const repeatedProofQuery = prepared((db) => {
         ne(duplicates.occurrenceId, proofs.occurrenceId),
       ),
     )
-  return db
+  return sql`(${exists(reviewedMatch)} or ${exists(submittedMatch)})`
+}
+
+const repeatedProofQuery = prepared((db) =>
+  db
     .select({ id: proofs.id })
     .from(proofs)
     .where(
       and(
         eq(proofs.familyId, placeholder('familyId')),
         eq(proofs.id, placeholder('proofId')),
-        or(exists(reviewedMatch), exists(submittedMatch)),
+        hasDuplicate(db),
       ),
-    )
-})
+    ),
+)
 
-/** True if the family has reviewed the file of `proofId` before, or has it in another submission. */
 export async function isPhotoSentBefore(store: FamilyStore, proofId: string): Promise<boolean> {
   const rows = await repeatedProofQuery(store).execute({ familyId: store.familyId, proofId })
   return rows.length > 0
+}
+
+/** After a take-back, clears `samePhoto` on the waiting submissions that have no duplicate left. */
+export async function clearStalePhotoMarks({ db, familyId }: FamilyStore): Promise<void> {
+  const uniqueProof = db
+    .select({ id: proofs.id })
+    .from(proofs)
+    .where(and(eq(proofs.id, occurrences.proofId), not(hasDuplicate(db))))
+  await db
+    .update(occurrences)
+    .set({ samePhoto: false })
+    .where(
+      and(
+        eq(occurrences.familyId, familyId),
+        eq(occurrences.status, 'submitted'),
+        eq(occurrences.samePhoto, true),
+        exists(uniqueProof),
+      ),
+    )
 }

@@ -1,1 +1,9 @@
-export { useCreateTask, useEditTask, useTask, useTasks, type Task } from './model/use-tasks'
+export { getBaseRewardCents } from './model/base-reward'
+export {
+  useCreateTask,
+  useCreateTasks,
+  useEditTask,
+  useTask,
+  useTasks,
+  type Task,
+} from './model/use-tasks'

@@ -6,26 +6,42 @@ type Occurrence = Schemas['Occurrence']
 
 /** `occurrence` is the one that the parent saw. The server refuses if it has changed since. */
 export type Decision = { occurrence: Occurrence } & (
-  | { action: 'approve' | 'mark-done' | 'excuse' }
+  | { action: 'mark-done' | 'excuse' }
+  | { action: 'approve'; praise?: string }
   | { action: 'reject'; reason: string }
 )
 
 const mutationKey = ['decision']
 
+function postDecision(decision: Decision): Promise<Occurrence> {
+  const { id, submittedAt } = decision.occurrence
+  const params = { path: { id } }
+  if (decision.action === 'approve') {
+    const body = { submittedAt, praise: decision.praise }
+    return dataOf(api.POST('/occurrences/{id}/approve', { params, body }))
+  }
+  if (decision.action === 'reject') {
+    const body = { submittedAt, reason: decision.reason }
+    return dataOf(api.POST('/occurrences/{id}/reject', { params, body }))
+  }
+  return dataOf(api.POST(`/occurrences/{id}/${decision.action}`, { params, body: { submittedAt } }))
+}
+
 export function useSendDecision(): UseMutationResult<Occurrence, Error, Decision> {
+  return useMutation({ mutationKey, mutationFn: postDecision })
+}
+
+export function useSendBulkApproval(): UseMutationResult<
+  Schemas['BulkApproval'],
+  Error,
+  { occurrences: Occurrence[]; praise?: string }
+> {
   return useMutation({
-    mutationKey,
-    mutationFn: (decision) => {
-      const { id, submittedAt } = decision.occurrence
-      const params = { path: { id } }
-      return dataOf(
-        decision.action === 'reject'
-          ? api.POST('/occurrences/{id}/reject', {
-              params,
-              body: { submittedAt, reason: decision.reason },
-            })
-          : api.POST(`/occurrences/{id}/${decision.action}`, { params, body: { submittedAt } }),
+    mutationFn: ({ occurrences, praise }) => {
+      const items = occurrences.flatMap(({ id, submittedAt }) =>
+        submittedAt ? { id, submittedAt } : [],
       )
+      return dataOf(api.POST('/reviews/approve', { body: { items, praise } }))
     },
   })
 }

@@ -46,6 +46,13 @@ export function useCreateTask(): UseMutationResult<Task, Error, TaskInput> {
   return useMutation({ mutationFn: (body) => dataOf(api.POST('/tasks', { body })) })
 }
 
+/** Creates all of the tasks, or none. */
+export function useCreateTasks(): UseMutationResult<unknown, Error, TaskInput[]> {
+  return useMutation({
+    mutationFn: (tasks) => dataOf(api.POST('/tasks/batch', { body: { tasks } })),
+  })
+}
+
 export function useEditTask(): UseMutationResult<Task, Error, TaskPatch & { id: string }> {
   return useMutation({
     mutationFn: ({ id, ...body }) =>

@@ -11,6 +11,7 @@ import { Banner } from '@/shared/ui/banner'
 import { Button } from '@/shared/ui/button'
 import { Text } from '@/shared/ui/text'
 import { useDecide } from '../model/use-decide'
+import { PraiseSheet } from './praise-sheet'
 import { RejectSheet } from './reject-sheet'
 import { ReviewButtons } from './review-buttons'
 
@@ -27,6 +28,7 @@ export function OccurrenceActions({
   const now = useNow()
   const [attempt, setAttempt] = useState<{ isBusy?: boolean; failure?: string }>({})
   const [rejecting, setRejecting] = useState<Occurrence | null>(null)
+  const [praising, setPraising] = useState<Occurrence | null>(null)
 
   const { status, decidedAt } = occurrence
   const disabled = !isOnline || attempt.isBusy === true
@@ -56,6 +58,7 @@ export function OccurrenceActions({
           disabled={disabled}
           onReject={() => setRejecting(occurrence)}
           onApprove={() => handle('approve')}
+          onPraise={() => setPraising(occurrence)}
         />
       )}
       {UNFINISHED.includes(status) && (
@@ -86,6 +89,15 @@ export function OccurrenceActions({
           label={t(`review.undoOf.${status}`)}
           disabled={disabled}
           onPress={() => handle('undo')}
+        />
+      )}
+      {praising && (
+        <PraiseSheet
+          caption={praising.title}
+          onApprove={(praise) =>
+            decide({ action: 'approve', occurrence: praising, praise }).then(onDone)
+          }
+          onClose={() => setPraising(null)}
         />
       )}
       {rejecting && (

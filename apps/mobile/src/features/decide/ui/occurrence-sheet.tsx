@@ -5,11 +5,11 @@ import { StatusChip, statusTone, type Occurrence } from '@/entities/occurrence'
 import { ProofPreview } from '@/entities/proof'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
-import { Chip } from '@/shared/ui/chip'
 import { IconTile } from '@/shared/ui/icon-tile'
 import { Sheet } from '@/shared/ui/sheet'
 import { Text } from '@/shared/ui/text'
 import { OccurrenceActions } from './occurrence-actions'
+import { SubmissionChips } from './submission-chips'
 
 interface Props {
   occurrence: Occurrence
@@ -20,7 +20,8 @@ interface Props {
 /** One task on one day, for a parent: its proof, its state and what can be done about it. */
 export function OccurrenceSheet({ occurrence, child, onClose }: Props): ReactNode {
   const format = useFormat()
-  const { title, status, proofType, submittedAt, decidedAt, rejectReason } = occurrence
+  const { title, status, proofType, submittedAt, decidedAt, decidedBy } = occurrence
+  const message = status === 'rejected' ? occurrence.rejectReason : occurrence.praise
   const name = child.displayName
   return (
     <Sheet
@@ -44,23 +45,23 @@ export function OccurrenceSheet({ occurrence, child, onClose }: Props): ReactNod
           <Text variant="heading" className="grow">
             {format.amount(occurrence.rewardCents)}
           </Text>
-          {occurrence.arrivedLate && (
-            <Chip icon="time" tone="warning" label={t('review.arrivedLate')} />
-          )}
           <StatusChip occurrence={occurrence} />
         </View>
+        <SubmissionChips occurrence={occurrence} />
         {submittedAt !== null && (
           <Text variant="caption">{t('review.sentAt', { when: format.instant(submittedAt) })}</Text>
         )}
         {decidedAt !== null && (
           <Text variant="caption">
-            {t('review.decidedAt', { when: format.instant(decidedAt) })}
+            {t(decidedBy ? 'review.decidedAt' : 'review.autoApprovedAt', {
+              when: format.instant(decidedAt),
+            })}
           </Text>
         )}
       </View>
-      {status === 'rejected' && rejectReason !== null && (
+      {message !== null && (
         <Text className="rounded-2xl bg-muted px-3.5 py-2.5">
-          {t('review.quotedReason', { reason: rejectReason })}
+          {t('review.quotedReason', { reason: message })}
         </Text>
       )}
       <OccurrenceActions occurrence={occurrence} onDone={onClose} />

@@ -8,15 +8,17 @@ import { useZoneOptions } from '../model/zone-options'
 
 interface Props {
   control: Control<FamilyInput, unknown, FamilyInput>
+  autoFocus?: boolean
   isCurrencyFixed?: boolean
 }
 
-export function FamilyFields({ control, isCurrencyFixed }: Props): ReactNode {
+export function FamilyFields({ control, autoFocus, isCurrencyFixed }: Props): ReactNode {
   const [currencies] = useState(currencyOptions)
   const zones = useZoneOptions(useWatch({ control, name: 'timeZone' }))
   return (
     <>
       <TextField
+        autoFocus={autoFocus}
         control={control}
         name="name"
         label={t('family.name')}

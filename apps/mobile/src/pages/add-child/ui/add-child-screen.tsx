@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 import { useAddChild } from '@/entities/child'
 import { useFamily } from '@/entities/family'
 import { JoinCodeCard } from '@/features/share-join-code'
@@ -22,11 +23,18 @@ export function AddChildScreen(): ReactNode {
       footer={
         <>
           <Button
-            icon="add"
-            label={t('children.add.firstTask')}
-            onPress={() => router.replace(`/tasks/new?childId=${added.id}`)}
+            icon="bulb"
+            label={t('ideas.firstTasks')}
+            onPress={() => router.replace(`/ideas?childId=${added.id}`)}
           />
-          <Button variant="plain" label={t('common.done')} onPress={goBack} />
+          <View className="flex-row flex-wrap justify-around">
+            <Button
+              variant="plain"
+              label={t('children.add.firstTask')}
+              onPress={() => router.replace(`/tasks/new?childId=${added.id}`)}
+            />
+            <Button variant="plain" label={t('common.done')} onPress={goBack} />
+          </View>
         </>
       }
     >

@@ -33,7 +33,7 @@ export function CreateFamilyScreen(): ReactNode {
   )
   return (
     <Screen title={t('family.create.title')} footer={footer}>
-      <FamilyFields control={form.control} />
+      <FamilyFields autoFocus control={form.control} />
       <AccountCard />
       {hasInvite && <AcceptInviteSheet onClose={() => setHasInvite(false)} />}
     </Screen>

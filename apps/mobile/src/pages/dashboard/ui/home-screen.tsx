@@ -8,6 +8,7 @@ import { Button } from '@/shared/ui/button'
 import { Columns } from '@/shared/ui/columns'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { Screen } from '@/shared/ui/screen'
+import { PayoutRequests } from '@/widgets/payout-requests'
 import { ChildCard } from './child-card'
 import { WaitingCard } from './waiting-card'
 
@@ -16,7 +17,22 @@ export function HomeScreen(): ReactNode {
   const format = useFormat()
   const handleAddChild = (): void => router.push('/children/new')
   return (
-    <Screen wide eyebrow={format.day(format.today, 'full')} title={family.name}>
+    <Screen
+      wide
+      eyebrow={format.day(format.today, 'full')}
+      title={family.name}
+      action={
+        family.children.length > 0 && (
+          <Button
+            variant="plain"
+            icon="grid"
+            label={t('dashboard.week')}
+            className="gap-1.5 px-0.5"
+            onPress={() => router.push('/week')}
+          />
+        )
+      }
+    >
       {family.children.length === 0 ? (
         <EmptyState
           icon="people"
@@ -31,6 +47,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         <>
           <WaitingCard />
+          <PayoutRequests />
           <Columns>
             {family.children.map((child) => (
               <ChildCard key={child.id} child={child} />

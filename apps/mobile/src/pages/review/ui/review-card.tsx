@@ -3,30 +3,29 @@ import { View } from 'react-native'
 import { useFamily } from '@/entities/family'
 import type { Occurrence } from '@/entities/occurrence'
 import { ProofPreview } from '@/entities/proof'
-import { ReviewButtons } from '@/features/decide'
+import { ReviewButtons, SubmissionChips } from '@/features/decide'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
 import { useOnline } from '@/shared/lib/use-online'
 import { Avatar } from '@/shared/ui/avatar'
 import { Card } from '@/shared/ui/card'
-import { Chip } from '@/shared/ui/chip'
 import { Text } from '@/shared/ui/text'
 
 interface Props {
   occurrence: Occurrence
   onApprove: () => void
+  onPraise: () => void
   onReject: () => void
 }
 
 export function ReviewCard({ occurrence, ...handlers }: Props): ReactNode {
   const format = useFormat()
   const isOnline = useOnline()
-  const { title, proofId, proofType, submittedAt, dueDate, arrivedLate } = occurrence
+  const { title, proofId, proofType, submittedAt } = occurrence
   const child = useFamily().children.find(({ id }) => id === occurrence.childId)
   if (!child || !submittedAt) return null
 
   const name = child.displayName
-  const isForAnotherDay = dueDate !== format.dayOf(submittedAt)
   return (
     <Card role="group" aria-label={title} className="gap-0 p-0">
       {proofType !== 'none' && (
@@ -55,16 +54,7 @@ export function ReviewCard({ occurrence, ...handlers }: Props): ReactNode {
             {format.amount(occurrence.rewardCents)}
           </Text>
         </View>
-        {(arrivedLate || isForAnotherDay) && (
-          <View className="flex-row flex-wrap gap-2">
-            {arrivedLate && <Chip icon="time" tone="warning" label={t('review.arrivedLate')} />}
-            <Chip
-              icon="calendar"
-              tone="soft"
-              label={t('review.dueOn', { day: format.relativeDay(dueDate) })}
-            />
-          </View>
-        )}
+        <SubmissionChips occurrence={occurrence} />
         <ReviewButtons disabled={!isOnline} {...handlers} />
       </View>
     </Card>

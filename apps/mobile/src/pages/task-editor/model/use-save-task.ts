@@ -1,21 +1,20 @@
-import { shiftDay, timeAt } from '@tidyjar/dates'
-import { useFamily } from '@/entities/family'
+import { shiftDay } from '@tidyjar/dates'
 import { useCreateTask, useEditTask, type Task } from '@/entities/task'
-import { serverNow } from '@/shared/api/server-clock'
+import { listDueChildIds, useChooseStart } from '@/features/assign-task'
 import { useFormat } from '@/shared/lib/format'
-import { chooseStart, newlyDue } from './bedtime'
 import { changesTo, type TaskDraft } from './schema'
 
 /** Creates a task, or changes and restores this one. Gives false if the parent backed out. */
 export function useSaveTask(task: Task | undefined): (draft: TaskDraft) => Promise<boolean> {
-  const { children } = useFamily()
-  const { today, timeZone } = useFormat()
+  const { today } = useFormat()
+  const chooseStart = useChooseStart()
   const create = useCreateTask()
   const edit = useEditTask()
 
   return async (typed) => {
-    const added = newlyDue(children, typed, task, today)
-    const start = await chooseStart(added, typed, timeAt(serverNow(), timeZone))
+    const dueBefore = task ? listDueChildIds(task, today) : []
+    const added = listDueChildIds(typed, today).filter((id) => !dueBefore.includes(id))
+    const start = await chooseStart(added, typed.dueTime)
     if (!start) return false
 
     // Moving a running task's start would also take it from those who already have it today.

@@ -1,34 +1,35 @@
+import { dayField } from '@tidyjar/api/inputs/fields'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useFamily } from '@/entities/family'
+import { NoChildren, useDefaultChildIds } from '@/features/assign-task'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
-import { EmptyState } from '@/shared/ui/empty-state'
+import { Button } from '@/shared/ui/button'
 import { Screen } from '@/shared/ui/screen'
 import { newValues } from '../model/schema'
 import { TaskForm } from './task-form'
 
 export function NewTaskScreen(): ReactNode {
-  const { childId } = useLocalSearchParams<{ childId?: string }>()
-  const ids = useFamily().children.map(({ id }) => id)
-  const format = useFormat()
+  const { childId, day } = useLocalSearchParams<{ childId?: string; day?: string }>()
+  const hasChildren = useFamily().children.length > 0
+  const defaults = newValues(useDefaultChildIds(), useFormat())
+  const startDate = dayField.safeParse(day).data
+  const values = startDate ? { ...defaults, recurrence: 'once' as const, startDate } : defaults
   const title = t('common.tabs.newTask')
-  if (ids.length > 0) {
-    const chosen = ids.length === 1 ? ids : ids.filter((id) => id === childId)
-    return <TaskForm title={title} values={newValues(chosen, format)} />
+  if (!hasChildren) {
+    return (
+      <Screen exit="close" title={title}>
+        <NoChildren />
+      </Screen>
+    )
   }
-  return (
-    <Screen exit="close" title={title}>
-      <EmptyState
-        icon="people"
-        title={t('tasks.noChildren.title')}
-        message={t('tasks.noChildren.message')}
-        action={{
-          label: t('children.add.title'),
-          icon: 'person-add',
-          onPress: () => router.replace('/children/new'),
-        }}
-      />
-    </Screen>
+  const action = (
+    <Button
+      variant="plain"
+      label={t('ideas.title')}
+      onPress={() => router.replace({ pathname: '/ideas', params: { childId } })}
+    />
   )
+  return <TaskForm title={title} values={values} action={action} />
 }

@@ -1,45 +1,35 @@
-import { dayField } from '@tidyjar/api/inputs/fields'
-import { isDueOn } from '@tidyjar/api/inputs/task'
-import { dayRange, shiftDay } from '@tidyjar/dates'
+import { isDueOn, listDueDays } from '@tidyjar/dates'
 import type { ReactNode } from 'react'
-import { useFormState, useWatch } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import type { Task } from '@/entities/task'
+import { NextTurns } from '@/features/assign-task'
 import { t } from '@/shared/i18n'
 import { amountField } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
 import { Banner } from '@/shared/ui/banner'
 import { Text } from '@/shared/ui/text'
-import type { FieldProps } from '../model/schema'
+import { scheduleSchema, type FieldProps } from '../model/schema'
 
-/** Above the button: what saving will do, or that a field out of view stands in its way. */
+/** Above the button: what saving will do. */
 export function Outlook({ control, task }: FieldProps & { task?: Task }): ReactNode {
   const format = useFormat()
   const { today } = format
-  const { errors } = useFormState({ control })
-  const [reward, proofType, recurrence, weekdays, startDate] = useWatch({
-    control,
-    name: ['rewardCents', 'proofType', 'recurrence', 'weekdays', 'startDate'],
-  })
-  if (Object.keys(errors).some((name) => name !== 'root')) {
-    return (
-      <Text variant="caption" tone="danger" className="text-center">
-        {t('tasks.checkFields')}
-      </Text>
-    )
-  }
-  if (!dayField.safeParse(startDate).success) return null
+  const values = useWatch({ control })
+  const { rewardCents, proofType, assignment, childIds = [] } = values
+  const schedule = scheduleSchema.safeParse(values).data
+  if (!schedule) return null
 
-  const from = startDate > today ? startDate : today
-  const next = dayRange(from, shiftDay(from, 6)).find((day) =>
-    isDueOn({ recurrence, weekdays, startDate }, day),
-  )
-  if (!next) return null
+  const [next] = listDueDays(schedule, today, 1)
+  if (!next)
+    return schedule.endDate ? <Banner tone="warning" message={t('tasks.noDueDay')} /> : null
   if (task && next === today && isDueOn(task, today) && format.dayOf(task.createdAt) < today) {
-    const cents = amountField(format.currency, { allowZero: true }).safeParse(reward).data
+    const cents = amountField(format.currency, { allowZero: true }).safeParse(rewardCents).data
     const isLower = cents !== undefined && cents < task.rewardCents
     const delayed = proofType === task.proofType ? isLower && 'reward' : isLower ? 'both' : 'proof'
     if (delayed) return <Banner icon="moon" message={t(`tasks.startsTomorrow.${delayed}`)} />
   }
+  if (assignment === 'rotate')
+    return <NextTurns rotation={{ ...schedule, childIds }} className="text-center" />
   return (
     <Text variant="caption" className="text-center">
       {t('tasks.next', { day: format.relativeDay(next) })}

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Task } from '@/entities/task'
+import { ChildrenField, FieldErrorNotice } from '@/features/assign-task'
 import { t } from '@/shared/i18n'
 import { useZodForm } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
@@ -12,11 +13,10 @@ import { showToast } from '@/shared/ui/toast'
 import { taskSchema, type TaskValues } from '../model/schema'
 import { useSaveTask } from '../model/use-save-task'
 import { ArchiveButton } from './archive-button'
-import { ChildrenField } from './fields/children-field'
+import { AssignmentField } from './fields/assignment-field'
 import { NotesField } from './fields/notes-field'
 import { ProofField } from './fields/proof-field'
 import { RepeatField } from './fields/repeat-field'
-import { StartField } from './fields/start-field'
 import { TitleField } from './fields/title-field'
 import { Outlook } from './outlook'
 
@@ -25,9 +25,11 @@ interface Props {
   values: TaskValues
   /** The task to change. Without one, saving makes a new task. */
   task?: Task
+  /** The header's action for a new task. */
+  action?: ReactNode
 }
 
-export function TaskForm({ title, values, task }: Props): ReactNode {
+export function TaskForm({ title, values, task, action }: Props): ReactNode {
   const { currency } = useFormat()
   const save = useSaveTask(task)
   const [isFinished, setIsFinished] = useState(false)
@@ -53,12 +55,18 @@ export function TaskForm({ title, values, task }: Props): ReactNode {
       exit="close"
       title={title}
       action={
-        task &&
-        !task.archived && <ArchiveButton task={task} onArchived={() => setIsFinished(true)} />
+        task && !task.archived ? (
+          <ArchiveButton task={task} onArchived={() => setIsFinished(true)} />
+        ) : (
+          action
+        )
       }
       footer={
         <>
-          <Outlook control={control} task={task} />
+          <FieldErrorNotice
+            control={control}
+            fallback={<Outlook control={control} task={task} />}
+          />
           <SubmitButton
             control={control}
             disabled={isFinished}
@@ -69,8 +77,9 @@ export function TaskForm({ title, values, task }: Props): ReactNode {
       }
     >
       <TitleField control={control} autoFocus={values.title === ''} />
-      <ChildrenField control={control} />
-      <RepeatField control={control} />
+      <ChildrenField control={control} name="childIds" />
+      <AssignmentField control={control} />
+      <RepeatField control={control} task={task} />
       <View className="flex-row flex-wrap gap-3">
         <TextField
           control={control}
@@ -90,7 +99,6 @@ export function TaskForm({ title, values, task }: Props): ReactNode {
         />
       </View>
       <ProofField control={control} />
-      <StartField control={control} task={task} />
       <NotesField control={control} />
     </Screen>
   )

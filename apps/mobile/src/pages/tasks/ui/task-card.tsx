@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { twMerge } from 'tailwind-merge'
 import { useFamily } from '@/entities/family'
 import type { Task } from '@/entities/task'
+import { NextTurns } from '@/features/assign-task'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
 import { Avatar } from '@/shared/ui/avatar'
@@ -20,7 +21,7 @@ const AVATARS_SHOWN = 4
 export function TaskCard({ task }: { task: Task }): ReactNode {
   const format = useFormat()
   const children = useFamily().children.filter(({ id }) => task.childIds.includes(id))
-  const { archived, proofType } = task
+  const { archived, proofType, assignment } = task
   return (
     <Pressable
       className={twMerge(CARD, 'grow justify-between')}
@@ -46,7 +47,20 @@ export function TaskCard({ task }: { task: Task }): ReactNode {
             label={t(`tasks.proofs.${proofType}`)}
           />
         )}
+        {!archived && task.autoApprove && (
+          <Chip icon="flash" tone="success" label={t('tasks.autoApproveChip')} />
+        )}
       </View>
+      {assignment !== 'each' && (
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Chip
+            tone="soft"
+            icon={assignment === 'rotate' ? 'sync' : 'hand-left'}
+            label={t(`tasks.assignments.${assignment}`)}
+          />
+          {assignment === 'rotate' && <NextTurns rotation={task} />}
+        </View>
+      )}
     </Pressable>
   )
 }

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { useTasks } from '@/entities/task'
 import { t } from '@/shared/i18n'
+import { Button } from '@/shared/ui/button'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { QueryState } from '@/shared/ui/query-state'
 import { useBottomSpace } from '@/shared/ui/screen'
@@ -35,16 +37,27 @@ export function TaskList({ which, childId, onAdd }: Props): ReactNode {
             </View>
           )}
           ListEmptyComponent={
-            <EmptyState
-              icon={which === 'past' ? 'archive' : 'list'}
-              title={t(`tasks.lists.${which}.emptyTitle`)}
-              message={t(`tasks.lists.${which}.emptyMessage`)}
-              action={
-                which === 'past'
-                  ? undefined
-                  : { label: t('tasks.create'), icon: 'add', onPress: onAdd }
-              }
-            />
+            <>
+              <EmptyState
+                icon={which === 'past' ? 'archive' : 'list'}
+                title={t(`tasks.lists.${which}.emptyTitle`)}
+                message={t(`tasks.lists.${which}.emptyMessage`)}
+                action={
+                  which === 'past'
+                    ? undefined
+                    : { label: t('tasks.create'), icon: 'add', onPress: onAdd }
+                }
+              />
+              {which === 'current' && (
+                <Button
+                  variant="plain"
+                  icon="bulb"
+                  label={t('ideas.browse')}
+                  className="-mt-6 self-center"
+                  onPress={() => router.push({ pathname: '/ideas', params: { childId } })}
+                />
+              )}
+            </>
           }
           onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
         />

@@ -5,6 +5,7 @@ import { t } from '@/shared/i18n'
 import { Field } from '@/shared/ui/form'
 import { Segmented } from '@/shared/ui/segmented'
 import type { FieldProps } from '../../model/schema'
+import { ToggleField } from './toggle-field'
 
 export function ProofField({ control }: FieldProps): ReactNode {
   const { field } = useController({ control, name: 'proofType' })
@@ -16,6 +17,7 @@ export function ProofField({ control }: FieldProps): ReactNode {
         value={field.value}
         onChange={field.onChange}
       />
+      {field.value === 'none' && <ToggleField control={control} name="autoApprove" />}
     </Field>
   )
 }

@@ -1,17 +1,29 @@
 import type { ReactNode } from 'react'
-import { useController } from 'react-hook-form'
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form'
 import { View } from 'react-native'
 import { ChildPill } from '@/entities/child'
 import { useFamily } from '@/entities/family'
 import { t } from '@/shared/i18n'
+import { toggleItem } from '@/shared/lib/toggle-item'
 import { Button } from '@/shared/ui/button'
 import { Field } from '@/shared/ui/form'
-import type { FieldProps } from '../../model/schema'
-import { toggled } from '../../model/toggled'
 
-export function ChildrenField({ control }: FieldProps): ReactNode {
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>
+  name: FieldPathByValue<Values, string[]>
+}
+
+export function ChildrenField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: Props<Values, Output>): ReactNode {
   const { children } = useFamily()
-  const { field, fieldState } = useController({ control, name: 'childIds' })
+  const { field, fieldState } = useController({ control, name })
   const stopped = children.find(({ id, active }) => !active && field.value.includes(id))
   return (
     <Field
@@ -26,7 +38,7 @@ export function ChildrenField({ control }: FieldProps): ReactNode {
             child={child}
             role="checkbox"
             checked={field.value.includes(child.id)}
-            onPress={() => field.onChange(toggled(field.value, child.id))}
+            onPress={() => field.onChange(toggleItem(field.value, child.id))}
           />
         ))}
         {children.length > 2 && (

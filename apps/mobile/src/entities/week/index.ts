@@ -1,0 +1,1 @@
+export { useWeek, type Week, type WeekCell } from './model/use-week'

@@ -1,0 +1,7 @@
+export { listDueChildIds } from './model/list-due-child-ids'
+export { useChooseStart } from './model/use-choose-start'
+export { useDefaultChildIds } from './model/use-default-child-ids'
+export { ChildrenField } from './ui/children-field'
+export { FieldErrorNotice } from './ui/field-error-notice'
+export { NextTurns } from './ui/next-turns'
+export { NoChildren } from './ui/no-children'
