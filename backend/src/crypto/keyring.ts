@@ -1,12 +1,11 @@
-import { createHmac, hkdfSync, subtle, type webcrypto } from 'node:crypto'
+import { createHmac, hkdfSync } from 'node:crypto'
 import { KEY_BYTES, type VersionedKey } from './cipher'
+import type { MasterKeys } from './master-keys'
 
-export interface Keyring {
-  /** Wraps the server key and each family's key, and nothing else. */
-  master: VersionedKey
+export interface Keyring extends MasterKeys {
   /** Seals what belongs to no one family: accounts, queued mail and saved replies. */
   accounts: VersionedKey
-  signing: webcrypto.CryptoKey
+  signing: string
   /** A keyed hash. The purpose keeps a hash from one table from matching in another. */
   hash: (purpose: string, value: string) => Buffer
 }
@@ -19,13 +18,7 @@ export async function createKeyring(master: VersionedKey, server: VersionedKey):
   return {
     master,
     accounts: { version: server.version, secret: derive('accounts') },
-    signing: await subtle.importKey(
-      'raw',
-      derive('signing'),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify'],
-    ),
+    signing: derive('signing').toString('hex'),
     hash: (purpose, value) => createHmac('sha256', hashing).update(`${purpose}:${value}`).digest(),
   }
 }

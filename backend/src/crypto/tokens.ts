@@ -1,29 +1,32 @@
-import { after, MINUTE_MS } from '@tidyjar/dates'
-import { errors, jwtVerify, SignJWT } from 'jose'
+import { MINUTE_MS } from '@tidyjar/dates'
+import { createSigner, createVerifier, TokenError } from 'fast-jwt'
 import type { Keyring } from './keyring'
 import { randomToken } from './secrets'
 
 const ACCESS_TOKEN_MS = 15 * MINUTE_MS
 
-export function signAccessToken(keys: Keyring, sessionId: string, now: Date): Promise<string> {
-  return new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(sessionId)
-    .setExpirationTime(after(now, ACCESS_TOKEN_MS))
-    .sign(keys.signing)
+// fast-jwt is synchronous. WebCrypto's trip through the thread pool costs several times the HMAC.
+export function signAccessToken(keys: Keyring, sessionId: string, now: Date): string {
+  const sign = createSigner({
+    key: keys.signing,
+    algorithm: 'HS256',
+    clockTimestamp: now.getTime(),
+    expiresIn: ACCESS_TOKEN_MS,
+  })
+  return sign({ sub: sessionId })
 }
 
 /** The id of the token's sign-in, unless the token is forged or expired. */
-export async function readAccessToken(
-  keys: Keyring,
-  token: string,
-  now: Date,
-): Promise<string | undefined> {
+export function readAccessToken(keys: Keyring, token: string, now: Date): string | undefined {
+  const verify = createVerifier({
+    key: keys.signing,
+    algorithms: ['HS256'],
+    clockTimestamp: now.getTime(),
+  })
   try {
-    const options = { algorithms: ['HS256'], currentDate: now }
-    return (await jwtVerify(token, keys.signing, options)).payload.sub
+    return (verify(token) as { sub: string }).sub
   } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined
+    if (error instanceof TokenError) return undefined
     throw error
   }
 }

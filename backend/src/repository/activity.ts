@@ -3,7 +3,7 @@ import { and, desc, eq, lt } from 'drizzle-orm'
 import { pageOf, readCursor, type Page } from './paging'
 import { activity } from './schema/activity'
 import { children } from './schema/children'
-import { openText, sealText, type FamilyStore } from './store'
+import { createPlaceholders, openText, prepared, sealText, type FamilyStore } from './store'
 
 const PAGE_SIZE = 50
 
@@ -17,17 +17,37 @@ export interface Deed {
   amountCents?: number
 }
 
+const activityInsert = prepared((db) =>
+  db
+    .insert(activity)
+    .values(
+      createPlaceholders([
+        'familyId',
+        'childId',
+        'taskId',
+        'actorId',
+        'kind',
+        'subject',
+        'amountCents',
+        'createdAt',
+      ]),
+    ),
+)
+
 export async function insertActivity(
   store: FamilyStore,
-  deed: Deed,
+  { kind, childId, taskId, subject, amountCents }: Deed,
   actorId: string | null,
   createdAt: Date,
 ): Promise<void> {
-  await store.db.insert(activity).values({
-    ...deed,
+  await activityInsert(store).execute({
     familyId: store.familyId,
-    subject: sealText(store, deed.subject),
+    childId,
+    taskId,
     actorId,
+    kind,
+    subject: sealText(store, subject),
+    amountCents,
     createdAt,
   })
 }

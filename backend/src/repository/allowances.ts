@@ -1,6 +1,6 @@
 import { and, eq, lte, sql } from 'drizzle-orm'
 import { allowances } from './schema/allowances'
-import { only, prepared, type FamilyStore, type Store } from './store'
+import { createPlaceholders, only, prepared, type FamilyStore, type Store } from './store'
 
 export type Allowance = typeof allowances.$inferSelect
 
@@ -24,17 +24,27 @@ export function listAllowances(
   return ofFamily(store).execute({ familyId: store.familyId, childId })
 }
 
+const allowanceUpsert = prepared((db) => {
+  const terms = createPlaceholders([
+    'amountCents',
+    'frequency',
+    'dayOfPeriod',
+    'lastPaidDay',
+    'nextDay',
+    'nextRunAt',
+  ])
+  return db
+    .insert(allowances)
+    .values({ ...createPlaceholders(['familyId', 'childId']), ...terms })
+    .onConflictDoUpdate({ target: [allowances.familyId, allowances.childId], set: terms })
+    .returning()
+})
+
 export async function saveAllowance(
   store: FamilyStore,
   allowance: Omit<Allowance, 'id' | 'familyId'>,
 ): Promise<Allowance> {
-  return only(
-    await store.db
-      .insert(allowances)
-      .values({ ...allowance, familyId: store.familyId })
-      .onConflictDoUpdate({ target: [allowances.familyId, allowances.childId], set: allowance })
-      .returning(),
-  )
+  return only(await allowanceUpsert(store).execute({ ...allowance, familyId: store.familyId }))
 }
 
 export async function listFamiliesOwingAllowance(store: Store, now: Date): Promise<string[]> {

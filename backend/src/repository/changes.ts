@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { sql } from 'drizzle-orm'
 import { Client } from 'pg'
 import type { Logger } from 'pino'
-import type { Store } from './store'
+import { prepared, type Store } from './store'
 
 const CHANNEL = 'family_changes'
 const RECONNECT_MS = 1000
@@ -26,17 +26,23 @@ export interface ChangeFeed {
   close: () => Promise<void>
 }
 
-async function publish(store: Store, message: Message): Promise<void> {
-  await store.db.execute(sql`select pg_notify(${CHANNEL}, ${JSON.stringify(message)})`)
+const notification = prepared((db) =>
+  db
+    .select({ sent: sql`pg_notify(${CHANNEL}, payload)` })
+    .from(sql`json_array_elements_text(${sql.placeholder('messages')}) as payload`),
+)
+
+async function publish(store: Store, messages: Message[]): Promise<void> {
+  await notification(store).execute({ messages: JSON.stringify(messages) })
 }
 
-export function publishChange(store: Store, change: FamilyChange): Promise<void> {
-  return publish(store, change)
+export function publishChanges(store: Store, changes: FamilyChange[]): Promise<void> {
+  return publish(store, changes)
 }
 
 /** Has a member's open streams check their sign-ins. Inside a transaction, it waits for the commit. */
 export function publishSignOut(store: Store, memberId: string): Promise<void> {
-  return publish(store, { memberId })
+  return publish(store, [{ memberId }])
 }
 
 /** Hears what every server publishes, on one connection outside the pool. */

@@ -2,12 +2,13 @@ import type { Day } from '@tidyjar/dates'
 import type { JarBalances } from '@tidyjar/money'
 import { and, asc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm'
 import { getJars } from '../domain/jars'
+import { selectAsJson, selectJoinedAsJson } from './json-row'
 import { decryptPayoutRequest, type PayoutRequest } from './payout-requests'
 import { children } from './schema/children'
 import { occurrences } from './schema/occurrences'
 import { payoutRequests } from './schema/payout-requests'
 import { sessions } from './schema/sessions'
-import { only, openText, prepared, sealText, type FamilyStore } from './store'
+import { only, openText, prepared, prepareUpdate, sealText, type FamilyStore } from './store'
 
 /** The whole row, for services. It holds the PIN's hash, so no reply may carry it. */
 export type ChildRecord = Omit<typeof children.$inferSelect, 'displayName'> & {
@@ -56,24 +57,26 @@ const overview = prepared((db) => {
     .where(eq(sessions.childId, children.id))
   return db
     .select({
-      id: children.id,
-      familyId: children.familyId,
-      displayName: children.displayName,
-      avatarColor: children.avatarColor,
-      account: accountColumns,
-      request: payoutRequests,
-      currentStreak: children.currentStreak,
-      bestStreak: children.bestStreak,
-      streakOpenDay: children.streakOpenDay,
-      active: children.active,
-      hasPin: sql<boolean>`${children.pinHash} is not null`,
-      deviceIds: sql<string[]>`array${devices}`,
-      pendingReviews: count(
-        eq(occurrences.familyId, children.familyId),
-        sql`${occurrences.status} = 'submitted'`,
-      ),
-      dueToday: count(dueToday, ne(occurrences.status, 'excused')),
-      doneToday: count(dueToday, inArray(occurrences.status, ['submitted', 'approved'])),
+      account: selectAsJson(accountColumns),
+      request: selectJoinedAsJson(payoutRequests, payoutRequests.id),
+      row: selectAsJson({
+        id: children.id,
+        familyId: children.familyId,
+        displayName: children.displayName,
+        avatarColor: children.avatarColor,
+        currentStreak: children.currentStreak,
+        bestStreak: children.bestStreak,
+        streakOpenDay: children.streakOpenDay,
+        active: children.active,
+        hasPin: sql<boolean>`${children.pinHash} is not null`,
+        deviceIds: sql<string[]>`array${devices}`,
+        pendingReviews: count(
+          eq(occurrences.familyId, children.familyId),
+          sql`${occurrences.status} = 'submitted'`,
+        ),
+        dueToday: count(dueToday, ne(occurrences.status, 'excused')),
+        doneToday: count(dueToday, inArray(occurrences.status, ['submitted', 'approved'])),
+      }),
     })
     .from(children)
     .leftJoin(
@@ -96,7 +99,7 @@ export async function listChildren(
   childId: string | null = null,
 ): Promise<Child[]> {
   const rows = await overview(store).execute({ familyId: store.familyId, today, childId })
-  return rows.map(({ account, request, ...row }) => ({
+  return rows.map(({ account, request, row }) => ({
     ...row,
     displayName: openText(store, row.displayName),
     balanceCents: account.balanceCents,
@@ -139,14 +142,13 @@ export async function insertChild(
   return only(await store.db.insert(children).values(values).returning({ id: children.id })).id
 }
 
+const childUpdate = prepareUpdate(children, isNamedChild)
+
 /** `patch` excludes the balance and the jar amounts: only `postEntry` changes them. */
-export async function updateChild(
+export function updateChild(
   store: FamilyStore,
   id: string,
   patch: Partial<Omit<ChildRecord, 'balanceCents' | 'saveCents' | 'giveCents' | 'position'>>,
 ): Promise<void> {
-  await store.db
-    .update(children)
-    .set({ ...patch, displayName: sealText(store, patch.displayName) })
-    .where(and(eq(children.familyId, store.familyId), eq(children.id, id)))
+  return childUpdate(store, { id }, { ...patch, displayName: sealText(store, patch.displayName) })
 }

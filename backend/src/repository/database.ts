@@ -1,11 +1,12 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
-import { Pool, type PoolClient } from 'pg'
+import type { Pool, PoolClient } from 'pg'
 import type { Logger } from 'pino'
 import type { Keyring } from '../crypto/keyring'
 import type { MasterKeys } from '../crypto/master-keys'
 import { MIGRATIONS_DIRECTORY } from '../paths'
 import { getApplicationName, loadKeyring } from './master-key'
+import { PipelinedPool } from './pipelined-pool'
 
 export interface Database {
   pool: Pool
@@ -22,7 +23,7 @@ export async function openDatabase(
   masterKeys: MasterKeys,
   logger: Logger,
 ): Promise<Database> {
-  const pool = new Pool({
+  const pool = new PipelinedPool({
     connectionString: url,
     application_name: getApplicationName(masterKeys.master),
     connectionTimeoutMillis: 10_000,

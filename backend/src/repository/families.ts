@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm'
-import { newKey, seal, unseal, unwrapKey, wrapKey, type VersionedKey } from '../crypto/cipher'
+import { newKey, seal, unseal, type VersionedKey } from '../crypto/cipher'
+import { unwrapWithMasterKey } from '../crypto/master-keys'
+import { wrapWithActiveMasterKey } from './master-key'
 import { families } from './schema/families'
-import { only, prepared, sealText, type FamilyStore, type Store } from './store'
+import { only, prepared, prepareUpdate, sealText, type FamilyStore, type Store } from './store'
 
 type FamilyRow = typeof families.$inferSelect
 
@@ -15,7 +17,7 @@ export interface OpenFamily {
 }
 
 export function openFamily(store: Store, { wrappedKey, ...row }: FamilyRow): OpenFamily {
-  const familyKey = unwrapKey(store.keys.master, wrappedKey)
+  const familyKey = unwrapWithMasterKey(store.keys, wrappedKey)
   return {
     familyId: row.id,
     familyKey,
@@ -34,7 +36,7 @@ export async function insertFamily(
   const values = {
     ...family,
     name: seal(key, family.name),
-    wrappedKey: wrapKey(store.keys.master, key),
+    wrappedKey: await wrapWithActiveMasterKey(store, key),
   }
   return openFamily(store, only(await store.db.insert(families).values(values).returning()))
 }
@@ -52,9 +54,8 @@ export async function lockFamily(store: Store, familyId: string): Promise<OpenFa
   return row && openFamily(store, row)
 }
 
-export async function updateFamily(store: FamilyStore, patch: Partial<Family>): Promise<void> {
-  await store.db
-    .update(families)
-    .set({ ...patch, name: sealText(store, patch.name) })
-    .where(eq(families.id, store.familyId))
+const familyUpdate = prepareUpdate(families, eq(families.id, sql.placeholder('familyId')))
+
+export function updateFamily(store: FamilyStore, patch: Partial<Family>): Promise<void> {
+  return familyUpdate(store, {}, { ...patch, name: sealText(store, patch.name) })
 }

@@ -3,6 +3,7 @@ import type { JarSplit } from '@tidyjar/money'
 import { and, desc, eq, exists, getTableColumns, gte, sql } from 'drizzle-orm'
 import type { Account } from '../domain/jars'
 import { accountColumns } from './children'
+import { selectAsJson } from './json-row'
 import { pageOf, readCursor, type Page } from './paging'
 import { children } from './schema/children'
 import { ledgerEntries } from './schema/ledger'
@@ -20,14 +21,7 @@ export type NewEntry = Pick<LedgerEntry, 'childId' | 'type' | 'amountCents' | 'n
 export type ListedEntry = LedgerEntry & { icon: TaskIcon | null }
 
 const { placeholder } = sql
-const { familyId: _, ...columns } = getTableColumns(ledgerEntries)
-
-function openEntry(
-  store: FamilyStore,
-  { position: _position, ...row }: Omit<EntryRow, 'familyId'>,
-): LedgerEntry {
-  return { ...row, note: openText(store, row.note) ?? '' }
-}
+const { familyId: _, position, ...columns } = getTableColumns(ledgerEntries)
 
 const isEntryChild = and(
   eq(children.familyId, placeholder('familyId')),
@@ -154,7 +148,10 @@ const newestFirst = prepared((db) => {
     .innerJoin(tasks, eq(tasks.id, occurrences.taskId))
     .where(eq(occurrences.id, ledgerEntries.refId))
   return db
-    .select({ ...columns, icon: sql<TaskIcon | null>`${taskIcon}` })
+    .select({
+      position,
+      entry: selectAsJson({ ...columns, icon: sql<TaskIcon | null>`${taskIcon}` }),
+    })
     .from(ledgerEntries)
     .where(
       and(
@@ -177,7 +174,7 @@ export async function listEntries(
   return pageOf(
     rows,
     PAGE_SIZE,
-    (row) => ({ at: row.createdAt, position: row.position }),
-    (row) => ({ ...openEntry(store, row), icon: row.icon }),
+    (row) => ({ at: row.entry.createdAt, position: row.position }),
+    ({ entry }) => ({ ...entry, note: openText(store, entry.note) ?? '' }),
   )
 }

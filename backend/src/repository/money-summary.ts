@@ -5,6 +5,7 @@ import type { Allowance } from './allowances'
 import { accountColumns } from './children'
 import { decryptGoal, type Goal } from './goals'
 import type { InterestRule } from './interest-rules'
+import { selectAsJson, selectJoinedAsJson } from './json-row'
 import { decryptPayoutRequest, type PayoutRequest } from './payout-requests'
 import { allowances } from './schema/allowances'
 import { children } from './schema/children'
@@ -36,11 +37,11 @@ const moneyState = prepared((db) => {
     .limit(1)
   return db
     .select({
-      account: accountColumns,
-      allowance: allowances,
-      interestRule: interestRules,
-      request: payoutRequests,
-      goal: goals,
+      account: selectAsJson(accountColumns),
+      allowance: selectJoinedAsJson(allowances, allowances.childId),
+      interestRule: selectJoinedAsJson(interestRules, interestRules.childId),
+      request: selectJoinedAsJson(payoutRequests, payoutRequests.childId),
+      goal: selectJoinedAsJson(goals, goals.childId),
     })
     .from(children)
     .leftJoin(allowances, matchChild(allowances))

@@ -1,4 +1,4 @@
-import { after, DAY_MS, shiftDay, type Day } from '@tidyjar/dates'
+import { after, DAY_MS, type Day } from '@tidyjar/dates'
 import {
   and,
   asc,
@@ -16,10 +16,11 @@ import {
 import { DAYS_AHEAD, type Calendar } from '../domain/calendar'
 import type { EarlierState, Occurrence } from '../domain/occurrence'
 import type { PlanningFields } from '../domain/plan'
+import { selectAsJson } from './json-row'
 import { pageOf, readCursor, type Page } from './paging'
 import { occurrences } from './schema/occurrences'
 import { taskChildren, tasks } from './schema/tasks'
-import { only, openText, prepared, sealText, type FamilyStore } from './store'
+import { only, openText, prepared, prepareUpdate, sealText, type FamilyStore } from './store'
 import { openChecklist } from './tasks'
 
 const DAYS_PAGE_SIZE = 500
@@ -30,6 +31,8 @@ const {
   familyId: _familyId,
   beforeDecision: _beforeDecision,
   isSubstitute: _isSubstitute,
+  position: _position,
+  earlyDays: _earlyDays,
   ...ownColumns
 } = getTableColumns(occurrences)
 
@@ -43,6 +46,16 @@ const isOffered = sql`(${occurrences.childId} is null and ${occurrences.status} 
 // An unclaimed job is presented to each of its children as their own.
 const viewedChildId = sql<string>`coalesce(${occurrences.childId}, ${placeholder('childId')})`
 
+const occurrenceJson = selectAsJson({
+  ...ownColumns,
+  childId: viewedChildId,
+  availableFrom: sql<Day>`${occurrences.dueDate} - ${occurrences.earlyDays}`,
+  icon: tasks.icon,
+  notes: tasks.notes,
+  checklist: tasks.checklist,
+  autoApprove: tasks.autoApprove,
+})
+
 interface Listed {
   position: number
   occurrence: Occurrence
@@ -54,14 +67,7 @@ function occurrenceQuery(
 ): (store: FamilyStore, values: Record<string, unknown>, limit?: number) => Promise<Listed[]> {
   const statement = prepared((db) =>
     db
-      .select({
-        ...ownColumns,
-        childId: viewedChildId,
-        icon: tasks.icon,
-        notes: tasks.notes,
-        checklist: tasks.checklist,
-        autoApprove: tasks.autoApprove,
-      })
+      .select({ position: occurrences.position, row: occurrenceJson })
       .from(occurrences)
       .innerJoin(tasks, eq(tasks.id, occurrences.taskId))
       .where(and(inFamily, condition))
@@ -75,13 +81,12 @@ function occurrenceQuery(
       familyId: store.familyId,
       limit: limit ?? null,
     })
-    return rows.map(({ position, earlyDays, ...row }) => ({
+    return rows.map(({ position, row }) => ({
       position,
       occurrence: {
         ...row,
         title: openText(store, row.title),
         notes: openText(store, row.notes) ?? '',
-        availableFrom: earlyDays === 0 ? row.dueDate : shiftDay(row.dueDate, -earlyDays),
         checklist: openChecklist(store, row.checklist),
         rejectReason: openText(store, row.rejectReason),
         praise: openText(store, row.praise),
@@ -221,21 +226,27 @@ export type OccurrencePatch = Partial<
     PlanningFields & { beforeDecision: EarlierState | null }
 >
 
+const occurrenceUpdate = prepareUpdate(
+  occurrences,
+  and(inFamily, sql`${occurrences.id} = any(${placeholder('ids')})`),
+)
+
 export async function updateOccurrences(
   store: FamilyStore,
   ids: string[],
   patch: OccurrencePatch,
 ): Promise<void> {
   if (ids.length === 0) return
-  await store.db
-    .update(occurrences)
-    .set({
+  await occurrenceUpdate(
+    store,
+    { ids },
+    {
       ...patch,
       title: sealText(store, patch.title),
       rejectReason: sealText(store, patch.rejectReason),
       praise: sealText(store, patch.praise),
-    })
-    .where(isOccurrence(store, ids))
+    },
+  )
 }
 
 export function updateOccurrence(

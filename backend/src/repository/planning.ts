@@ -5,12 +5,13 @@ import type { UnfinishedOccurrence } from '../domain/pause'
 import type { NewOccurrence, PlannedOccurrence } from '../domain/plan'
 import type { Revision } from '../domain/plan-revision'
 import type { Deadline } from '../domain/zone-move'
+import { selectAsJsonArray, type JsonFields, type JsonResult } from './json-row'
 import { deleteOccurrences, isOpen, updateOccurrences } from './occurrences'
 import { children } from './schema/children'
 import { families } from './schema/families'
 import { occurrences } from './schema/occurrences'
 import { tasks } from './schema/tasks'
-import { prepared, sealText, type FamilyStore, type Store } from './store'
+import { prepared, type FamilyStore, type Store } from './store'
 
 /** A change of zone can leave a task open for this many days after its own. */
 export const ZONE_SPAN_DAYS = 2
@@ -27,55 +28,69 @@ const unfinishedColumns = {
   takenBackAt: occurrences.takenBackAt,
 }
 
-const plannedOccurrences = prepared((db) => {
-  const { taskId, dueDate, status } = occurrences
-  const firstDay = sql`least(case when ${tasks.recurrence} = 'once' then ${tasks.recurrenceSince} end, ${placeholder('today')}::date)`
-  return db
-    .select({
-      id: occurrences.id,
-      taskId,
-      childId: occurrences.childId,
-      assignment: occurrences.assignment,
-      isSubstitute: occurrences.isSubstitute,
-      dueDate,
-      earlyDays: occurrences.earlyDays,
-      status,
-      excuseCause: occurrences.excuseCause,
-      rewardCents: occurrences.rewardCents,
-      proofType: occurrences.proofType,
-      postponedAt: occurrences.postponedAt,
-      submittedAt: occurrences.submittedAt,
-    })
-    .from(tasks)
-    .innerJoin(
-      occurrences,
-      and(
-        eq(taskId, tasks.id),
-        gte(dueDate, sql`${firstDay} - ${ZONE_SPAN_DAYS}::int`),
-        or(gte(dueDate, firstDay), eq(status, 'todo')),
-      ),
-    )
-    .where(
-      and(
-        eq(tasks.familyId, placeholder('familyId')),
-        sql`${tasks.id} = any(${placeholder('taskIds')})`,
-      ),
-    )
-    .orderBy(dueDate)
-})
-
-/** By task id: all occurrences from today on, any still to do, and all of a one-off's. */
-export async function listPlanned(
+type ListByTask<Row> = (
   store: FamilyStore,
   plannedTasks: { id: string }[],
   today: Day,
-): Promise<Map<string, PlannedOccurrence[]>> {
-  const taskIds = plannedTasks.map((task) => task.id)
-  const byTaskId = new Map<string, PlannedOccurrence[]>(taskIds.map((id) => [id, []]))
-  const rows = await plannedOccurrences(store).execute({ familyId: store.familyId, taskIds, today })
-  for (const row of rows) byTaskId.get(row.taskId)?.push(row)
-  return byTaskId
+) => Promise<Map<string, Row[]>>
+
+/** By task id: all occurrences from today on, any still to do, and all of a one-off's. */
+function createPlannedQuery<Selection extends JsonFields>(
+  fields: Selection,
+): ListByTask<JsonResult<Selection>> {
+  const { taskId, dueDate, status } = occurrences
+  const firstDay = sql`least(case when ${tasks.recurrence} = 'once' then ${tasks.recurrenceSince} end, ${placeholder('today')}::date)`
+  const isPlanned = and(
+    eq(taskId, tasks.id),
+    gte(dueDate, sql`${firstDay} - ${ZONE_SPAN_DAYS}::int`),
+    or(gte(dueDate, firstDay), eq(status, 'todo')),
+  )
+  const statement = prepared((db) =>
+    db
+      .select({
+        id: tasks.id,
+        planned: selectAsJsonArray(
+          fields,
+          sql`from ${occurrences} where ${isPlanned} order by ${dueDate}`,
+        ),
+      })
+      .from(tasks)
+      .where(
+        and(
+          eq(tasks.familyId, placeholder('familyId')),
+          sql`${tasks.id} = any(${placeholder('taskIds')})`,
+        ),
+      ),
+  )
+  return async (store, plannedTasks, today) => {
+    const taskIds = plannedTasks.map((task) => task.id)
+    const rows = await statement(store).execute({ familyId: store.familyId, taskIds, today })
+    return new Map(rows.map(({ id, planned }) => [id, planned]))
+  }
 }
+
+const slotColumns = {
+  childId: occurrences.childId,
+  dueDate: occurrences.dueDate,
+  excuseCause: occurrences.excuseCause,
+}
+
+/** Only the columns that tell which occurrences are missing, since midnight reads them all. */
+export const listPlannedSlots = createPlannedQuery(slotColumns)
+
+export const listPlanned: ListByTask<PlannedOccurrence> = createPlannedQuery({
+  ...slotColumns,
+  id: occurrences.id,
+  taskId: occurrences.taskId,
+  assignment: occurrences.assignment,
+  isSubstitute: occurrences.isSubstitute,
+  earlyDays: occurrences.earlyDays,
+  status: occurrences.status,
+  rewardCents: occurrences.rewardCents,
+  proofType: occurrences.proofType,
+  postponedAt: occurrences.postponedAt,
+  submittedAt: occurrences.submittedAt,
+})
 
 const childStates = prepared((db) =>
   db
@@ -105,13 +120,14 @@ export function listUnexpired(store: FamilyStore, today: Day, now: Date): Promis
     )
 }
 
-/** One statement with two parameters, however many rows there are. */
+/** One statement, however many rows there are. It copies each title from the stored task, sealed. */
 export async function insertOccurrences(
   store: FamilyStore,
   planned: NewOccurrence[],
 ): Promise<void> {
   if (planned.length === 0) return
-  const rows = planned.map((row) => ({ ...row, title: sealText(store, row.title).toString('hex') }))
+  // The plain title must not reach PostgreSQL, whose logs can quote parameters.
+  const rows = planned.map((row) => ({ ...row, title: undefined }))
   await store.db.execute(sql`
     insert into ${occurrences} (
       family_id, task_id, child_id, assignment, is_substitute, due_date, early_days, due_time,
@@ -119,11 +135,11 @@ export async function insertOccurrences(
     )
     select
       ${store.familyId}::uuid, "taskId", "childId", assignment, "isSubstitute", "dueDate",
-      "earlyDays", "dueTime", decode(title, 'hex'), "rewardCents", "proofType", status,
-      "excuseCause", "expiresAt", "closedAt"
+      "earlyDays", "dueTime", (select title from ${tasks} where id = "taskId"), "rewardCents",
+      "proofType", status, "excuseCause", "expiresAt", "closedAt"
     from json_to_recordset(${JSON.stringify(rows)}) as planned (
       "taskId" uuid, "childId" uuid, assignment text, "isSubstitute" boolean, "dueDate" date,
-      "earlyDays" integer, "dueTime" text, title text, "rewardCents" bigint, "proofType" text,
+      "earlyDays" integer, "dueTime" text, "rewardCents" bigint, "proofType" text,
       status text, "excuseCause" text, "expiresAt" timestamptz, "closedAt" timestamptz
     )`)
 }

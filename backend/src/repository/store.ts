@@ -1,4 +1,6 @@
+import { sql, type SQL } from 'drizzle-orm'
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres'
+import type { PgPreparedQuery, PgTable, PreparedQueryConfig } from 'drizzle-orm/pg-core'
 import { seal, unseal, type VersionedKey } from '../crypto/cipher'
 import type { Keyring } from '../crypto/keyring'
 
@@ -50,5 +52,36 @@ export function prepared<Statement>(
       statements.set(db, statement)
     }
     return statement
+  }
+}
+
+/** A placeholder for each column, named after it, for Drizzle's `values` or `set`. */
+export function createPlaceholders<Name extends string>(names: Name[]): Record<Name, SQL> {
+  const entries = names.map((name) => [name, sql`${sql.placeholder(name)}`])
+  return Object.fromEntries(entries) as Record<Name, SQL>
+}
+
+/**
+ * An update that is prepared once for each set of columns that a `patch` defines. `condition` may
+ * use the placeholder `familyId` and those that `keys` fills.
+ */
+export function prepareUpdate<Table extends PgTable>(
+  table: Table,
+  condition: SQL | undefined,
+): (
+  store: FamilyStore,
+  keys: Record<string, unknown>,
+  patch: Partial<Table['$inferInsert']>,
+) => Promise<void> {
+  const variants = new Map<string, (store: Store) => PgPreparedQuery<PreparedQueryConfig>>()
+  return async (store, keys, patch) => {
+    const names = Object.entries(patch).flatMap(([name, value]) =>
+      value === undefined ? [] : name,
+    )
+    const variant =
+      variants.get(names.join()) ??
+      prepared((db) => db.update<PgTable>(table).set(createPlaceholders(names)).where(condition))
+    variants.set(names.join(), variant)
+    await variant(store).execute({ ...patch, ...keys, familyId: store.familyId })
   }
 }

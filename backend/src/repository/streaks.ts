@@ -1,9 +1,11 @@
 import type { Day } from '@tidyjar/dates'
-import { and, asc, between, desc, eq, gte, lt, ne, sql } from 'drizzle-orm'
+import { and, asc, between, desc, eq, gte, lt, ne, notInArray, sql } from 'drizzle-orm'
 import type { DayResult, StreakDay } from '../domain/streak'
+import type { ChildRecord } from './children'
+import { children } from './schema/children'
 import { occurrences } from './schema/occurrences'
 import { streakDays } from './schema/streaks'
-import { prepared, type FamilyStore } from './store'
+import { createPlaceholders, prepared, type FamilyStore } from './store'
 
 const familyId = sql.placeholder('familyId')
 const childId = sql.placeholder('childId')
@@ -66,23 +68,57 @@ export function listStreakDays(
   return standings(store).execute({ familyId: store.familyId, childId: child, from: firstDay })
 }
 
-export async function replaceStreakDays(
+const streakUpdate = prepared((db) => {
+  const newDays = sql`json_to_recordset(${sql.placeholder('days')})
+    as new_days(day date, state text, "runStart" date, "openDay" date, length int, best int)`
+  const removal = db
+    .$with('removal')
+    .as(
+      db
+        .delete(streakDays)
+        .where(
+          and(
+            ofChild,
+            gte(streakDays.day, from),
+            notInArray(streakDays.day, sql`(select day from ${newDays})`),
+          ),
+        ),
+    )
+  const childUpdate = db.$with('child_update').as(
+    db
+      .update(children)
+      .set(createPlaceholders(['currentStreak', 'bestStreak', 'streakOpenDay']))
+      .where(and(eq(children.familyId, familyId), eq(children.id, childId))),
+  )
+  return db
+    .with(removal, childUpdate)
+    .insert(streakDays)
+    .select(sql`select ${familyId}, ${childId}, new_days.* from ${newDays}`)
+    .onConflictDoUpdate({
+      target: [streakDays.childId, streakDays.day],
+      set: {
+        state: sql`excluded.state`,
+        runStart: sql`excluded.run_start`,
+        openDay: sql`excluded.open_day`,
+        length: sql`excluded.length`,
+        best: sql`excluded.best`,
+      },
+    })
+})
+
+/** Replaces the stored days from `firstDay` on, and writes `summary` to the child's row. */
+export async function saveStreak(
   store: FamilyStore,
   child: string,
   firstDay: Day,
   days: StreakDay[],
+  summary: Pick<ChildRecord, 'currentStreak' | 'bestStreak' | 'streakOpenDay'>,
 ): Promise<void> {
-  await store.db
-    .delete(streakDays)
-    .where(
-      and(
-        eq(streakDays.familyId, store.familyId),
-        eq(streakDays.childId, child),
-        gte(streakDays.day, firstDay),
-      ),
-    )
-  if (days.length === 0) return
-  await store.db
-    .insert(streakDays)
-    .values(days.map((day) => ({ ...day, familyId: store.familyId, childId: child })))
+  await streakUpdate(store).execute({
+    familyId: store.familyId,
+    childId: child,
+    from: firstDay,
+    days: JSON.stringify(days),
+    ...summary,
+  })
 }

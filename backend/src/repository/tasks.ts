@@ -1,31 +1,29 @@
 import type { Day } from '@tidyjar/dates'
 import { and, asc, desc, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm'
 import type { Task } from '../domain/schedule'
+import { selectAsJson } from './json-row'
 import { pageOf, readCursor, type Page } from './paging'
 import { taskChildren, tasks } from './schema/tasks'
 import { openText, prepared, sealText, type FamilyStore } from './store'
 
 const PAGE_SIZE = 50
 
-const { lastDay: _, ...columns } = getTableColumns(tasks)
+const { lastDay: _lastDay, position: _position, ...columns } = getTableColumns(tasks)
 
 export function openChecklist(store: FamilyStore, sealed: Buffer | null): string[] {
   return sealed ? (JSON.parse(openText(store, sealed)) as string[]) : []
 }
 
-const taskColumns = {
+const taskJson = selectAsJson({
   ...columns,
   childIds: sql<
     string[]
   >`array(select child_id from ${taskChildren} where task_id = tasks.id order by position)`,
-}
+})
 
 function openTask(
   store: FamilyStore,
-  {
-    position: _position,
-    ...row
-  }: Omit<typeof tasks.$inferSelect, 'lastDay'> & Pick<Task, 'childIds'>,
+  row: Omit<typeof tasks.$inferSelect, 'lastDay' | 'position'> & Pick<Task, 'childIds'>,
 ): Task {
   return {
     ...row,
@@ -42,13 +40,13 @@ async function selectTasks(
   newest?: number,
 ): Promise<{ position: number; task: Task }[]> {
   const query = store.db
-    .select(taskColumns)
+    .select({ position: tasks.position, task: taskJson })
     .from(tasks)
     .where(and(eq(tasks.familyId, store.familyId), condition))
   const rows = await (newest
     ? query.orderBy(desc(tasks.position)).limit(newest)
     : query.orderBy(asc(tasks.position)))
-  return rows.map((row) => ({ position: row.position, task: openTask(store, row) }))
+  return rows.map(({ position, task }) => ({ position, task: openTask(store, task) }))
 }
 
 export async function listTasks(store: FamilyStore, archived: boolean): Promise<Task[]> {
@@ -57,7 +55,7 @@ export async function listTasks(store: FamilyStore, archived: boolean): Promise<
 
 const currentTasks = prepared((db) =>
   db
-    .select(taskColumns)
+    .select({ task: taskJson })
     .from(tasks)
     .where(
       and(
@@ -71,7 +69,7 @@ const currentTasks = prepared((db) =>
 /** The tasks that can still come due. */
 export async function listCurrentTasks(store: FamilyStore, today: Day): Promise<Task[]> {
   const rows = await currentTasks(store).execute({ familyId: store.familyId, today })
-  return rows.map((row) => openTask(store, row))
+  return rows.map(({ task }) => openTask(store, task))
 }
 
 /** The archived tasks, and those whose last day has passed. */

@@ -6,42 +6,46 @@ import { occurrences } from './schema/occurrences'
 import { prepared, type FamilyStore } from './store'
 
 export interface StatusCount {
-  childId: string
-  /** With `status`, null in the single row of a child who has no occurrences in the range. */
-  day: Day | null
-  status: OccurrenceStatus | null
+  day: Day
+  status: OccurrenceStatus
   count: number
 }
 
 // An extra job that lapsed is not held against the child.
-const status = sql<OccurrenceStatus | null>`case when ${occurrences.assignment} = 'claim' and ${occurrences.status} = 'missed' then 'excused' else ${occurrences.status} end`
+const status = sql`case when ${occurrences.assignment} = 'claim' and ${occurrences.status} = 'missed' then 'excused' else ${occurrences.status} end`
 
-const statusCounts = prepared((db) =>
-  db
+const statusCounts = prepared((db) => {
+  const counts = db
     .select({
-      childId: children.id,
-      day: occurrences.dueDate,
-      status,
-      count: count(occurrences.id),
+      day: sql`${occurrences.dueDate}`.as('day'),
+      status: status.as('status'),
+      count: count().as('count'),
     })
-    .from(children)
-    .leftJoin(
-      occurrences,
+    .from(occurrences)
+    .where(
       and(
         eq(occurrences.childId, children.id),
         between(occurrences.dueDate, sql.placeholder('from'), sql.placeholder('to')),
       ),
     )
+    .groupBy(occurrences.dueDate, status)
+  return db
+    .select({
+      childId: children.id,
+      counts: sql<
+        StatusCount[]
+      >`(select coalesce(json_agg(counts), '[]') from ${counts} as counts)`,
+    })
+    .from(children)
     .where(eq(children.familyId, sql.placeholder('familyId')))
-    .groupBy(children.id, occurrences.dueDate, status)
-    .orderBy(asc(children.position)),
-)
+    .orderBy(asc(children.position))
+})
 
 /** Counts each child's occurrences by due date and status, from `from` to `to` inclusive. */
 export function countByDayAndStatus(
   store: FamilyStore,
   from: Day,
   to: Day,
-): Promise<StatusCount[]> {
+): Promise<{ childId: string; counts: StatusCount[] }[]> {
   return statusCounts(store).execute({ familyId: store.familyId, from, to })
 }

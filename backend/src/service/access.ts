@@ -25,7 +25,7 @@ export async function authenticate(
   context: Context,
   accessToken: string,
 ): Promise<SignedInContext> {
-  const sessionId = await readAccessToken(context.keys, accessToken, context.now)
+  const sessionId = readAccessToken(context.keys, accessToken, context.now)
   const signIn = sessionId && (await findSignIn(context, sessionId))
   if (!signIn) throw new Refusal('unauthenticated', 'common.errors.UNAUTHENTICATED')
   return { ...context, ...signIn }

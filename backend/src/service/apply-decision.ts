@@ -6,9 +6,16 @@ import { updateOccurrence } from '../repository/occurrences'
 import { markProofDecided } from '../repository/proofs'
 import { postEntry } from './ledger'
 import { settleStreak } from './streaks'
-import { recordActivity, type Change } from './transaction'
+import { awaitAll, recordActivity, type Change } from './transaction'
 
 type Outcome = Pick<Occurrence, 'status'> & Partial<Occurrence>
+
+async function payReward(change: Change, occurrence: Occurrence): Promise<void> {
+  const { id, childId, title, rewardCents } = occurrence
+  // After an undo the occurrence already has its one `task` entry.
+  const type = (await hasTaskEntry(change, id)) ? 'adjustment' : 'task'
+  await postEntry(change, { childId, type, amountCents: rewardCents, refId: id, note: title })
+}
 
 /** Writes the decision, its ledger entry and its activity row. The caller settles the streak. */
 export async function recordDecision(
@@ -17,24 +24,17 @@ export async function recordDecision(
   kind: Deed['kind'],
   outcome: Outcome,
 ): Promise<Occurrence> {
-  const { id, childId, title, rewardCents } = occurrence
+  const { id, childId, title, rewardCents, proofId } = occurrence
   const decidedBy = change.actor?.id ?? null
   const patch = { closedAt: null, ...outcome, decidedBy, decidedAt: change.now }
-  await updateOccurrence(change, id, { ...patch, beforeDecision: earlierStateOf(occurrence) })
-  if (occurrence.proofId) await markProofDecided(change, occurrence.proofId, change.now)
-
   const isApproval = outcome.status === 'approved'
-  if (isApproval) {
-    // After an undo the occurrence already has its one `task` entry.
-    const type = (await hasTaskEntry(change, id)) ? 'adjustment' : 'task'
-    await postEntry(change, { childId, type, amountCents: rewardCents, refId: id, note: title })
-  }
-  await recordActivity(change, {
-    kind,
-    childId,
-    subject: title,
-    amountCents: isApproval ? rewardCents : undefined,
-  })
+  const amountCents = isApproval ? rewardCents : undefined
+  await awaitAll([
+    updateOccurrence(change, id, { ...patch, beforeDecision: earlierStateOf(occurrence) }),
+    proofId && markProofDecided(change, proofId, change.now),
+    recordActivity(change, { kind, childId, subject: title, amountCents }),
+    isApproval && payReward(change, occurrence),
+  ])
   return { ...occurrence, ...patch }
 }
 

@@ -53,7 +53,9 @@ export function reject(
 ): Promise<Occurrence> {
   return changeOccurrence(context, id, async (change, occurrence) => {
     await checkDecidable(change, occurrence, ['submitted'], seen)
-    const expiresAt = endOfDay(shiftDay(change.calendar.today, 1), change.family.timeZone)
+    const retryDeadline = endOfDay(shiftDay(change.calendar.today, 1), change.family.timeZone)
+    // An early submission can be rejected several days before it is due.
+    const expiresAt = retryDeadline > occurrence.expiresAt ? retryDeadline : occurrence.expiresAt
     return applyDecision(change, occurrence, 'rejected', {
       status: 'rejected',
       rejectReason: reason,

@@ -10,7 +10,7 @@ import {
 } from '@tidyjar/money'
 import type { Account } from '../domain/jars'
 import { checkAmount } from '../domain/limits'
-import { Refusal } from '../domain/refusal'
+import { notFound, Refusal } from '../domain/refusal'
 import {
   addToBalance,
   appendEntry,
@@ -21,7 +21,7 @@ import {
   type NewEntry,
 } from '../repository/ledger'
 import type { Page } from '../repository/paging'
-import { checkChildVisible, type MemberContext, type ParentContext } from './access'
+import { checkChildVisible, isVisible, type MemberContext, type ParentContext } from './access'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 /** An undo reverses the split of the occurrence's `task` entry, and a later approval repeats it. */
@@ -83,6 +83,9 @@ export async function viewLedger(
   childId: string,
   cursor?: string,
 ): Promise<Page<ListedEntry>> {
-  await checkChildVisible(context, childId)
-  return listEntries(context, childId, cursor)
+  if (!isVisible(context, { childId })) notFound()
+  const page = await listEntries(context, childId, cursor)
+  // The query is confined to the family, so any entry proves that the child belongs to it.
+  if (page.items.length === 0) await checkChildVisible(context, childId)
+  return page
 }

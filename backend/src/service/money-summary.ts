@@ -1,4 +1,4 @@
-import { DAY_MS, instantAt, mondayOf, shiftDay, weekdayOf, type Day } from '@tidyjar/dates'
+import { DAY_MS, weekdayOf, type Day } from '@tidyjar/dates'
 import { allocateSavings, estimateWeeklyEarnings, type GoalProgress } from '../domain/goals'
 import { getSavingsCents } from '../domain/jars'
 import { notFound } from '../domain/refusal'
@@ -7,10 +7,9 @@ import type { Goal } from '../repository/goals'
 import { findMoneyState } from '../repository/money-summary'
 import type { PayoutRequest } from '../repository/payout-requests'
 import { isVisible, type MemberContext } from './access'
-import { toAllowanceRule, type AllowanceRule } from './allowance'
+import { viewAllowance, type AllowanceRule } from './allowance'
 import { toInterestView, type InterestView } from './interest'
 
-const WEEKS = 6
 const DECLINE_VISIBLE_MS = 7 * DAY_MS
 
 interface MoneySummary {
@@ -32,12 +31,8 @@ export async function viewMoneySummary(
   childId: string,
 ): Promise<MoneySummary> {
   if (!isVisible(context, { childId })) notFound()
-  const { today } = context.calendar
-  const thisMonday = mondayOf(today)
-  const mondays = Array.from({ length: WEEKS }, (_, index) =>
-    shiftDay(thisMonday, 7 * (index + 1 - WEEKS)),
-  )
-  const starts = mondays.map((monday) => instantAt(monday, '00:00', context.family.timeZone))
+  const { today, recentWeeks } = context.calendar
+  const starts = recentWeeks.map((week) => week.startsAt)
   const [earned, state] = await Promise.all([
     sumEarnings(context, childId, starts),
     findMoneyState(context, childId),
@@ -47,8 +42,8 @@ export async function viewMoneySummary(
   const savedPercent = account.jarsEnabled ? account.savePercent : 100
   const weeklySavingCents = (estimateWeeklyEarnings(earned, weekdayOf(today)) * savedPercent) / 100
   return {
-    weeks: mondays.map((monday, index) => ({ monday, earnedCents: earned[index] ?? 0 })),
-    allowance: allowance && toAllowanceRule(allowance),
+    weeks: recentWeeks.map(({ monday }, index) => ({ monday, earnedCents: earned[index] ?? 0 })),
+    allowance: allowance && (await viewAllowance(context, allowance)),
     savingsCents,
     goals: allocateSavings(openGoals, savingsCents, weeklySavingCents),
     interest: interestRule && toInterestView(interestRule),

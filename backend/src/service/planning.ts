@@ -13,6 +13,7 @@ import {
   listChildStates,
   listFamiliesDue,
   listPlanned,
+  listPlannedSlots,
   missExpired,
   ZONE_SPAN_DAYS,
 } from '../repository/planning'
@@ -37,7 +38,7 @@ async function loadPlanningContext(change: Change, firstDay: Day): Promise<Plann
 }
 
 async function planAhead(change: Change, tasks: Task[], context: PlanningContext): Promise<void> {
-  const existing = await listPlanned(change, tasks, change.calendar.today)
+  const existing = await listPlannedSlots(change, tasks, change.calendar.today)
   await insertOccurrences(
     change,
     tasks.flatMap((task) => listMissingOccurrences(task, existing.get(task.id) ?? [], context)),

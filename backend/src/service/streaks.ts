@@ -1,9 +1,8 @@
 import type { Day } from '@tidyjar/dates'
 import { BEFORE_ANY_DAY, countStreak, runAfter } from '../domain/streak'
-import { updateChild } from '../repository/children'
-import { listDayResults, listStreakDays, replaceStreakDays } from '../repository/streaks'
+import { listDayResults, listStreakDays, saveStreak } from '../repository/streaks'
 import { applyBonuses } from './bonuses'
-import type { Change } from './transaction'
+import { awaitAll, type Change } from './transaction'
 
 /** Recounts a child's streak from the first day that changed, and settles the bonuses. */
 export async function settleStreak(
@@ -13,13 +12,13 @@ export async function settleStreak(
   cause: 'occurrence' | 'undo' | 'rule' = 'occurrence',
 ): Promise<{ takenBackCents: number }> {
   change.touched.add(childId)
-  const stored = await listStreakDays(change, childId, firstDay)
+  const [stored, results] = await awaitAll([
+    listStreakDays(change, childId, firstDay),
+    listDayResults(change, childId, firstDay, change.calendar.today),
+  ])
   const unchanged = stored.find(({ day }) => day < firstDay) ?? BEFORE_ANY_DAY
   const before = stored.filter(({ day }) => day >= firstDay)
-  const after = countStreak(
-    unchanged,
-    await listDayResults(change, childId, firstDay, change.calendar.today),
-  )
+  const after = countStreak(unchanged, results)
   const isSame =
     before.length === after.length &&
     before.every(
@@ -27,10 +26,9 @@ export async function settleStreak(
     )
   if (isSame && cause !== 'rule') return { takenBackCents: 0 }
 
-  await replaceStreakDays(change, childId, firstDay, after)
   const last = after.at(-1) ?? unchanged
   const run = runAfter(last)
-  await updateChild(change, childId, {
+  await saveStreak(change, childId, firstDay, after, {
     currentStreak: run.length,
     bestStreak: last.best,
     streakOpenDay: run.openDay,

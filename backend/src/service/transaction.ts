@@ -1,6 +1,6 @@
 import { notFound, Refusal } from '../domain/refusal'
 import { insertActivity, type Deed } from '../repository/activity'
-import { publishChange } from '../repository/changes'
+import { publishChanges } from '../repository/changes'
 import { lockChild, type ChildRecord } from '../repository/children'
 import { inTransaction } from '../repository/database'
 import { lockFamily } from '../repository/families'
@@ -40,6 +40,38 @@ export function transact<Outer extends Context, Result>(
 }
 
 /**
+ * `Promise.all` for steps of one transaction, whose statements then share round trips. If one
+ * fails it waits for the others, since a statement sent after the rollback would commit on its own.
+ */
+export function awaitAll<const Steps extends readonly unknown[]>(
+  steps: Steps,
+): Promise<{ -readonly [Index in keyof Steps]: Awaited<Steps[Index]> }> {
+  return Promise.all(steps).finally(() => Promise.allSettled(steps))
+}
+
+/** Takes the family's lock in the transaction of `context`. */
+async function beginChange<Outer extends Context>(
+  context: Outer,
+  familyId: string,
+  touched: Set<string>,
+): Promise<Outer & Change> {
+  const family = (await lockFamily(context, familyId)) ?? notFound()
+  // The time is read after the wait for the lock, so that it never runs backward for a family.
+  return withFamily({ ...context, now: context.runtime.clock.now(), touched }, family)
+}
+
+/** Call after the commit: a NOTIFY inside would make all commits wait for one another. */
+function announceChanges(
+  context: Context,
+  changes: Pick<Change, 'familyId' | 'touched'>[],
+): Promise<void> {
+  return publishChanges(
+    context,
+    changes.map(({ familyId, touched }) => ({ familyId, childIds: [...touched] })),
+  ).catch((err: unknown) => context.runtime.logger.warn({ err }, 'change not announced'))
+}
+
+/**
  * Every write to a family's data goes through here. The family's lock makes its writes take turns,
  * so no use case has to think about another that runs at the same moment.
  */
@@ -47,21 +79,14 @@ export async function changeFamily<Outer extends Context & { familyId: string },
   context: Outer,
   work: (change: Outer & Change) => Promise<Result>,
 ): Promise<Result> {
-  const { familyId, runtime } = context
+  const { familyId } = context
   const touched = new Set<string>()
   const result = await transact(
     context,
-    async (inner) => {
-      const family = (await lockFamily(inner, familyId)) ?? notFound()
-      // The time is read after the wait for the lock, so that it never runs backward for a family.
-      return work(withFamily({ ...inner, now: runtime.clock.now(), touched }, family))
-    },
+    async (inner) => work(await beginChange(inner, familyId, touched)),
     touched,
   )
-  // Outside the transaction: a NOTIFY inside would make all commits wait for one another.
-  await publishChange(context, { familyId, childIds: [...touched] }).catch((err: unknown) =>
-    runtime.logger.warn({ err }, 'change not announced'),
-  )
+  await announceChanges(context, [{ familyId, touched }])
   return result
 }
 
@@ -76,21 +101,48 @@ export function recordActivity(change: Change, deed: Deed): Promise<void> {
   return insertActivity(change, deed, change.actor?.id ?? null, change.now)
 }
 
-const FAMILIES_AT_ONCE = 4
+const FAMILIES_PER_BATCH = 20
+const CONCURRENT_BATCHES = 4
 
-/** For the sweep: a change to each family, where one's failure doesn't stop the others. */
+/** Changes several families in one transaction, so that they share round trips and a commit. */
+async function changeBatch(
+  context: Context,
+  familyIds: string[],
+  work: (change: Change) => Promise<void>,
+): Promise<void> {
+  const committed = await inTransaction(context.runtime.database.pool, async (db) => {
+    const changes = await awaitAll(
+      familyIds.map((familyId) => beginChange({ ...context, db }, familyId, new Set())),
+    )
+    await awaitAll(changes.map((change) => work(change)))
+    return changes
+  })
+  await announceChanges(context, committed)
+}
+
+/**
+ * For the sweep: a change to each family, where one's failure doesn't stop the others. A failed
+ * batch is retried family by family, so `work` must have no effect outside the database.
+ */
 export async function changeEachFamily(
   context: Context,
   familyIds: string[],
   work: (change: Change) => Promise<void>,
 ): Promise<void> {
-  const waiting = familyIds.values()
-  async function drain(): Promise<void> {
-    for (const familyId of waiting) {
+  async function retrySeparately(batch: string[]): Promise<void> {
+    for (const familyId of batch) {
       await changeFamily({ ...context, familyId }, work).catch((err: unknown) =>
         context.runtime.logger.error({ err, familyId }, 'sweep failed for a family'),
       )
     }
   }
-  await Promise.all(Array.from({ length: FAMILIES_AT_ONCE }, drain))
+  // Sorted, so that two servers take the locks in the same order and can't deadlock.
+  const queue = familyIds.toSorted()
+  async function drainQueue(): Promise<void> {
+    while (queue.length > 0) {
+      const batch = queue.splice(0, FAMILIES_PER_BATCH)
+      await changeBatch(context, batch, work).catch(() => retrySeparately(batch))
+    }
+  }
+  await Promise.all(Array.from({ length: CONCURRENT_BATCHES }, drainQueue))
 }

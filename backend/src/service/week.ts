@@ -11,10 +11,10 @@ interface Week {
   rows: { childId: string; cells: (CellCounts & { day: Day; paused: boolean })[] }[]
 }
 
-function getCellCounts(counts: StatusCount[], childId: string, day: Day): CellCounts {
+function getCellCounts(counts: StatusCount[], day: Day): CellCounts {
   const cell = { todo: 0, submitted: 0, approved: 0, rejected: 0, missed: 0, excused: 0 }
   for (const row of counts) {
-    if (row.status && row.day === day && row.childId === childId) cell[row.status] = row.count
+    if (row.day === day) cell[row.status] = row.count
   }
   return cell
 }
@@ -26,18 +26,17 @@ export async function viewWeek(
 ): Promise<Week> {
   const monday = mondayOf(anyDay)
   const sunday = shiftDay(monday, 6)
-  const [counts, pauses] = await Promise.all([
+  const [children, pauses] = await Promise.all([
     countByDayAndStatus(context, monday, sunday),
     listPauses(context, monday),
   ])
   const days = dayRange(monday, sunday)
-  const childIds = [...new Set(counts.map((row) => row.childId))]
-  const rows = childIds.map((childId) => ({
+  const rows = children.map(({ childId, counts }) => ({
     childId,
     cells: days.map((day) => ({
       day,
       paused: isPausedOn(pauses, childId, day),
-      ...getCellCounts(counts, childId, day),
+      ...getCellCounts(counts, day),
     })),
   }))
   return { days, rows }
