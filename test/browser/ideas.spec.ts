@@ -1,6 +1,6 @@
 import { makeTask } from '../support/chores'
 import { makeFamily } from '../support/family'
-import { checkbox, radio } from './support/controls'
+import { getCheckbox, getRadio } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { button, signInAsParent, tab, text } from './support/steps'
 
@@ -18,14 +18,14 @@ test('ideas from two age bands are added at once, for the children who lack them
   await tab(page, 'Tasks').click()
   await button(page, 'Add').click()
   await button(page, 'Ideas').click()
-  await expect(radio(page, '7–9')).toBeChecked()
+  await expect(getRadio(page, '7–9')).toBeChecked()
 
-  await checkbox(page, 'Maya').click()
+  await getCheckbox(page, 'Maya').click()
   await expect(text(page, 'Already added')).toBeVisible()
-  await checkbox(page, 'Theo').click()
-  await checkbox(page, /^Make your bed.*₹5\.00/).click()
-  await radio(page, '13+').click()
-  await checkbox(page, /^Mow the lawn/).click()
+  await getCheckbox(page, 'Theo').click()
+  await getCheckbox(page, /^Make your bed.*₹5\.00/).click()
+  await getRadio(page, '13+').click()
+  await getCheckbox(page, /^Mow the lawn/).click()
   await button(page, 'Add 2 tasks').click()
 
   await expect(text(page, '2 tasks added')).toBeVisible()

@@ -1,5 +1,5 @@
 import { makeFamily } from '../support/family'
-import { checkbox } from './support/controls'
+import { getCheckbox } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { countInputs, typeInto } from './support/input-counter'
 import { sendPhoto } from './support/proof-steps'
@@ -92,7 +92,7 @@ test('first open to first approved photo takes at most 20 taps over both devices
   await button(phone, 'Add child').click()
   const joinCode = await phone.getByTestId('join-code').innerText()
   await button(phone, 'Pick tasks from ideas').click()
-  await checkbox(phone, /^Make your bed/).click()
+  await getCheckbox(phone, /^Make your bed/).click()
   await button(phone, 'Add 1 task').click()
 
   const tablet = await openDevice()

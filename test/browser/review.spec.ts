@@ -4,7 +4,7 @@ import { ledgerOf, makeTask, submitNext } from '../support/chores'
 import type { Client } from '../support/client'
 import { makeFamily } from '../support/family'
 import { makePhoto, submitWithFile } from '../support/media'
-import { checkbox } from './support/controls'
+import { getCheckbox } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { countInputs } from './support/input-counter'
 import { pickFile, taskCard } from './support/proof-steps'
@@ -145,9 +145,9 @@ test('a selection leaves out what was unticked and what arrives later', async ({
   const page = await signInAsParent(await openDevice(), parent)
   await tab(page, 'Review').click()
   await button(page, 'Select').click()
-  await checkbox(page, /^Sweep/).click()
+  await getCheckbox(page, /^Sweep/).click()
   await submitTask(parent, child, 'Mop')
-  await expect(checkbox(page, /^Mop/)).not.toBeChecked()
+  await expect(getCheckbox(page, /^Mop/)).not.toBeChecked()
 
   await button(page, 'Approve 2').click()
   await expect(page.getByRole('group')).toHaveText([/Sweep/, /Mop/])
@@ -188,5 +188,5 @@ test('a gallery photo that is picked twice is marked, and starts unselected', as
   await expect(card(page, 'Tidy your room')).toContainText('Same photo as before')
   await expect(card(page, 'Make your bed')).not.toContainText('Same photo as before')
   await button(page, 'Select').click()
-  await expect(checkbox(page, /^Tidy your room/)).not.toBeChecked()
+  await expect(getCheckbox(page, /^Tidy your room/)).not.toBeChecked()
 })

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import { daysOf, makeTask, occurrencesOf, submitNext, TUESDAY, WEDNESDAY } from '../support/chores'
 import { makeFamily } from '../support/family'
 import { MONDAY } from '../support/test-server'
-import { checkbox, radio } from './support/controls'
+import { getCheckbox, getRadio } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { countInputs, typeInto } from './support/input-counter'
 import { button, field, signInAsParent, tab, text } from './support/steps'
@@ -31,7 +31,7 @@ test('a daily photo chore for three children takes at most 6 taps and one typed 
   await button(page, 'Quick actions').click()
   await text(page, 'New task').click()
   await typeInto(field(page, 'Title'), 'Walk the dog')
-  for (const name of ['Maya', 'Theo', 'Ivy']) await checkbox(page, name).click()
+  for (const name of ['Maya', 'Theo', 'Ivy']) await getCheckbox(page, name).click()
   await save(page)
 
   expect(await getInputCounts()).toEqual({ tapCount: 6, typedFieldCount: 1 })
@@ -57,13 +57,13 @@ test('a parent creates, edits, archives and restores a task', async ({ server, o
   await field(page, 'Title').fill('Practice')
   await field(page, 'Reward (USD)').fill('2,5')
   await page.getByLabel('Due by', { exact: true }).fill('18:30')
-  await radio(page, 'Weekdays').click()
+  await getRadio(page, 'Weekdays').click()
   await button(page, 'Save task').click()
   await expect(text(page, 'Choose at least one day.')).toBeVisible()
-  for (const day of ['Friday', 'Tuesday']) await checkbox(page, day).click()
-  await radio(page, 'Video').click()
+  for (const day of ['Friday', 'Tuesday']) await getCheckbox(page, day).click()
+  await getRadio(page, 'Video').click()
   await button(page, 'Icon: Sparkles').click()
-  await radio(page, 'Music').click()
+  await getRadio(page, 'Music').click()
   await button(page, 'Notes and checklist').click()
   await field(page, 'Notes').fill('Scales first')
   await save(page)
@@ -87,7 +87,7 @@ test('a parent creates, edits, archives and restores a task', async ({ server, o
   await text(page, 'Piano').click()
   await save(page, 'Archive')
   await expect(text(page, 'No tasks yet')).toBeVisible()
-  await radio(page, 'Past').click()
+  await getRadio(page, 'Past').click()
   await text(page, 'Piano').click()
   await save(page, 'Restore task')
   await expect(text(page, 'No past tasks')).toBeVisible()
@@ -104,7 +104,7 @@ test('a task saved at bedtime can start tomorrow, and a past one-off can be set 
   await server.goTo(TUESDAY, '19:30')
   const page = await signInAsParent(await openDevice({ timezoneId: 'Asia/Tokyo' }), parent)
   await tab(page, 'Tasks').click()
-  await radio(page, 'Past').click()
+  await getRadio(page, 'Past').click()
   await text(page, 'Wash the car').click()
 
   await page.getByLabel('Date', { exact: true }).fill(MONDAY)
@@ -125,12 +125,12 @@ test('the editor shows who is next in a rotation, as the server then plans it', 
 }) => {
   const { parent, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
   const page = await openNewTask(await openDevice(), parent, 'Walk the dog')
-  await checkbox(page, 'Theo').click()
-  await expect(radio(page, 'Take turns')).toBeHidden()
-  await checkbox(page, 'Maya').click()
-  await radio(page, 'Take turns').click()
-  await radio(page, 'Weekdays').click()
-  for (const day of ['Wednesday', 'Friday']) await checkbox(page, day).click()
+  await getCheckbox(page, 'Theo').click()
+  await expect(getRadio(page, 'Take turns')).toBeHidden()
+  await getCheckbox(page, 'Maya').click()
+  await getRadio(page, 'Take turns').click()
+  await getRadio(page, 'Weekdays').click()
+  for (const day of ['Wednesday', 'Friday']) await getCheckbox(page, day).click()
 
   await expect(text(page, 'Next: Theo on Wednesday, Maya on Friday')).toBeVisible()
   await save(page)
@@ -144,13 +144,13 @@ test('a rotation of one child gets a message, and can be saved as an extra job',
 }) => {
   const { parent, child } = await makeFamily(server, { names: ['Maya', 'Theo'] })
   const page = await openNewTask(await openDevice(), parent, 'Wash the car')
-  for (const name of ['Maya', 'Theo']) await checkbox(page, name).click()
-  await radio(page, 'Take turns').click()
-  await checkbox(page, 'Theo').click()
+  for (const name of ['Maya', 'Theo']) await getCheckbox(page, name).click()
+  await getRadio(page, 'Take turns').click()
+  await getCheckbox(page, 'Theo').click()
   await button(page, 'Save task').click()
   await expect(page.getByRole('alert')).toContainText(/two children/)
 
-  await radio(page, 'First to claim').click()
+  await getRadio(page, 'First to claim').click()
   await expect(page.getByRole('alert')).toBeHidden()
   await save(page)
   expect(await occurrencesOf(child)).toMatchObject([{ assignment: 'claim' }])
@@ -159,10 +159,10 @@ test('a rotation of one child gets a message, and can be saved as an extra job',
 test('More offers every N weeks, an end date and monthly', async ({ server, openDevice }) => {
   const { parent } = await makeFamily(server)
   const page = await openNewTask(await openDevice(), parent, 'Mow the lawn')
-  await radio(page, 'More').click()
-  await radio(page, 'Weekly').click()
+  await getRadio(page, 'More').click()
+  await getRadio(page, 'Weekly').click()
   await button(page, 'Less often').click()
-  await checkbox(page, 'Saturday').click()
+  await getCheckbox(page, 'Saturday').click()
   await page.getByRole('switch', { name: "Any day before it's due" }).click()
   await page.getByLabel('Ends', { exact: true }).fill('2027-01-01')
   await button(page, 'Save task').click()
@@ -171,7 +171,7 @@ test('More offers every N weeks, an end date and monthly', async ({ server, open
   await save(page)
 
   await text(page, 'Sat every 2 weeks · until Jun 30').click()
-  await radio(page, 'Monthly').click()
+  await getRadio(page, 'Monthly').click()
   await field(page, 'Day of the month').fill('31')
   await expect(text(page, 'Next due: Sun, Jan 31')).toBeVisible()
   await save(page)
@@ -187,7 +187,7 @@ test('a task without proof is saved with auto-approval and a checklist', async (
   const { parent, child } = await makeFamily(server)
   const page = await openNewTask(await openDevice(), parent, 'Get ready for school')
   await expect(page.getByRole('switch')).toHaveCount(0)
-  await radio(page, 'None').click()
+  await getRadio(page, 'None').click()
   await page.getByRole('switch', { name: 'Approve automatically' }).click()
   await button(page, 'Notes and checklist').click()
   await button(page, 'Add a step').click()
@@ -202,4 +202,22 @@ test('a task without proof is saved with auto-approval and a checklist', async (
   expect(await occurrencesOf(child)).toMatchObject([
     { autoApprove: true, checklist: ['Lunch box', 'Homework'] },
   ])
+})
+
+test('a task changed to monthly is saved with the day that the editor shows', async ({
+  server,
+  openDevice,
+}) => {
+  const { parent, child } = await makeFamily(server)
+  const { id } = await makeTask(parent, [child])
+  await server.goTo(WEDNESDAY)
+  const page = await signInAsParent(await openDevice(), parent)
+  await tab(page, 'Tasks').click()
+  await text(page, 'Make your bed').click()
+  await getRadio(page, 'More').click()
+  await getRadio(page, 'Monthly').click()
+  await expect(field(page, 'Day of the month')).toHaveValue('4')
+  await save(page)
+
+  expect(await parent.get(`/tasks/${id}`)).toMatchObject({ recurrence: 'monthly', monthDay: 4 })
 })

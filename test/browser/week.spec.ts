@@ -1,7 +1,7 @@
 import { ledgerOf, makeTask, TUESDAY } from '../support/chores'
 import { makeFamily } from '../support/family'
 import { expect, test } from './support/fixtures'
-import { button, signInAsParent, text } from './support/steps'
+import { button, field, signInAsParent, text } from './support/steps'
 
 test("a missed task is marked done from its cell in last week's grid", async ({
   server,
@@ -46,5 +46,22 @@ test('at 320 px, each cell of ten children is on screen and 44 px wide', async (
   )
   expect(boxes.filter(({ left, right, width }) => left < 0 || right > 320 || width < 44)).toEqual(
     [],
+  )
+})
+
+test("a one-off is added from a cell, for that cell's child and day", async ({
+  server,
+  openDevice,
+}) => {
+  const { parent } = await makeFamily(server, { names: ['Maya', 'Theo'] })
+  const page = await signInAsParent(await openDevice(), parent)
+  await button(page, 'Week').click()
+  await button(page, 'Theo, Friday, January 8: No tasks').click()
+  await button(page, 'Add a task on this day').click()
+  await field(page, 'Title').fill('Wash the car')
+  await button(page, 'Save task').click()
+
+  await expect(button(page, /: To do/)).toHaveAccessibleName(
+    'Theo, Friday, January 8: To do, 0 of 1 done',
   )
 })

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
 
-export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true })
-export const checkbox = (page: Page, name: string | RegExp) =>
+export const getRadio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true })
+export const getCheckbox = (page: Page, name: string | RegExp) =>
   page.getByRole('checkbox', { name, exact: true })

@@ -49,7 +49,7 @@ export const scheduleSchema = taskFields
     endDate: blankOr(dayField),
   })
 
-export function taskSchema(currency: string): z.ZodType<TaskDraft, TaskValues> {
+export function createTaskSchema(currency: string): z.ZodType<TaskDraft, TaskValues> {
   return taskFields
     .omit({ archived: true })
     .extend({
@@ -71,7 +71,7 @@ export function taskSchema(currency: string): z.ZodType<TaskDraft, TaskValues> {
     }))
 }
 
-export function newValues(childIds: string[], { currency, today }: Format): TaskValues {
+export function createDefaultValues(childIds: string[], { currency, today }: Format): TaskValues {
   return {
     title: '',
     notes: '',
@@ -93,7 +93,7 @@ export function newValues(childIds: string[], { currency, today }: Format): Task
   }
 }
 
-export function valuesOf(task: Task, { currency }: Format): TaskValues {
+export function toFormValues(task: Task, { currency }: Format): TaskValues {
   return {
     ...task,
     rewardCents: decimalText(task.rewardCents, currency),
@@ -105,7 +105,7 @@ export function valuesOf(task: Task, { currency }: Format): TaskValues {
 }
 
 /** Only what differs, so that a save doesn't undo what the other parent changed meanwhile. */
-export function changesTo(task: Task, draft: TaskDraft): Partial<TaskDraft> {
+export function getChangedFields(task: Task, draft: TaskDraft): Partial<TaskDraft> {
   return Object.fromEntries(
     Object.entries(draft).filter(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(task[name as keyof TaskDraft]),

@@ -5,7 +5,7 @@ import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
 import { QueryState } from '@/shared/ui/query-state'
 import { Screen } from '@/shared/ui/screen'
-import { valuesOf } from '../model/schema'
+import { toFormValues } from '../model/schema'
 import { TaskForm } from './task-form'
 
 export function EditTaskScreen(): ReactNode {
@@ -19,7 +19,7 @@ export function EditTaskScreen(): ReactNode {
       </Screen>
     )
   }
-  const values = valuesOf(task, format)
+  const values = toFormValues(task, format)
   // A one-off happens once however it is edited, so one that is over becomes the start of a new task.
   return task.recurrence === 'once' && task.startDate < format.today ? (
     <TaskForm title={t('tasks.again')} values={{ ...values, startDate: format.today }} />

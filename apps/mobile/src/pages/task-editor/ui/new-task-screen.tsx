@@ -7,13 +7,13 @@ import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
 import { Button } from '@/shared/ui/button'
 import { Screen } from '@/shared/ui/screen'
-import { newValues } from '../model/schema'
+import { createDefaultValues } from '../model/schema'
 import { TaskForm } from './task-form'
 
 export function NewTaskScreen(): ReactNode {
   const { childId, day } = useLocalSearchParams<{ childId?: string; day?: string }>()
   const hasChildren = useFamily().children.length > 0
-  const defaults = newValues(useDefaultChildIds(), useFormat())
+  const defaults = createDefaultValues(useDefaultChildIds(), useFormat())
   const startDate = dayField.safeParse(day).data
   const values = startDate ? { ...defaults, recurrence: 'once' as const, startDate } : defaults
   const title = t('common.tabs.newTask')

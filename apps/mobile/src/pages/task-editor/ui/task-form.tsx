@@ -10,7 +10,7 @@ import { DateTimeField } from '@/shared/ui/date-time'
 import { KEYBOARDS, SubmitButton, TextField, useDiscardGuard } from '@/shared/ui/form'
 import { Screen } from '@/shared/ui/screen'
 import { showToast } from '@/shared/ui/toast'
-import { taskSchema, type TaskValues } from '../model/schema'
+import { createTaskSchema, type TaskValues } from '../model/schema'
 import { useSaveTask } from '../model/use-save-task'
 import { ArchiveButton } from './archive-button'
 import { AssignmentField } from './fields/assignment-field'
@@ -18,7 +18,7 @@ import { NotesField } from './fields/notes-field'
 import { ProofField } from './fields/proof-field'
 import { RepeatField } from './fields/repeat-field'
 import { TitleField } from './fields/title-field'
-import { Outlook } from './outlook'
+import { SchedulePreview } from './schedule-preview'
 
 interface Props {
   title: string
@@ -34,7 +34,7 @@ export function TaskForm({ title, values, task, action }: Props): ReactNode {
   const save = useSaveTask(task)
   const [isFinished, setIsFinished] = useState(false)
   const { form, submit } = useZodForm({
-    schema: taskSchema(currency),
+    schema: createTaskSchema(currency),
     defaultValues: values,
     values,
     async onSubmit(draft) {
@@ -65,7 +65,7 @@ export function TaskForm({ title, values, task, action }: Props): ReactNode {
         <>
           <FieldErrorNotice
             control={control}
-            fallback={<Outlook control={control} task={task} />}
+            fallback={<SchedulePreview control={control} task={task} />}
           />
           <SubmitButton
             control={control}

@@ -14,7 +14,7 @@ import { IconTile } from '@/shared/ui/icon-tile'
 import { Pressable } from '@/shared/ui/pressable'
 import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
-import { scheduleText } from '../model/schedule-text'
+import { formatSchedule } from '../model/format-schedule'
 
 const AVATARS_SHOWN = 4
 
@@ -29,7 +29,7 @@ export function TaskCard({ task }: { task: Task }): ReactNode {
     >
       <Row
         title={task.title}
-        caption={scheduleText(task, format)}
+        caption={formatSchedule(task, format)}
         leading={<IconTile name={task.icon} tone={archived ? 'soft' : 'primary'} />}
         trailing={<Text variant="section">{format.amount(task.rewardCents)}</Text>}
       />

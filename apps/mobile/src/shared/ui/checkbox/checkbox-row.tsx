@@ -21,7 +21,7 @@ export function CheckboxRow({ checked, className, children, ...props }: Props): 
       className={twMerge('min-h-11 flex-row items-center gap-3', className)}
       {...props}
     >
-      <View className="flex-1">{children}</View>
+      <View className="flex-1 gap-1">{children}</View>
       <Icon
         name={checked ? 'checkmark-circle' : 'ellipse-outline'}
         tone={checked ? 'primary' : 'soft'}

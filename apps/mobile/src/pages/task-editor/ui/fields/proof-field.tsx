@@ -10,14 +10,16 @@ import { ToggleField } from './toggle-field'
 export function ProofField({ control }: FieldProps): ReactNode {
   const { field } = useController({ control, name: 'proofType' })
   return (
-    <Field label={t('tasks.proof')}>
-      <Segmented
-        label={t('tasks.proof')}
-        options={PROOF_TYPES.map((value) => ({ value, label: t(`tasks.proofs.${value}`) }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
+    <>
+      <Field label={t('tasks.proof')}>
+        <Segmented
+          label={t('tasks.proof')}
+          options={PROOF_TYPES.map((value) => ({ value, label: t(`tasks.proofs.${value}`) }))}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </Field>
       {field.value === 'none' && <ToggleField control={control} name="autoApprove" />}
-    </Field>
+    </>
   )
 }

@@ -14,7 +14,7 @@ function formatRecurrence(task: Task, format: Format): string {
 }
 
 /** `Mon, Wed · by 6:00 PM · from Jan 11` */
-export function scheduleText(task: Task, format: Format): string {
+export function formatSchedule(task: Task, format: Format): string {
   const isRepeating = task.recurrence !== 'once'
   const startsLater = isRepeating && task.startDate > format.today
   return [

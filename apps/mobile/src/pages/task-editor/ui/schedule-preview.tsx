@@ -11,7 +11,7 @@ import { Text } from '@/shared/ui/text'
 import { scheduleSchema, type FieldProps } from '../model/schema'
 
 /** Above the button: what saving will do. */
-export function Outlook({ control, task }: FieldProps & { task?: Task }): ReactNode {
+export function SchedulePreview({ control, task }: FieldProps & { task?: Task }): ReactNode {
   const format = useFormat()
   const { today } = format
   const values = useWatch({ control })
