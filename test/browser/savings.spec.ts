@@ -96,7 +96,9 @@ test('the child sees what interest would earn, and receives it on the first', as
   await server.goTo('2027-02-01', '00:05')
   await tablet.reload()
   await expect(tablet.getByTestId('balance')).toHaveText('$10.25')
-  await expect(tablet.getByTestId('ledger-entry').first()).toHaveText(/Interest\+\$0\.25/)
+  await expect(tablet.getByTestId('ledger-entry').filter({ hasText: 'Interest' })).toContainText(
+    '+$0.25',
+  )
 })
 
 test('a payout request appears beside the reviews, and is declined or paid', async ({

@@ -27,7 +27,7 @@ const LOOKAHEAD_MS = 400 * DAY_MS
 export type AllowanceRule = Required<AllowanceInput> &
   Pick<Allowance, 'id' | 'childId' | 'nextDay' | 'nextRunAt'>
 
-export function toAllowanceRule({
+function toAllowanceRule({
   familyId,
   dayOfPeriod,
   lastPaidDay,

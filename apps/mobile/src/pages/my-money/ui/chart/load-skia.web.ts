@@ -9,6 +9,11 @@ export async function loadSkiaBars(): Promise<{ default: ComponentType<BarsProps
   // Without WebGL, Skia would throw later from a layout callback, where nothing can catch it.
   if (!document.createElement('canvas').getContext('webgl2')) throw new Error('No WebGL')
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web')
-  await LoadSkiaWeb({ locateFile: () => CANVAS_KIT_URL })
+  // Downloaded here because a failure of CanvasKit's own download is an uncaught error, as when offline.
+  const response = await fetch(CANVAS_KIT_URL)
+  if (!response.ok) throw new Error(`GET ${CANVAS_KIT_URL} returned ${response.status}`)
+  const objectUrl = URL.createObjectURL(await response.blob())
+  await LoadSkiaWeb({ locateFile: () => objectUrl })
+  URL.revokeObjectURL(objectUrl)
   return import('./skia-bars')
 }
