@@ -6,6 +6,7 @@ import { deletePause, insertPause, listPauses } from '../repository/pauses'
 import { listChildStates, listUnfinished } from '../repository/planning'
 import { listCurrentTasks } from '../repository/tasks'
 import type { ParentContext } from './access'
+import { payDueAllowances } from './allowance'
 import type { FamilyContext } from './context'
 import { catchUpDay, excusePaused, replanTasks, settleStreaks } from './planning'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
@@ -45,6 +46,7 @@ export function addPause(
       })
     }
     await catchUpDay(change)
+    await payDueAllowances(change)
     const pause = await insertPause(change, {
       childId,
       from,
@@ -69,6 +71,7 @@ export function addPause(
 export function removePause(context: ParentContext, id: string): Promise<void> {
   return changeFamily(context, async (change) => {
     await catchUpDay(change)
+    await payDueAllowances(change)
     const pause = (await deletePause(change, id)) ?? notFound()
     await replanChildren(change, await listPausedChildIds(change, pause))
     await recordActivity(change, { kind: 'pauseRemoved', childId: pause.childId ?? undefined })

@@ -2,6 +2,7 @@ import { hasExpired, type Occurrence } from '../domain/occurrence'
 import { notFound, Refusal } from '../domain/refusal'
 import { UNSUBMITTED } from '../domain/submission'
 import { updateOccurrence } from '../repository/occurrences'
+import { clearStalePhotoMarks } from '../repository/proof-hashes'
 import { deleteProof, findProof } from '../repository/proofs'
 import { findTask } from '../repository/tasks'
 import type { ChildContext } from './access'
@@ -41,7 +42,10 @@ export async function takeBackSubmission(context: ChildContext, id: string): Pro
       throw new Refusal('conflict', 'schedule.errors.NOTHING_TO_TAKE_BACK')
     }
     const proof = proofId ? await findProof(change, proofId) : undefined
-    if (proof) await deleteProof(change, proof.id)
+    if (proof) {
+      await deleteProof(change, proof.id)
+      await clearStalePhotoMarks(change)
+    }
     await recordActivity(change, { kind: 'takenBack', childId, subject: title })
     await reopenOccurrence(change, submission)
     return { occurrence: await viewOccurrence(change, id), storageKey: proof?.storageKey }

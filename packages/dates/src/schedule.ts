@@ -96,7 +96,9 @@ export function getDueDayIndex(schedule: Schedule, dueDay: Day): number {
         dueWeekCount * weekdays.length + countEarlierInWeek(dueDay) - countEarlierInWeek(startDate)
       )
     }
-    case 'monthly':
-      return getMonthIndex(dueDay) - getMonthIndex(startDate)
+    case 'monthly': {
+      const skipsFirstMonth = getMonthlyDueDay(schedule, startDate) < startDate
+      return getMonthIndex(dueDay) - getMonthIndex(startDate) - (skipsFirstMonth ? 1 : 0)
+    }
   }
 }

@@ -5,7 +5,6 @@ import { saying } from './issues'
 
 export const PROOF_TYPES = ['photo', 'video', 'none'] as const
 export const ASSIGNMENTS = ['each', 'rotate', 'claim'] as const
-export { isDueOn, RECURRENCES } from '@tidyjar/dates'
 
 export const MAX_INTERVAL_WEEKS = 12
 export const MAX_CHECKLIST_ITEMS = 12

@@ -10,7 +10,9 @@ export function StreakNote({ openDay, list }: { openDay: Day | null; list: DayLi
   const { today } = useFormat()
   // What expired offline is about to end the streak, so nothing may be promised.
   if (!openDay || openDay >= today || list.expired.length > 0) return null
-  const isUpToChild = list.toDo.some(({ dueDate }) => dueDate < today)
+  const isUpToChild = list.toDo.some(
+    ({ dueDate, assignment }) => dueDate < today && assignment !== 'claim',
+  )
   return (
     <Banner
       icon="flame"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useOccurrenceAction, type Occurrence } from '@/entities/occurrence'
+import { forgetSubmission } from '@/entities/submission'
 import { serverNow } from '@/shared/api/server-clock'
 import { t } from '@/shared/i18n'
 import { useOnline } from '@/shared/lib/use-online'
@@ -21,6 +22,8 @@ export function TakeBackButton({ occurrence }: { occurrence: Occurrence }): Reac
       variant: hasExpired ? 'danger' : 'primary',
     })
     if (!isConfirmed) return
+    // The upload queue's receipt would keep showing the reopened task as sent.
+    await forgetSubmission(id)
     await takeBack.mutateAsync(id)
   }
 

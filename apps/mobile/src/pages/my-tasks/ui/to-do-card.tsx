@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useOccurrenceAction } from '@/entities/occurrence'
-import { queueSubmission } from '@/entities/submission'
+import { forgetSubmission, queueSubmission } from '@/entities/submission'
 import { t } from '@/shared/i18n'
 import { useOnline } from '@/shared/lib/use-online'
 import { Button } from '@/shared/ui/button'
@@ -56,6 +56,13 @@ function TaskBody({ task }: Props): ReactNode {
 function GiveBackButton({ task: { id, title } }: Props): ReactNode {
   const giveBack = useOccurrenceAction('give-back')
   const isOnline = useOnline()
+
+  async function handlePress(): Promise<void> {
+    // The receipt of a rejected attempt would show the reopened job as sent.
+    await forgetSubmission(id)
+    await giveBack.mutateAsync(id)
+  }
+
   return (
     <Button
       variant="plain"
@@ -65,7 +72,7 @@ function GiveBackButton({ task: { id, title } }: Props): ReactNode {
       className="mx-4 rounded-none border-t border-line"
       loading={giveBack.isPending}
       disabled={!isOnline}
-      onPress={() => giveBack.mutateAsync(id).catch(showError)}
+      onPress={() => handlePress().catch(showError)}
     />
   )
 }
