@@ -24,6 +24,7 @@ CREATE TABLE "activity" (
 	"actor_id" uuid,
 	"kind" text NOT NULL,
 	"subject" "bytea",
+	"detail" jsonb,
 	"amount_cents" bigint,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -155,6 +156,7 @@ CREATE TABLE "ledger_entries" (
 	"ref_id" uuid,
 	"method" text,
 	"note" "bytea",
+	"streak_days" integer,
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "ledger_type" CHECK ("ledger_entries"."type" in ('task', 'allowance', 'bonus', 'payout', 'adjustment', 'interest', 'transfer')),

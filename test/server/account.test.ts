@@ -34,6 +34,7 @@ test('a parent reads and renames their account', async () => {
     familyId: family.id,
     displayName: 'Samira',
     email: parent.email,
+    language: 'en',
     role: 'owner',
   })
 })

@@ -1,5 +1,6 @@
 import type { ActivityKind } from '@tidyjar/api/inputs/activity'
 import { and, desc, eq, lt } from 'drizzle-orm'
+import type { ActivityDetail } from '../domain/generated-text'
 import { pageOf, readCursor, type Page } from './paging'
 import { activity } from './schema/activity'
 import { children } from './schema/children'
@@ -14,6 +15,7 @@ export interface Deed {
   taskId?: string
   /** What it was done to, in the family's words: a task's title, a note. */
   subject?: string
+  detail?: ActivityDetail
   amountCents?: number
 }
 
@@ -28,6 +30,7 @@ const activityInsert = prepared((db) =>
         'actorId',
         'kind',
         'subject',
+        'detail',
         'amountCents',
         'createdAt',
       ]),
@@ -36,7 +39,7 @@ const activityInsert = prepared((db) =>
 
 export async function insertActivity(
   store: FamilyStore,
-  { kind, childId, taskId, subject, amountCents }: Deed,
+  { kind, childId, taskId, subject, detail, amountCents }: Deed,
   actorId: string | null,
   createdAt: Date,
 ): Promise<void> {
@@ -47,6 +50,7 @@ export async function insertActivity(
     actorId,
     kind,
     subject: sealText(store, subject),
+    detail,
     amountCents,
     createdAt,
   })

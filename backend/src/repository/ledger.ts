@@ -17,7 +17,7 @@ type EntryRow = typeof ledgerEntries.$inferSelect
 
 export type LedgerEntry = Omit<EntryRow, 'familyId' | 'position' | 'note'> & { note: string }
 export type NewEntry = Pick<LedgerEntry, 'childId' | 'type' | 'amountCents' | 'note'> &
-  Partial<Pick<LedgerEntry, 'refId' | 'method'>>
+  Partial<Pick<LedgerEntry, 'refId' | 'method' | 'streakDays'>>
 export type ListedEntry = LedgerEntry & { icon: TaskIcon | null }
 
 const { placeholder } = sql
@@ -73,6 +73,7 @@ const entryInsert = prepared((db) => {
       refId: placeholder('refId'),
       method: placeholder('method'),
       note: placeholder('note'),
+      streakDays: placeholder('streakDays'),
       createdBy: placeholder('createdBy'),
       createdAt: placeholder('createdAt'),
     })

@@ -78,7 +78,7 @@ export async function setParentFamily(
 export async function updateParent(
   store: Store,
   id: string,
-  patch: Partial<Pick<Parent, 'displayName' | 'passwordHash'>>,
+  patch: Partial<Pick<Parent, 'displayName' | 'passwordHash' | 'language'>>,
 ): Promise<void> {
   const displayName = patch.displayName ? seal(store.keys.accounts, patch.displayName) : undefined
   await store.db

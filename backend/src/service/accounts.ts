@@ -1,4 +1,5 @@
 import type { ProfileInput, SignInInput, SignUpInput } from '@tidyjar/api/inputs/auth'
+import type { Language } from '@tidyjar/i18n'
 import { hashSecret, secretMatches } from '../crypto/secrets'
 import { notFound, Refusal } from '../domain/refusal'
 import {
@@ -40,6 +41,7 @@ export async function signIn(context: Context, { email, password }: SignInInput)
   return transact(context, async (inner) => {
     // A reset during the slow check above must not leave a sign-in by the old password behind.
     if ((await lockParent(inner, parent.id))?.passwordHash !== parent.passwordHash) throw refusal
+    await updateParent(inner, parent.id, { language: inner.language })
     return startSession(inner, { parentId: parent.id })
   })
 }
@@ -55,15 +57,21 @@ export async function lockCaller(context: AccountContext): Promise<Parent> {
   return (await lockParent(context, context.actor.id)) ?? notFound()
 }
 
-export async function viewAccount(context: AccountContext): Promise<ParentView> {
+export type AccountView = ParentView & Pick<Parent, 'language'>
+
+export async function viewAccount(context: AccountContext): Promise<AccountView> {
   const parent = (await findParent(context, context.actor.id)) ?? notFound()
-  return viewParent(parent, context.membership?.family)
+  return { ...viewParent(parent, context.membership?.family), language: parent.language }
+}
+
+export function setAccountLanguage(context: AccountContext, language: Language): Promise<void> {
+  return updateParent(context, context.actor.id, { language })
 }
 
 export async function editProfile(
   context: AccountContext,
   profile: ProfileInput,
-): Promise<ParentView> {
+): Promise<AccountView> {
   await updateParent(context, context.actor.id, profile)
   return viewAccount(context)
 }

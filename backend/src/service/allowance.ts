@@ -101,7 +101,7 @@ export function setAllowance(
   return changeFamily(context, async (change) => {
     const { currency, timeZone } = change.family
     await touchChild(change, childId)
-    checkAmount(amountCents, currency, change.language, 'amountCents')
+    checkAmount(amountCents, currency, change.locale, 'amountCents')
     // A run that the sweep has not reached yet is owed under the old rule.
     await payDueAllowances(change)
 

@@ -1,4 +1,3 @@
-import { translator } from '@tidyjar/i18n'
 import { negateSplit, type JarSplit } from '@tidyjar/money'
 import { settleBonuses, type StreakChange, type StreakRule } from '../domain/bonus'
 import {
@@ -14,10 +13,6 @@ import { insertRevokedBonus, takeRevokedSplit } from '../repository/revoked-bonu
 import { postEntry } from './ledger'
 import { recordActivity, type Change } from './transaction'
 
-export function ruleName({ language }: Change, rule: StreakRule): string {
-  return translator(language)('children.streak', { count: rule.days })
-}
-
 async function postBonus(
   change: Change,
   childId: string,
@@ -26,14 +21,18 @@ async function postBonus(
   split: JarSplit | undefined,
 ): Promise<LedgerEntry> {
   const byRule = { ...change, actor: null }
-  const note = ruleName(change, rule)
+  const streakDays = rule.days
   await recordActivity(byRule, {
     kind: amountCents > 0 ? 'bonusPaid' : 'bonusTakenBack',
     childId,
-    subject: note,
+    detail: { streakDays },
     amountCents,
   })
-  return postEntry(byRule, { childId, type: 'bonus', amountCents, refId: rule.id, note }, split)
+  return postEntry(
+    byRule,
+    { childId, type: 'bonus', amountCents, refId: rule.id, note: '', streakDays },
+    split,
+  )
 }
 
 async function applyRule(

@@ -1,4 +1,4 @@
-import type { Language } from '@tidyjar/i18n'
+import { pickLanguage, pickLocale, type Language } from '@tidyjar/i18n'
 import type { Logger } from 'pino'
 import { calendarAt, type Calendar } from '../domain/calendar'
 import type { Limits } from '../domain/limits'
@@ -36,6 +36,8 @@ export interface Context extends Store {
   runtime: Runtime
   now: Date
   language: Language
+  /** `language` with the caller's region, for amounts and dates in messages. */
+  locale: string
   /** Null for the sweep, and before sign-in. */
   actor: Actor | null
   /** Set when the request carries an `Idempotency-Key`. */
@@ -46,9 +48,11 @@ export interface FamilyContext extends Context, OpenFamily {
   calendar: Calendar
 }
 
-export function createContext(runtime: Runtime, language: Language = 'en'): Context {
+export function createContext(runtime: Runtime, languageTags: string[] = []): Context {
+  const language = pickLanguage(languageTags)
+  const locale = pickLocale(languageTags, language)
   const { db, keys } = runtime.database
-  return { runtime, db, keys, now: runtime.clock.now(), language, actor: null }
+  return { runtime, db, keys, now: runtime.clock.now(), language, locale, actor: null }
 }
 
 export function withFamily<Outer extends Context>(

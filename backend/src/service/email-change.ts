@@ -5,8 +5,7 @@ import { findParentByEmail, setParentEmail } from '../repository/parents'
 import { deleteFamilyMailTo, readdressMail } from '../repository/queued-mail'
 import { asParent, type AccountContext } from './access'
 import { mailAccount, mailAccountCode } from './account-codes'
-import { checkPassword, lockCaller, viewAccount } from './accounts'
-import type { ParentView } from './co-parents'
+import { checkPassword, lockCaller, viewAccount, type AccountView } from './accounts'
 import { mailConsentCode } from './consent'
 import { changeFamily, transact } from './transaction'
 
@@ -29,7 +28,7 @@ async function switchAddress(context: AccountContext, email: string): Promise<vo
 export async function changeEmail(
   context: AccountContext,
   { email, password }: EmailChangeInput,
-): Promise<ParentView> {
+): Promise<AccountView> {
   await checkPassword(context, password)
   const holder = await findParentByEmail(context, email)
   if (holder) refuseAddress(holder.id === context.actor.id ? 'SAME_EMAIL' : 'EMAIL_IN_USE')
@@ -50,7 +49,7 @@ export async function changeEmail(
   return viewAccount(context)
 }
 
-export async function confirmEmail(context: AccountContext, code: string): Promise<ParentView> {
+export async function confirmEmail(context: AccountContext, code: string): Promise<AccountView> {
   const mailed = await transact(context, async (inner) => {
     const typed = { parentId: (await lockCaller(inner)).id, purpose: 'email', code } as const
     const tried = await spendCodeTry(inner, typed, inner.now)

@@ -2,6 +2,7 @@ import { dayAt, timeAt } from '@tidyjar/dates'
 import { translator } from '@tidyjar/i18n'
 import { decimalText } from '@tidyjar/money'
 import { stringify, type Options } from 'csv-stringify/sync'
+import { formatEntryNote } from '../domain/generated-text'
 import type { Child } from '../repository/children'
 import { EXPORTED_TABLES } from '../repository/export'
 import { readNotificationSettings } from '../repository/notification-settings'
@@ -87,6 +88,7 @@ export async function* ledgerCsv(
       time: timeAt(entry.createdAt, timeZone),
       child: nameOf(children, entry.childId),
       amount: entry.amountCents,
+      note: formatEntryNote(entry, t),
       balance,
       currency,
     }

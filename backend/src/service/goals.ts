@@ -12,10 +12,10 @@ import {
 import { isVisible, type MemberContext } from './access'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
-function checkPrice({ family, language }: Change, priceCents: number): void {
+function checkPrice({ family, locale }: Change, priceCents: number): void {
   const limitCents = getGoalLimitCents(family.currency)
   if (priceCents <= limitCents) return
-  const values = { limit: amountText(limitCents, family.currency, language) }
+  const values = { limit: amountText(limitCents, family.currency, locale) }
   throw new Refusal('invalid', 'common.errors.AMOUNT_TOO_LARGE', { field: 'priceCents', values })
 }
 

@@ -74,7 +74,7 @@ export function setInterest(
 ): Promise<InterestView> {
   return changeFamily(context, async (change) => {
     await touchChild(change, childId)
-    checkAmount(terms.capCents, change.family.currency, change.language, 'capCents')
+    checkAmount(terms.capCents, change.family.currency, change.locale, 'capCents')
     // A run that the sweep has not reached yet is owed under the previous terms.
     await postDuePayments(change)
 

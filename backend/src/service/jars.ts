@@ -17,9 +17,7 @@ export function setJars(context: ParentContext, childId: string, input: JarsInpu
     // A payment that the sweep has not reached yet is split by the previous percentages.
     await postDuePayments(change)
     await updateChild(change, childId, { ...input, jarsEnabled: true })
-    const spendPercent = 100 - input.savePercent - input.givePercent
-    const subject = translator(change.language)('jars.split', { ...input, spendPercent })
-    await recordActivity(change, { kind: 'jarsChanged', childId, subject })
+    await recordActivity(change, { kind: 'jarsChanged', childId, detail: input })
     return only(await listChildren(change, change.calendar.today, childId))
   })
 }
@@ -59,16 +57,18 @@ export function transferBetweenJars(
     if (!jars) throw new Refusal('conflict', 'jars.errors.JARS_DISABLED')
     if (from === to) throw new Refusal('invalid', 'jars.errors.SAME_JAR', { field: 'to' })
 
-    const t = translator(change.language)
-    const names = { from: t(`jars.names.${from}`), to: t(`jars.names.${to}`) }
     const availableCents = jars[`${from}Cents`]
     if (amountCents > availableCents) {
-      const amount = amountText(availableCents, change.family.currency, change.language)
-      const values = { jar: names.from, amount }
+      const amount = amountText(availableCents, change.family.currency, change.locale)
+      const values = { jar: translator(change.language)(`jars.names.${from}`), amount }
       throw new Refusal('conflict', 'jars.errors.EXCEEDS_JAR', { field: 'amountCents', values })
     }
-    const subject = t('jars.direction', names)
-    await recordActivity(change, { kind: 'jarTransfer', childId, subject, amountCents })
+    await recordActivity(change, {
+      kind: 'jarTransfer',
+      childId,
+      detail: { from, to },
+      amountCents,
+    })
     return postTransfer(change, childId, input)
   })
 }

@@ -62,7 +62,7 @@ export function sendJoinCode(
     const text = t('children.send.message', {
       code,
       url: change.runtime.publicUrl,
-      day: dayText(dayAt(joinCode.expiresAt, change.family.timeZone), 'short', change.language),
+      day: dayText(dayAt(joinCode.expiresAt, change.family.timeZone), 'short', change.locale),
     })
     if (email) {
       const mail = { to: email, subject: t('children.send.subject'), text }

@@ -1,4 +1,5 @@
 import type { AdjustmentInput } from '@tidyjar/api/inputs/ledger'
+import { translator } from '@tidyjar/i18n'
 import {
   amountText,
   assignToJar,
@@ -8,6 +9,7 @@ import {
   splitEarning,
   type JarSplit,
 } from '@tidyjar/money'
+import { formatEntryNote } from '../domain/generated-text'
 import type { Account } from '../domain/jars'
 import { checkAmount } from '../domain/limits'
 import { notFound, Refusal } from '../domain/refusal'
@@ -49,7 +51,7 @@ export async function postEntry(
   const { currency } = change.family
   const floorCents = -limitCentsOf(currency)
   if (account.balanceCents < floorCents) {
-    const values = { floor: amountText(floorCents, currency, change.language) }
+    const values = { floor: amountText(floorCents, currency, change.locale) }
     throw new Refusal('conflict', 'common.errors.BALANCE_FLOOR', { field: 'amountCents', values })
   }
   const split = account.jarsEnabled
@@ -58,6 +60,7 @@ export async function postEntry(
   return appendEntry(change, {
     refId: null,
     method: null,
+    streakDays: null,
     createdBy: change.actor?.id ?? null,
     createdAt: change.now,
     ...draft,
@@ -71,7 +74,7 @@ export function adjustBalance(
 ): Promise<LedgerEntry> {
   return changeFamily(context, async (change) => {
     await touchChild(change, childId)
-    checkAmount(amountCents, change.family.currency, change.language, 'amountCents')
+    checkAmount(amountCents, change.family.currency, change.locale, 'amountCents')
     await recordActivity(change, { kind: 'adjustment', childId, amountCents, subject: note })
     const split = assignToJar(jar ?? 'spend', amountCents)
     return postEntry(change, { type: 'adjustment', childId, amountCents, note }, split)
@@ -87,5 +90,7 @@ export async function viewLedger(
   const page = await listEntries(context, childId, cursor)
   // The query is confined to the family, so any entry proves that the child belongs to it.
   if (page.items.length === 0) await checkChildVisible(context, childId)
-  return page
+  const t = translator(context.language)
+  const items = page.items.map((entry) => ({ ...entry, note: formatEntryNote(entry, t) }))
+  return { ...page, items }
 }

@@ -41,7 +41,7 @@ export function requestPayout(
     if (amountCents > balanceCents) {
       throw new Refusal('conflict', 'payoutRequests.errors.EXCEEDS_BALANCE', {
         field: 'amountCents',
-        values: { balance: amountText(balanceCents, change.family.currency, change.language) },
+        values: { balance: amountText(balanceCents, change.family.currency, change.locale) },
       })
     }
     const subject = note || goal?.name

@@ -46,7 +46,7 @@ export function recordPayout(context: ParentContext, input: PayoutInput): Promis
     const goalId = input.goalId ?? request?.goalId
     const goal = goalId ? await getSettledGoal(change, childId, goalId) : null
     if (input.amountCents > child.balanceCents && !input.advance) {
-      const balance = amountText(child.balanceCents, change.family.currency, change.language)
+      const balance = amountText(child.balanceCents, change.family.currency, change.locale)
       throw new Refusal('conflict', 'payout.errors.EXCEEDS_BALANCE', {
         field: 'amountCents',
         values: { balance },

@@ -8,7 +8,6 @@ import { listChildren } from '../repository/children'
 import type { Page } from '../repository/paging'
 import { deleteStreakRule, listStreakRules, saveStreakRule } from '../repository/streak-rules'
 import type { ParentContext } from './access'
-import { ruleName } from './bonuses'
 import { catchUpDay } from './planning'
 import { settleStreak } from './streaks'
 import { changeFamily, recordActivity, type Change } from './transaction'
@@ -29,11 +28,11 @@ async function putInForce(
   kind: 'streakRuleAdded' | 'streakRuleChanged',
 ): Promise<StreakRule> {
   const { today } = change.calendar
-  checkAmount(rule.bonusCents, change.family.currency, change.language, 'bonusCents')
+  checkAmount(rule.bonusCents, change.family.currency, change.locale, 'bonusCents')
   await saveStreakRule(change, rule)
   await recordActivity(change, {
     kind,
-    subject: ruleName(change, rule),
+    detail: { streakDays: rule.days },
     amountCents: rule.bonusCents,
   })
   await catchUpDay(change)
@@ -77,7 +76,7 @@ export function removeStreakRule(context: ParentContext, id: string): Promise<vo
     const rule = await findRule(change, id)
     await releasePaidBonuses(change, id, today, change.now)
     await deleteStreakRule(change, id)
-    await recordActivity(change, { kind: 'streakRuleRemoved', subject: ruleName(change, rule) })
+    await recordActivity(change, { kind: 'streakRuleRemoved', detail: { streakDays: rule.days } })
     for (const child of await listChildren(change, today)) change.touched.add(child.id)
   })
 }

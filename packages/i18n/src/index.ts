@@ -1,7 +1,8 @@
 import { createInstance } from 'i18next'
 import { en } from './locales/en'
+import { es } from './locales/es'
 
-const CATALOGUES = { en }
+export const CATALOGUES = { en, es }
 
 export type Language = keyof typeof CATALOGUES
 
@@ -39,4 +40,11 @@ export function translator(language: Language): Translate {
 export function pickLanguage(tags: readonly string[]): Language {
   const wanted = tags.map((tag) => tag.trim().toLowerCase().split(/[-_;]/)[0])
   return wanted.find((code): code is Language => LANGUAGES.some((known) => known === code)) ?? 'en'
+}
+
+/** `language` with the region of the first tag in that language (`es-MX`), or else `language`. */
+export function pickLocale(tags: readonly string[], language: Language): string {
+  const pattern = new RegExp(`^${language}-([a-z]{2}|\\d{3})\\b`, 'i')
+  const region = tags.map((tag) => pattern.exec(tag.trim())?.[1]).find(Boolean)
+  return region ? `${language}-${region.toUpperCase()}` : language
 }

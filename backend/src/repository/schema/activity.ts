@@ -1,6 +1,7 @@
 import { ACTIVITY_KINDS } from '@tidyjar/api/inputs/activity'
 import { isNotNull } from 'drizzle-orm'
-import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import { bigint, index, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import type { ActivityDetail } from '../../domain/generated-text'
 import { ofChild } from './children'
 import { bytea, CASCADE, CENTS, INSTANT } from './columns'
 import { families } from './families'
@@ -20,6 +21,7 @@ export const activity = pgTable(
     actorId: uuid(),
     kind: text({ enum: ACTIVITY_KINDS }).notNull(),
     subject: bytea(),
+    detail: jsonb().$type<ActivityDetail>(),
     amountCents: bigint(CENTS),
     createdAt: timestamp(INSTANT).notNull(),
   },

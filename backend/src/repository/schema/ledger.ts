@@ -4,6 +4,7 @@ import {
   bigint,
   check,
   index,
+  integer,
   pgTable,
   text,
   timestamp,
@@ -27,6 +28,8 @@ export const ledgerEntries = pgTable(
     refId: uuid(),
     method: text({ enum: PAYOUT_METHODS }),
     note: bytea(),
+    /** For a bonus, the length of its rule's streak. The note is built from it on read. */
+    streakDays: integer(),
     /** Null when the server wrote the entry by a rule. */
     createdBy: uuid(),
     createdAt: timestamp(INSTANT).notNull(),

@@ -1,4 +1,3 @@
-import { pickLanguage } from '@tidyjar/i18n'
 import type { MiddlewareHandler } from 'hono'
 import { routePath } from 'hono/route'
 import { createContext, type Runtime } from '../../service/context'
@@ -8,10 +7,7 @@ import type { ApiEnv } from '../router'
 export function visit(runtime: Runtime): MiddlewareHandler<ApiEnv> {
   return async (c, next) => {
     const startedAt = performance.now()
-    const visitor = createContext(
-      runtime,
-      pickLanguage(c.req.header('accept-language')?.split(',') ?? []),
-    )
+    const visitor = createContext(runtime, c.req.header('accept-language')?.split(','))
     c.set('visitor', visitor)
     const { outgoing } = c.env
     outgoing.setHeader('Cache-Control', 'no-store')

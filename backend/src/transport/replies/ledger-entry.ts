@@ -13,6 +13,7 @@ export const ledgerEntryReply = z
     refId: z.uuid().nullable(),
     method: z.enum(PAYOUT_METHODS).nullable(),
     note: z.string(),
+    streakDays: z.int().nullable().describe("For a bonus, the length of its rule's streak"),
     icon: z.enum(TASK_ICONS).nullish().describe("In a list, the icon of the entry's task"),
     createdBy: z.uuid().nullable().describe('The parent, or null for an entry that a rule wrote'),
     createdAt: z.iso.datetime(),

@@ -1,3 +1,4 @@
+import { languageInput } from '@tidyjar/api/inputs/language'
 import { z } from 'zod'
 
 export const parentReply = z
@@ -9,3 +10,5 @@ export const parentReply = z
     role: z.enum(['owner', 'coparent']).nullable().describe('Null without a family'),
   })
   .meta({ id: 'Parent' })
+
+export const accountReply = parentReply.extend(languageInput.shape).meta({ id: 'Account' })

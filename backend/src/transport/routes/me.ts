@@ -5,12 +5,13 @@ import {
   passwordChangeInput,
   profileInput,
 } from '@tidyjar/api/inputs/auth'
-import { editProfile, viewAccount } from '../../service/accounts'
+import { languageInput } from '@tidyjar/api/inputs/language'
+import { editProfile, setAccountLanguage, viewAccount } from '../../service/accounts'
 import { changeEmail, confirmEmail } from '../../service/email-change'
 import { changePassword } from '../../service/passwords'
 import { endAllSessions } from '../../service/sessions'
 import { forAccounts } from '../middleware/guards'
-import { parentReply } from '../replies/parent'
+import { accountReply } from '../replies/parent'
 import { createRouter } from '../router'
 import { body, noContent, ok } from '../shapes'
 
@@ -22,7 +23,7 @@ meRoutes.openapi(
     method: 'get',
     path: '/me',
     summary: "The signed-in parent's account",
-    responses: ok(parentReply),
+    responses: ok(accountReply),
   }),
   async (c) => c.json(await viewAccount(c.var.caller), 200),
 )
@@ -34,9 +35,24 @@ meRoutes.openapi(
     path: '/me',
     summary: "Change the parent's name",
     request: { body: body(profileInput) },
-    responses: ok(parentReply),
+    responses: ok(accountReply),
   }),
   async (c) => c.json(await editProfile(c.var.caller, c.req.valid('json')), 200),
+)
+
+meRoutes.openapi(
+  createRoute({
+    ...forAccounts,
+    method: 'put',
+    path: '/me/language',
+    summary: "Change the language of the parent's e-mails",
+    request: { body: body(languageInput) },
+    responses: noContent,
+  }),
+  async (c) => {
+    await setAccountLanguage(c.var.caller, c.req.valid('json').language)
+    return c.body(null, 204)
+  },
 )
 
 meRoutes.openapi(
@@ -63,7 +79,7 @@ meRoutes.openapi(
     description:
       'Once the family has given consent, the account keeps its address until the code that this mails to the new one is confirmed.',
     request: { body: body(emailChangeInput) },
-    responses: ok(parentReply),
+    responses: ok(accountReply),
   }),
   async (c) => c.json(await changeEmail(c.var.caller, c.req.valid('json')), 200),
 )
@@ -75,7 +91,7 @@ meRoutes.openapi(
     path: '/me/email/confirmation',
     summary: 'Confirm a new e-mail address by its code',
     request: { body: body(emailCodeInput) },
-    responses: ok(parentReply),
+    responses: ok(accountReply),
   }),
   async (c) => c.json(await confirmEmail(c.var.caller, c.req.valid('json').code), 200),
 )

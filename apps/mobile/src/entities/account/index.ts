@@ -5,4 +5,5 @@ export {
   useConfirmEmail,
   useEditProfile,
 } from './model/use-account'
+export { useAccountLanguageSync } from './model/use-account-language-sync'
 export { AccountCard } from './ui/account-card'

@@ -1,7 +1,7 @@
 import { ApiError } from '@tidyjar/api'
 import { fetch } from 'expo/fetch'
 import { SERVER_URL } from '../config/server-url'
-import { t } from '../i18n'
+import { getLanguageTag, t } from '../i18n'
 import { withAccessToken } from './access-token'
 import { unreachable } from './send'
 
@@ -17,7 +17,8 @@ export async function openReply(
   init: { method?: 'HEAD'; signal: AbortSignal },
 ): Promise<OpenReply> {
   const uri = `${SERVER_URL}/api${path}`
-  const { status, ...reply } = await withAccessToken(async (headers) => {
+  const { status, ...reply } = await withAccessToken(async (authorization) => {
+    const headers = { ...authorization, 'accept-language': getLanguageTag() }
     const response = await fetch(uri, { ...init, headers }).catch(() =>
       Promise.reject(unreachable()),
     )

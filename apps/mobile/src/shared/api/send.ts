@@ -1,5 +1,5 @@
 import { ApiError } from '@tidyjar/api'
-import { language, t } from '../i18n'
+import { getLanguageTag, t } from '../i18n'
 import { isFromServer, noteReached } from './connection'
 import { noteServerTime } from './server-clock'
 
@@ -13,7 +13,7 @@ export function unreachable(): ApiError {
 export async function send(request: Request): Promise<Response> {
   const timeout = new AbortController()
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS)
-  request.headers.set('accept-language', language)
+  request.headers.set('accept-language', getLanguageTag())
   try {
     const response = await fetch(request, { signal: timeout.signal })
     const { status, headers } = response

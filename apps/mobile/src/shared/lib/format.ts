@@ -10,9 +10,9 @@ import {
 } from '@tidyjar/dates'
 import { amountText, changeText } from '@tidyjar/money'
 import { createContext, use } from 'react'
-import { LOCALE, t } from '../i18n'
+import { getLanguageTag, LOCALE, t } from '../i18n'
 
-/** Writes amounts and times in the device's locale and the family's currency and zone. */
+/** Writes amounts and times in the app's language, the device's region and the family's currency and zone. */
 export interface Format {
   currency: string
   timeZone: string
@@ -39,14 +39,14 @@ export function createFormat(currency: string, timeZone: string, today: Day): Fo
     today,
     amount: (cents) => amountText(cents, currency, LOCALE),
     change: (cents) => changeText(cents, currency, LOCALE),
-    day: (day, style) => dayText(day, style, LOCALE),
+    day: (day, style) => dayText(day, style, getLanguageTag()),
     relativeDay(day) {
       const near = NEAR_DAYS[daysBetween(today, day) + 1]
       return near
         ? t(near)
         : format.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'medium' : 'withYear')
     },
-    time: (time) => timeText(time, LOCALE),
+    time: (time) => timeText(time, getLanguageTag()),
     dayOf: (instant) => dayAt(new Date(instant), timeZone),
     instant: (instant) =>
       t('common.dayAndTime', {

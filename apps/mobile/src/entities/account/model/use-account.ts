@@ -8,7 +8,7 @@ import { dataOf, type Schemas } from '@tidyjar/api'
 import type { EmailChangeInput, PasswordChangeInput, ProfileInput } from '@tidyjar/api/inputs/auth'
 import { api } from '@/shared/api/client'
 
-type Account = Schemas['Parent']
+type Account = Schemas['Account']
 
 export function useAccount(): UseQueryResult<Account> {
   return useQuery({ queryKey: ['account'], queryFn: () => dataOf(api.GET('/me')) })

@@ -1,13 +1,13 @@
 import { connect, dataOf } from '@tidyjar/api'
 import { withAccessToken } from '@/shared/api/access-token'
 import { SERVER_URL } from '@/shared/config/server-url'
-import { language } from '@/shared/i18n'
+import { getLanguageTag } from '@/shared/i18n'
 
 // The usual client reads a whole reply into memory, and gives up on one that takes long.
 const streaming = connect(SERVER_URL, {
   fetch: ({ url }) =>
     withAccessToken((headers) =>
-      fetch(url, { headers: { ...headers, 'accept-language': language } }),
+      fetch(url, { headers: { ...headers, 'accept-language': getLanguageTag() } }),
     ),
 })
 

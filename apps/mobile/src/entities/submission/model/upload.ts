@@ -5,7 +5,7 @@ import { noteReached } from '@/shared/api/connection'
 import { unreachable } from '@/shared/api/send'
 import { deviceMemberIds, getSignIn } from '@/shared/api/session'
 import { SERVER_URL } from '@/shared/config/server-url'
-import { language, t } from '@/shared/i18n'
+import { getLanguageTag, t } from '@/shared/i18n'
 import { device } from '../lib/device'
 import type { TransferReply } from '../lib/device/types'
 import type { Submission } from './submission'
@@ -29,7 +29,11 @@ async function transfer(
   try {
     const reply = await device.postFile(id, {
       url: `${SERVER_URL}/api/proofs`,
-      headers: { ...authorization, 'idempotency-key': uploadKey, 'accept-language': language },
+      headers: {
+        ...authorization,
+        'idempotency-key': uploadKey,
+        'accept-language': getLanguageTag(),
+      },
       fields: { occurrenceId },
       signal: controller.signal,
       onProgress(share) {

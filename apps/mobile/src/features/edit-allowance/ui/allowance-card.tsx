@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { twMerge } from 'tailwind-merge'
 import { useAllowances, type AllowanceRule } from '@/entities/allowance'
 import type { Child } from '@/entities/child'
-import { LOCALE, t } from '@/shared/i18n'
+import { getLanguageTag, t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
 import { CARD } from '@/shared/ui/card'
 import { Chip } from '@/shared/ui/chip'
@@ -23,7 +23,7 @@ function RuleSummary({ child, rule }: { child: Child; rule: AllowanceRule }): Re
       <Text variant="strong" className="mb-1">
         {t(`allowance.rule.${rule.frequency}`, {
           amount: format.amount(rule.amountCents),
-          weekday: weekdayText(rule.weekday ?? 1, 'weekday', LOCALE),
+          weekday: weekdayText(rule.weekday ?? 1, 'weekday', getLanguageTag()),
           monthDay: rule.monthDay ?? 1,
         })}
       </Text>

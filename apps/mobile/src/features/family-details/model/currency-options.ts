@@ -1,5 +1,5 @@
 import { CURRENCY_CODES } from '@tidyjar/money'
-import { language } from '@/shared/i18n'
+import { getLanguage } from '@/shared/i18n'
 import type { Option } from '@/shared/ui/form'
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'MXN', 'INR']
@@ -8,7 +8,7 @@ export function currencyOptions(): Option[] {
   // Hermes has no DisplayNames.
   const names =
     'DisplayNames' in Intl
-      ? new Intl.DisplayNames(language, { type: 'currency', fallback: 'none' })
+      ? new Intl.DisplayNames(getLanguage(), { type: 'currency', fallback: 'none' })
       : undefined
   return [...new Set([...COMMON_CURRENCIES, ...CURRENCY_CODES])].map((code) => {
     const name = names?.of(code)

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import type { Child } from '@/entities/child'
 import { useFamily } from '@/entities/family'
 import { useActiveSignIn, useJoinedChildren, type JoinedChild } from '@/entities/session'
+import { LanguagePicker } from '@/features/choose-language'
 import { useConfirmSignOut } from '@/features/sign-out'
 import { setActiveMember } from '@/shared/api/session'
 import { t } from '@/shared/i18n'
@@ -82,6 +83,7 @@ export function ProfileButton({ child }: { child: Child }): ReactNode {
               onPress={() => handleNavigate('/share-device')}
             />
           )}
+          <LanguagePicker />
           {isHandedOver ? (
             <Button
               variant="secondary"

@@ -7,6 +7,7 @@ import { restoreServerClock } from '@/shared/api/server-clock'
 import { restoreSignIn } from '@/shared/api/session'
 import { restoreAppearance } from '@/shared/config/appearance'
 import { FONTS } from '@/shared/config/fonts'
+import { restoreLanguagePreference } from '@/shared/i18n'
 
 void SplashScreen.preventAutoHideAsync()
 
@@ -20,6 +21,7 @@ export function useStartup(): boolean {
       restoreSignIn().finally(restoreCache),
       restoreServerClock(),
       restoreAppearance(),
+      restoreLanguagePreference(),
     ]).then(() => setIsRestored(true))
   }, [])
   useEffect(() => watchConnection(), [])

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { queryClient } from '@/shared/api/query-client'
 import { Theme } from '@/shared/config/theme'
-import { t } from '@/shared/i18n'
+import { t, useDeviceLocaleSync, useLanguageState } from '@/shared/i18n'
 import { secureStorage } from '@/shared/lib/secure-storage'
 import { DialogHost } from '@/shared/ui/dialog'
 import { EmptyState } from '@/shared/ui/empty-state'
@@ -13,13 +13,15 @@ import { useStartup } from '../model/use-startup'
 import { GuardedRoutes } from './guarded-routes'
 
 export function RootLayout(): ReactNode {
+  const { language } = useLanguageState()
+  useDeviceLocaleSync()
   if (!useStartup()) return null
   return (
     <QueryClientProvider client={queryClient}>
       <Theme>
         <View role="main" className="flex-1 bg-page">
           {secureStorage.isAvailable ? (
-            <GuardedRoutes />
+            <GuardedRoutes language={language} />
           ) : (
             <EmptyState
               icon="lock-closed"

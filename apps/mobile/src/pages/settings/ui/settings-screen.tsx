@@ -10,6 +10,7 @@ import { Section } from '@/shared/ui/section'
 import { AppearanceSection } from './appearance-section'
 import { ChildrenSection } from './children-section'
 import { FamilySection } from './family-section'
+import { LanguageSection } from './language-section'
 import { PrivacySection } from './privacy-section'
 
 export function SettingsScreen(): ReactNode {
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactNode {
         </Section>
         <PrivacySection />
         <AppearanceSection />
+        <LanguageSection />
       </Columns>
       <Button
         variant="secondary"

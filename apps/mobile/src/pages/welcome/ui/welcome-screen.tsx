@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Image, View } from 'react-native'
+import { LanguageButton } from '@/features/choose-language'
 import { t } from '@/shared/i18n'
 import { Button } from '@/shared/ui/button'
 import { Pressable } from '@/shared/ui/pressable'
@@ -28,6 +29,7 @@ export function WelcomeScreen(): ReactNode {
   )
   return (
     <Screen footer={choices}>
+      <LanguageButton />
       <View className="grow items-center justify-center gap-2">
         <Image
           aria-hidden

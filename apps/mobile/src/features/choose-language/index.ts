@@ -1,0 +1,2 @@
+export { LanguageButton } from './ui/language-button'
+export { LanguagePicker } from './ui/language-picker'
