@@ -32,8 +32,10 @@ export async function submitNext(child: Client) {
   return child.post(`/occurrences/${next.id}/submit`, {})
 }
 
-export async function ledgerOf(child: Client): Promise<any[]> {
-  return (await child.get(`/children/${child.id}/ledger`)).items
+/** All pages, newest first. */
+export async function ledgerOf(child: Client, cursor = ''): Promise<any[]> {
+  const { items, nextCursor } = await child.get(`/children/${child.id}/ledger?cursor=${cursor}`)
+  return nextCursor ? [...items, ...(await ledgerOf(child, nextCursor))] : items
 }
 
 /** All of a child's occurrences, by due date. */

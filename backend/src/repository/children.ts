@@ -51,6 +51,13 @@ const overview = prepared((db) => {
   const count = (...conditions: SQL[]): SQL<number> =>
     db.$count(occurrences, and(eq(occurrences.childId, children.id), ...conditions))
   const dueToday = eq(occurrences.dueDate, sql.placeholder('today'))
+  // The child is matched outside WHERE, or the planner may also scan the child's whole history.
+  const pendingReviews = db
+    .select({ count: sql`count(*) filter (where ${eq(occurrences.childId, children.id)})` })
+    .from(occurrences)
+    .where(
+      and(eq(occurrences.familyId, children.familyId), sql`${occurrences.status} = 'submitted'`),
+    )
   const devices = db
     .select({ id: sessions.deviceId })
     .from(sessions)
@@ -70,10 +77,7 @@ const overview = prepared((db) => {
         active: children.active,
         hasPin: sql<boolean>`${children.pinHash} is not null`,
         deviceIds: sql<string[]>`array${devices}`,
-        pendingReviews: count(
-          eq(occurrences.familyId, children.familyId),
-          sql`${occurrences.status} = 'submitted'`,
-        ),
+        pendingReviews: sql<number>`${pendingReviews}`,
         dueToday: count(dueToday, ne(occurrences.status, 'excused')),
         doneToday: count(dueToday, inArray(occurrences.status, ['submitted', 'approved'])),
       }),

@@ -20,7 +20,15 @@ import { selectAsJson } from './json-row'
 import { pageOf, readCursor, type Page } from './paging'
 import { occurrences } from './schema/occurrences'
 import { taskChildren, tasks } from './schema/tasks'
-import { only, openText, prepared, prepareUpdate, sealText, type FamilyStore } from './store'
+import {
+  createOpaquePlaceholder,
+  only,
+  openText,
+  prepared,
+  prepareUpdate,
+  sealText,
+  type FamilyStore,
+} from './store'
 import { openChecklist } from './tasks'
 
 const DAYS_PAGE_SIZE = 500
@@ -108,7 +116,9 @@ export async function findOccurrence(
   return (await byId(store, { id, childId: viewerId }))[0]?.occurrence
 }
 
-const todayDate = sql`${placeholder('today')}::date`
+const todayDate = createOpaquePlaceholder('today', 'date')
+// No index serves this operator. With `=`, the planner may also scan the child's whole history.
+const filterByChild = sql`${occurrences.childId} is not distinct from ${placeholder('childId')}`
 const isAvailableSoon = sql`${occurrences.dueDate} - ${occurrences.earlyDays} <= ${todayDate} + ${placeholder('daysAhead')}::int`
 
 // Each alternative is a bounded range of one index.
@@ -119,19 +129,19 @@ const shownToday = occurrenceQuery(
       between(occurrences.dueDate, todayDate, sql`${todayDate} + ${DAYS_AHEAD}::int`),
       isAvailableSoon,
     ),
-    and(ofChild, isOpen, lt(occurrences.dueDate, todayDate)),
-    and(ofChild, gte(occurrences.submittedAt, placeholder('startsAt'))),
+    and(filterByChild, isOpen, lt(occurrences.dueDate, todayDate)),
+    and(ofChild, gte(occurrences.submittedAt, createOpaquePlaceholder('startsAt', 'timestamptz'))),
     and(isOffered, isAvailableSoon),
     and(
       ofChild,
       isNotNull(occurrences.praise),
-      gte(occurrences.decidedAt, placeholder('praisedSince')),
+      gte(occurrences.decidedAt, createOpaquePlaceholder('praisedSince', 'timestamptz')),
     ),
     and(
-      ofChild,
+      filterByChild,
       isSubmitted,
       isNotNull(occurrences.proofId),
-      gte(occurrences.submittedAt, placeholder('waitingSince')),
+      gte(occurrences.submittedAt, createOpaquePlaceholder('waitingSince', 'timestamptz')),
     ),
   ),
 )
@@ -228,7 +238,7 @@ export type OccurrencePatch = Partial<
 
 const occurrenceUpdate = prepareUpdate(
   occurrences,
-  and(inFamily, sql`${occurrences.id} = any(${placeholder('ids')})`),
+  and(inFamily, sql`${occurrences.id} = any(${createOpaquePlaceholder('ids', 'uuid[]')})`),
 )
 
 export async function updateOccurrences(

@@ -11,7 +11,7 @@ import { children } from './schema/children'
 import { families } from './schema/families'
 import { occurrences } from './schema/occurrences'
 import { tasks } from './schema/tasks'
-import { prepared, type FamilyStore, type Store } from './store'
+import { createOpaquePlaceholder, prepared, type FamilyStore, type Store } from './store'
 
 /** A change of zone can leave a task open for this many days after its own. */
 export const ZONE_SPAN_DAYS = 2
@@ -166,7 +166,7 @@ const expiry = prepared((db) =>
       and(
         eq(occurrences.familyId, placeholder('familyId')),
         isOpen,
-        lte(occurrences.expiresAt, sql`${placeholder('now')}`),
+        lte(occurrences.expiresAt, createOpaquePlaceholder('now', 'timestamptz')),
       ),
     )
     .returning(unfinishedColumns),

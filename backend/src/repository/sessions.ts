@@ -2,6 +2,7 @@ import { and, desc, eq, lte, ne, sql } from 'drizzle-orm'
 import { chainOf } from '../crypto/tokens'
 import { publishSignOut } from './changes'
 import { openFamily, type OpenFamily } from './families'
+import { selectJoinedAsJson } from './json-row'
 import { children } from './schema/children'
 import { families, parents } from './schema/families'
 import { joinCodes, sessions } from './schema/sessions'
@@ -54,7 +55,7 @@ export async function insertSession(
 
 const signInById = prepared((db) =>
   db
-    .select({ ...actorColumns, family: families })
+    .select({ ...actorColumns, family: selectJoinedAsJson(families, families.id) })
     .from(sessions)
     .leftJoin(parents, eq(parents.id, sessions.parentId))
     .leftJoin(children, eq(children.id, sessions.childId))

@@ -16,10 +16,13 @@ export function limitJsonBody(maxSize: number): MiddlewareHandler {
   })
   return (c, next) => {
     if (c.req.method === 'GET' || isUpload(c.req)) return next()
-    return limit(c, async () => {
+    async function readBody(): Promise<void> {
       // Many clients name a content type even when they send nothing.
       if ((await c.req.text()) === '') c.req.raw.headers.delete('content-type')
       await next()
-    })
+    }
+    // `bodyLimit` wraps the body in a web stream, which costs more than a small request's handler.
+    const isWithinLimit = Number(c.req.header('content-length')) <= maxSize
+    return isWithinLimit ? readBody() : limit(c, readBody)
   }
 }
