@@ -46,8 +46,12 @@ test('check 5: a double tap approves once, and never the next card', async ({
   expect(await ledgerOf(child)).toMatchObject([{ amountCents: 200, note: 'Make your bed' }])
 
   await button(page, 'Undo').click()
-  await expect(page.getByRole('group')).toHaveText([/Make your bed/, /Feed the cat/])
-  await button(page, 'Approve').first().dblclick()
+  // The list recycles its elements, so their order in the DOM is not their order on screen.
+  const getTop = async (title: string) => (await card(page, title).boundingBox())!.y
+  await expect
+    .poll(async () => (await getTop('Make your bed')) - (await getTop('Feed the cat')))
+    .toBeLessThan(0)
+  await card(page, 'Make your bed').getByRole('button', { name: 'Approve', exact: true }).dblclick()
   await expect(text(page, '$2.00 added for Maya')).toBeVisible()
 
   await page.context().setOffline(true)
@@ -150,7 +154,8 @@ test('a selection leaves out what was unticked and what arrives later', async ({
   await expect(getCheckbox(page, /^Mop/)).not.toBeChecked()
 
   await button(page, 'Approve 2').click()
-  await expect(page.getByRole('group')).toHaveText([/Sweep/, /Mop/])
+  await expect(text(page, '2 approved, $4.00 added')).toBeVisible()
+  expect((await parent.get('/reviews')).items).toMatchObject([{ title: 'Sweep' }, { title: 'Mop' }])
   await button(page, 'Undo').click()
   await expect(tab(page, 'Review, 4 waiting')).toBeVisible()
 })
