@@ -101,3 +101,20 @@ for (const how of ['on the device', 'by a parent']) {
     await expect.poll(() => savedCaches(page)).toEqual([])
   })
 }
+
+test('a slow first load offers Retry, which restarts the request', async ({
+  server,
+  openDevice,
+}) => {
+  const { parent, child } = await makeFamily(server)
+  await makeTask(parent, [child])
+  const page = await signInAsParent(await openDevice(), parent)
+  // The handler never answers, so the request hangs.
+  await page.context().route('**/api/tasks*', () => undefined)
+  await tab(page, 'Tasks').click()
+  await expect(text(page, 'This is taking longer than usual.')).toBeVisible()
+
+  await page.context().route('**/api/tasks*', (route) => route.continue())
+  await button(page, 'Retry').click()
+  await expect(text(page, 'Make your bed')).toBeVisible()
+})

@@ -1,4 +1,10 @@
-export { forgetSubmission, queueSubmission, unsentCount, watchQueue } from './model/queue'
+export {
+  forgetSubmission,
+  isQueueLoaded,
+  queueSubmission,
+  unsentCount,
+  watchQueue,
+} from './model/queue'
 export type { ProofFile } from './model/submission'
 export { useQueuedSubmissions, useUploadQueue, type QueuedSubmission } from './model/use-queue'
 export { RefusedSubmissions } from './ui/refused-submissions'

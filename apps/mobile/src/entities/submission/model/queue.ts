@@ -15,6 +15,9 @@ const RECEIPT_MS = 8 * DAY_MS
 /** Every member's submissions, as last read from the device. Screens use `useOwnSubmissions`. */
 export const submissions = createStore<Submission[]>([])
 
+/** Whether the first read of the queue has finished, successfully or not. */
+export const isQueueLoaded = createStore(false)
+
 function isOwn({ memberId }: Submission): boolean {
   return memberId === currentMember.get()?.memberId
 }
@@ -90,7 +93,7 @@ export function unsentCount(memberId = currentMember.get()?.memberId): number {
 
 /** Calls `listener` once the queue has been read and after each change. Returns an unsubscribe. */
 export function watchQueue(listener: () => void): () => void {
-  void loadQueue()
+  void loadQueue().finally(() => isQueueLoaded.set(true))
   return submissions.subscribe(listener)
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { FamilyGate } from '@/entities/family'
 import { useMyOccurrences } from '@/entities/occurrence'
 import { useMember } from '@/entities/session'
+import { isQueueLoaded } from '@/entities/submission'
 import { useCaptureStartup } from '@/features/capture-proof'
 import { useLiveUpdates } from '@/features/live-updates'
 import { restoredMember } from '@/shared/api/saved-cache'
@@ -34,6 +35,8 @@ export function ChildLayout(): ReactNode {
   const member = useMember()
   // Without this, an offline profile switch would show "No connection" until the cache has loaded.
   const isCacheRestored = useStore(restoredMember) === member
-  if (member?.role !== 'child' || !isCacheRestored) return null
+  // Without this, a reload of Submit Proof would open the camera for a task that is already queued.
+  const hasQueue = useStore(isQueueLoaded)
+  if (member?.role !== 'child' || !isCacheRestored || !hasQueue) return null
   return <ChildArea key={member.memberId} childId={member.memberId} />
 }
