@@ -39,8 +39,10 @@ export async function makeFullFamily(server: TestServer) {
 export function requestFor({ ids }: FullFamily, operation: Operation) {
   const known: Record<string, any> = {
     childId: ids.children,
+    deviceId: ids.devices,
     childIds: [ids.children],
     occurrenceId: ids.occurrences,
+    items: [{ id: ids.occurrences, submittedAt: '2027-01-04T15:00:00.000Z' }],
     weekday: 1,
     email: 'someone@tidyjar.test',
   }
