@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest'
-import { ledgerOf } from '../support/chores'
+import { daysOf, ledgerOf, occurrencesOf, TUESDAY } from '../support/chores'
 import { refusal } from '../support/client'
 import { standingOf } from '../support/family'
 import { familyWithStory } from '../support/streaks'
+import { MONDAY } from '../support/test-server'
 import { useServer } from '../support/use-server'
 
 const server = useServer()
@@ -101,4 +102,32 @@ test('joining two paid runs and undoing that takes nothing back', async () => {
   await decide('approve', 7)
   await decide('undo', 4)
   expect(await bonuses()).toEqual([100, 100])
+})
+
+test('an undo does not reopen a task that was archived meanwhile', async () => {
+  const { parent, child, decide } = await familyWithStory(server, '.')
+  const { taskId } = await decide('mark-done', 1)
+  await decide('mark-done', 2)
+  await parent.patch(`/tasks/${taskId}`, { archived: true })
+  for (const day of [1, 2]) expect(await decide('undo', day)).toMatchObject({ status: 'excused' })
+  expect(await daysOf(child, 'todo')).toEqual([])
+})
+
+test('an undo does not reopen a day that was paused meanwhile', async () => {
+  const { parent, decide } = await familyWithStory(server, '.')
+  await decide('mark-done', 1)
+  await parent.post('/family/pauses', { from: MONDAY, to: MONDAY })
+  expect(await decide('undo', 1)).toMatchObject({ status: 'excused', excuseCause: 'pause' })
+})
+
+test("an undo that cuts a run takes back its own day's bonus, not one behind an open day", async () => {
+  const { child, decide, live } = await familyWithStory(server, '.', { days: 1 })
+  await decide('mark-done', 1)
+  await live('.A')
+  // Tuesday's late arrival joins the runs, and holds back Wednesday, which has paid its bonus.
+  const [{ id }] = await occurrencesOf(child, TUESDAY)
+  await child.post(`/occurrences/${id}/submit`, { completedAt: `${TUESDAY}T20:00:00Z` })
+  await decide('undo', 1)
+  await decide('approve', 2)
+  expect(await standingOf(child)).toMatchObject({ currentStreak: 2, balanceCents: 600 })
 })

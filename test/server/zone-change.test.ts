@@ -83,3 +83,27 @@ test.each(['daily', 'once'])(
     expect(await occurrencesOf(child, MONDAY)).toMatchObject([{ status: 'excused' }])
   },
 )
+
+test("an unclaimed job follows the new zone's midnight", async () => {
+  const { child, moveTo } = await familyIn(ZONE, { assignment: 'claim' })
+  await moveTo('America/Los_Angeles')
+  expect(await occurrencesOf(child)).toMatchObject([{ expiresAt: `${TUESDAY}T08:00:00.000Z` }])
+})
+
+test('a late arrival is accepted although a move west dates its completion a day early', async () => {
+  const { child, moveTo } = await familyIn('Pacific/Auckland')
+  const [{ id }] = await occurrencesOf(child, TUESDAY)
+  await server.goTo(WEDNESDAY)
+  await moveTo(ZONE)
+  await child.post(`/occurrences/${id}/submit`, { completedAt: `${TUESDAY}T08:00:00+13:00` })
+  expect(await daysOf(child, 'submitted')).toEqual([TUESDAY])
+})
+
+test('archiving a task that a move left open from yesterday recounts the streak', async () => {
+  const { parent, child, task, moveTo } = await familyIn(ZONE)
+  await moveTo('Pacific/Auckland')
+  const [{ id }] = await occurrencesOf(child, TUESDAY)
+  await parent.post(`/occurrences/${id}/mark-done`)
+  await parent.patch(`/tasks/${task.id}`, { archived: true })
+  expect(await standingOf(child)).toMatchObject({ currentStreak: 1 })
+})

@@ -60,7 +60,7 @@ export class StreakModel {
       const surplus = (run: Run) => paidIn(rule, run).length - marksOf(rule, run).length
       if (before) {
         let kept = surplus(before)
-        for (const piece of this.runs.filter((run) => holds(before, run.through))) {
+        for (const piece of this.runs.filter((run) => holds(before, run.through)).toReversed()) {
           while (surplus(piece) > kept)
             rule.paidDays.splice(rule.paidDays.indexOf(paidIn(rule, piece).at(-1)!), 1)
           kept -= Math.max(surplus(piece), 0)

@@ -97,8 +97,9 @@ export function settleBonuses(
   const before = runAccounts(rule, change.unchanged, change.before)
   const pieces = after.slice(0, after.length - before.length + 1)
   // What was paid beyond the marks already before the undo is not the undo's to take.
+  // Those were the run's latest payments, so they are counted from the last piece.
   let kept = surplusOf(before.slice(0, 1))
-  const lose = pieces.flatMap((piece) => {
+  const lose = pieces.toReversed().flatMap((piece) => {
     const count = surplusOf([piece]) - kept
     kept = Math.max(-count, 0)
     return count > 0 ? [{ nextRun: piece.nextRun, count }] : []

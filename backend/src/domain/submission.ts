@@ -2,7 +2,7 @@ import { after, DAY_MS, dayAt } from '@tidyjar/dates'
 import { hasExpired, type Occurrence } from './occurrence'
 import { Refusal } from './refusal'
 
-const LATE_ARRIVAL_MS = 7 * DAY_MS
+export const LATE_ARRIVAL_MS = 7 * DAY_MS
 
 /** The state of an open occurrence with no submission and no decision. */
 export const UNSUBMITTED = {

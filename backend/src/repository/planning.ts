@@ -1,9 +1,10 @@
 import { UNFINISHED } from '@tidyjar/api/inputs/decision'
-import { shiftDay, type Day } from '@tidyjar/dates'
+import { after, shiftDay, type Day } from '@tidyjar/dates'
 import { and, eq, gt, gte, inArray, lte, or, sql } from 'drizzle-orm'
 import type { UnfinishedOccurrence } from '../domain/pause'
 import type { NewOccurrence, PlannedOccurrence } from '../domain/plan'
 import type { Revision } from '../domain/plan-revision'
+import { LATE_ARRIVAL_MS } from '../domain/submission'
 import type { Deadline } from '../domain/zone-move'
 import { selectAsJsonArray, type JsonFields, type JsonResult } from './json-row'
 import { deleteOccurrences, isOpen, updateOccurrences } from './occurrences'
@@ -15,6 +16,8 @@ import { createOpaquePlaceholder, prepared, type FamilyStore, type Store } from 
 
 /** A change of zone can leave a task open for this many days after its own. */
 export const ZONE_SPAN_DAYS = 2
+/** How far back a change of zone reaches for occurrences that can still be reopened. */
+const ZONE_CHANGE_LOOKBACK_DAYS = 60
 const UNDECIDED = { decidedBy: null, decidedAt: null, beforeDecision: null }
 
 const { placeholder } = sql
@@ -40,9 +43,11 @@ function createPlannedQuery<Selection extends JsonFields>(
 ): ListByTask<JsonResult<Selection>> {
   const { taskId, dueDate, status } = occurrences
   const firstDay = sql`least(case when ${tasks.recurrence} = 'once' then ${tasks.recurrenceSince} end, ${placeholder('today')}::date)`
+  // A zone change, or taking back a resubmission, leaves an earlier day to do.
+  const firstOpenDay = sql`(select min(${dueDate}) from ${occurrences} where ${occurrences.familyId} = ${placeholder('familyId')} and ${isOpen})`
   const isPlanned = and(
     eq(taskId, tasks.id),
-    gte(dueDate, sql`${firstDay} - ${ZONE_SPAN_DAYS}::int`),
+    gte(dueDate, sql`least(${firstDay}, ${firstOpenDay})`),
     or(gte(dueDate, firstDay), eq(status, 'todo')),
   )
   const statement = prepared((db) =>
@@ -103,19 +108,19 @@ export function listChildStates(store: FamilyStore): Promise<{ id: string; activ
   return childStates(store).execute({ familyId: store.familyId })
 }
 
-/** Decided ones too, since an undo can open them again. */
-export function listUnexpired(store: FamilyStore, today: Day, now: Date): Promise<Deadline[]> {
-  const { id, status, dueDate, expiresAt, decidedAt } = occurrences
-  const isRecent = gte(dueDate, shiftDay(today, -ZONE_SPAN_DAYS))
+/** The occurrences that a change of zone affects: unexpired at `now`, or open to a late arrival. */
+export function listDeadlines(store: FamilyStore, today: Day, now: Date): Promise<Deadline[]> {
+  const { id, status, dueDate, earlyDays, expiresAt, decidedAt, closedAt } = occurrences
+  const isRecent = gte(dueDate, shiftDay(today, -ZONE_CHANGE_LOOKBACK_DAYS))
   return store.db
-    .select({ id, status, dueDate, expiresAt, decidedAt })
-    .from(children)
-    .innerJoin(occurrences, eq(occurrences.childId, children.id))
+    .select({ id, status, dueDate, earlyDays, expiresAt, decidedAt })
+    .from(tasks)
+    .innerJoin(occurrences, eq(occurrences.taskId, tasks.id))
     .where(
       and(
-        eq(children.familyId, store.familyId),
+        eq(tasks.familyId, store.familyId),
         or(isRecent, and(eq(occurrences.familyId, store.familyId), isOpen)),
-        gt(expiresAt, now),
+        or(gt(expiresAt, now), gte(closedAt, after(now, -LATE_ARRIVAL_MS))),
       ),
     )
 }

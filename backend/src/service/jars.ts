@@ -9,12 +9,14 @@ import { only } from '../repository/store'
 import type { ParentContext } from './access'
 import { postDuePayments } from './interest'
 import { postEntry } from './ledger'
+import { catchUpDay } from './planning'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 export function setJars(context: ParentContext, childId: string, input: JarsInput): Promise<Child> {
   return changeFamily(context, async (change) => {
     await touchChild(change, childId)
     // A payment that the sweep has not reached yet is split by the previous percentages.
+    await catchUpDay(change)
     await postDuePayments(change)
     await updateChild(change, childId, { ...input, jarsEnabled: true })
     await recordActivity(change, { kind: 'jarsChanged', childId, detail: input })
@@ -34,6 +36,7 @@ function postTransfer(
 /** Transfers Save and Give to Spend first, so that each jar remains the sum of its ledger parts. */
 export function disableJars(context: ParentContext, childId: string): Promise<void> {
   return changeFamily(context, async (change) => {
+    await catchUpDay(change)
     await postDuePayments(change)
     const child = await touchChild(change, childId)
     if (!child.jarsEnabled) return

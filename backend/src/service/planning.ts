@@ -1,6 +1,10 @@
 import { dayAt, shiftDay, type Day, type PausePeriod } from '@tidyjar/dates'
 import { expiresDuringPause, type UnfinishedOccurrence } from '../domain/pause'
-import { listMissingOccurrences, type PlanningContext } from '../domain/plan'
+import {
+  listMissingOccurrences,
+  type PlannedOccurrence,
+  type PlanningContext,
+} from '../domain/plan'
 import { reviseOccurrences } from '../domain/plan-revision'
 import type { Task } from '../domain/schedule'
 import { updateFamily } from '../repository/families'
@@ -77,28 +81,46 @@ export async function excusePaused(
   return paused
 }
 
-/** For an occurrence that an undo or a take-back just left `missed`. Tells whether it was excused. */
+/** For an occurrence that an undo or a take-back just left `missed`. */
 export async function excuseIfPaused(
   change: Change,
   occurrence: UnfinishedOccurrence,
-): Promise<boolean> {
+): Promise<void> {
   const pauses = await listPauses(change, occurrence.dueDate)
-  return (await excusePaused(change, [occurrence], pauses)).length > 0
+  await excusePaused(change, [occurrence], pauses)
 }
 
-/** Updates the tasks' occurrences after a change to the tasks, their children or the pauses. */
-export async function replanTasks(change: Change, saved: Task[]): Promise<void> {
+export interface PlanChange {
+  /** The children who had, or now have, an occurrence of the tasks. */
+  childIds: string[]
+  /** The occurrences that were updated or deleted, as they were before. */
+  revised: PlannedOccurrence[]
+}
+
+/** Updates the tasks' occurrences. The caller settles the streaks. */
+export async function revisePlan(change: Change, saved: Task[]): Promise<PlanChange> {
   const { today } = change.calendar
   const tasks = omitInactiveChildren(saved, await listChildStates(change))
   const context = await loadPlanningContext(change, today)
   const existing = await listPlanned(change, tasks, today)
-  await applyRevisions(
-    change,
-    tasks.flatMap((task) => reviseOccurrences(task, existing.get(task.id) ?? [], context)),
+  const revisions = tasks.flatMap((task) =>
+    reviseOccurrences(task, existing.get(task.id) ?? [], context),
   )
+  await applyRevisions(change, revisions)
   await planAhead(change, tasks, context)
-  const previousChildIds = [...existing.values()].flat().flatMap(({ childId }) => childId ?? [])
-  await settleStreaks(change, [...tasks.flatMap((task) => task.childIds), ...previousChildIds])
+  const previous = [...existing.values()].flat()
+  const previousChildIds = previous.flatMap(({ childId }) => childId ?? [])
+  const revisedIds = new Set(revisions.map(({ id }) => id))
+  return {
+    childIds: [...tasks.flatMap((task) => task.childIds), ...previousChildIds],
+    revised: previous.filter(({ id }) => revisedIds.has(id)),
+  }
+}
+
+/** Updates occurrences and streaks after a change to the tasks, their children or the pauses. */
+export async function replanTasks(change: Change, saved: Task[]): Promise<void> {
+  const { childIds, revised } = await revisePlan(change, saved)
+  await settleStreaks(change, childIds, revised)
 }
 
 export function replanTask(change: Change, task: Task): Promise<void> {

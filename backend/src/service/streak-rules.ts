@@ -14,6 +14,17 @@ import { changeFamily, recordActivity, type Change } from './transaction'
 
 const RULES_PER_FAMILY = 20
 
+/** Bonuses that a late sweep has yet to pay are owed under the rules as they were. */
+function changeRules<Result>(
+  context: ParentContext,
+  work: (change: Change) => Promise<Result>,
+): Promise<Result> {
+  return changeFamily(context, async (change) => {
+    await catchUpDay(change)
+    return work(change)
+  })
+}
+
 async function findRule(change: Change, id: string): Promise<StreakRule> {
   return (await listStreakRules(change)).find((rule) => rule.id === id) ?? notFound()
 }
@@ -35,7 +46,6 @@ async function putInForce(
     detail: { streakDays: rule.days },
     amountCents: rule.bonusCents,
   })
-  await catchUpDay(change)
   // Today may already be done, and be a mark of this rule.
   for (const child of await listChildren(change, today))
     await settleStreak(change, child.id, today, 'rule')
@@ -43,7 +53,7 @@ async function putInForce(
 }
 
 export function addStreakRule(context: ParentContext, input: StreakRuleInput): Promise<StreakRule> {
-  return changeFamily(context, async (change) => {
+  return changeRules(context, async (change) => {
     if ((await listStreakRules(change)).length >= RULES_PER_FAMILY) {
       throw new Refusal('conflict', 'streaks.errors.TOO_MANY_RULES', {
         values: { limit: RULES_PER_FAMILY },
@@ -59,7 +69,7 @@ export function editStreakRule(
   id: string,
   patch: Partial<StreakRuleInput>,
 ): Promise<StreakRule> {
-  return changeFamily(context, async (change) => {
+  return changeRules(context, async (change) => {
     const before = await findRule(change, id)
     const rule = { ...before, ...patch }
     // Either edit puts marks on past days, which must not be paid for.
@@ -71,7 +81,7 @@ export function editStreakRule(
 }
 
 export function removeStreakRule(context: ParentContext, id: string): Promise<void> {
-  return changeFamily(context, async (change) => {
+  return changeRules(context, async (change) => {
     const { today } = change.calendar
     const rule = await findRule(change, id)
     await releasePaidBonuses(change, id, today, change.now)

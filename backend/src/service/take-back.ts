@@ -1,30 +1,27 @@
 import { hasExpired, type Occurrence } from '../domain/occurrence'
-import { notFound, Refusal } from '../domain/refusal'
+import { Refusal } from '../domain/refusal'
 import { UNSUBMITTED } from '../domain/submission'
 import { updateOccurrence } from '../repository/occurrences'
 import { clearStalePhotoMarks } from '../repository/proof-hashes'
 import { deleteProof, findProof } from '../repository/proofs'
-import { findTask } from '../repository/tasks'
 import type { ChildContext } from './access'
 import { eraseFiles } from './media-retention'
 import { viewOccurrence } from './occurrences'
-import { catchUpDay, excuseIfPaused, replanTask } from './planning'
+import { catchUpDay, settleStreaks } from './planning'
+import { replanReopened, viewReopened } from './reopening'
 import { settleStreak } from './streaks'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 /** Returns the occurrence to `todo`, or closes it if its deadline has passed. */
 async function reopenOccurrence(change: Change, occurrence: Occurrence): Promise<void> {
-  const { id, childId, taskId, dueDate } = occurrence
+  const { id, childId, dueDate } = occurrence
   const patch = { ...UNSUBMITTED, takenBackAt: change.now }
-  if (hasExpired({ ...occurrence, ...patch }, change.now)) {
-    await updateOccurrence(change, id, { ...patch, status: 'missed', closedAt: change.now })
-    await excuseIfPaused(change, occurrence)
-  } else {
-    await updateOccurrence(change, id, patch)
-    // Edits and pauses skipped it while it was submitted.
-    await replanTask(change, (await findTask(change, taskId)) ?? notFound())
-  }
+  const isExpired = hasExpired({ ...occurrence, ...patch }, change.now)
+  const status = isExpired ? 'missed' : 'todo'
+  await updateOccurrence(change, id, { ...patch, status, closedAt: isExpired ? change.now : null })
+  const { childIds, revised } = await replanReopened(change, occurrence, status)
   await settleStreak(change, childId, dueDate)
+  await settleStreaks(change, childIds, revised)
 }
 
 /** Withdraws a submission that no parent has reviewed, and deletes its media. */
@@ -48,7 +45,7 @@ export async function takeBackSubmission(context: ChildContext, id: string): Pro
     }
     await recordActivity(change, { kind: 'takenBack', childId, subject: title })
     await reopenOccurrence(change, submission)
-    return { occurrence: await viewOccurrence(change, id), storageKey: proof?.storageKey }
+    return { occurrence: await viewReopened(change, submission), storageKey: proof?.storageKey }
   })
   if (storageKey) await eraseFiles(context, storageKey)
   return occurrence

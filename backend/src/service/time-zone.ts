@@ -1,7 +1,7 @@
 import { rezoned } from '../domain/zone-move'
 import { updateFamily } from '../repository/families'
 import { updateOccurrence } from '../repository/occurrences'
-import { listUnexpired } from '../repository/planning'
+import { listDeadlines } from '../repository/planning'
 import { withFamily } from './context'
 import { catchUpDay, startDay } from './planning'
 import type { Change } from './transaction'
@@ -12,7 +12,7 @@ export async function moveToZone(change: Change, timeZone: string): Promise<void
   await updateFamily(change, { timeZone })
   const moved = withFamily(change, { ...change, family: { ...change.family, timeZone } })
   const move = { now: change.now, from: change.family.timeZone, to: timeZone }
-  for (const occurrence of await listUnexpired(change, change.calendar.today, change.now)) {
+  for (const occurrence of await listDeadlines(change, change.calendar.today, change.now)) {
     await updateOccurrence(change, occurrence.id, rezoned(occurrence, move))
   }
   await startDay(moved, change.calendar.today)

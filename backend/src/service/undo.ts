@@ -8,8 +8,8 @@ import type { ParentContext } from './access'
 import { checkSubmissionSeen } from './decision-checks'
 import { changeOccurrence } from './decisions'
 import { postEntry } from './ledger'
-import { viewOccurrence } from './occurrences'
-import { excuseIfPaused } from './planning'
+import { settleStreaks } from './planning'
+import { replanReopened, viewReopened } from './reopening'
 import { settleStreak } from './streaks'
 import { recordActivity } from './transaction'
 
@@ -24,7 +24,7 @@ export function undo(context: ParentContext, id: string, input: UndoInput): Prom
     // A rejection that stands again can be undone in its turn.
     const beforeDecision = restored.status === 'rejected' ? { status: 'submitted' as const } : null
     await updateOccurrence(change, id, { ...restored, beforeDecision })
-    const isExcused = restored.status === 'missed' && (await excuseIfPaused(change, occurrence))
+    const { childIds, revised } = await replanReopened(change, occurrence, restored.status)
 
     const amountCents = occurrence.status === 'approved' ? -rewardCents : undefined
     if (amountCents !== undefined) {
@@ -35,9 +35,10 @@ export function undo(context: ParentContext, id: string, input: UndoInput): Prom
     const { takenBackCents } = await settleStreak(change, childId, occurrence.dueDate, 'undo')
     // The refusal rolls all of this back, so the warning can't differ from what an undo does.
     if (takenBackCents > 0 && input.unlessBonusLost) {
-      const amount = amountText(takenBackCents, change.family.currency, change.language)
+      const amount = amountText(takenBackCents, change.family.currency, change.locale)
       throw new Refusal('conflict', 'review.errors.UNDO_TAKES_BONUS', { values: { amount } })
     }
-    return isExcused ? viewOccurrence(change, id) : { ...occurrence, ...restored }
+    await settleStreaks(change, childIds, revised)
+    return viewReopened(change, occurrence)
   })
 }

@@ -1,0 +1,108 @@
+import { negateSplit, postEntry, splitEarning } from './ledger'
+import type { Bonus, Child, Family, StreakRule, StreakRuleFields } from './state'
+import { includesDay, listRuns } from './streaks'
+
+function compareDays(first: Bonus, second: Bonus): number {
+  return Date.parse(first.day) - Date.parse(second.day)
+}
+
+/** For each rule and run, the days that earn a bonus and the payments made for days in that run. */
+function listBonusAccounts(family: Family, child: Child) {
+  const runs = listRuns(family, child)
+  const rules = family.streakRules.toSorted(
+    (first, second) => first.days - second.days || first.startedAt - second.startedAt,
+  )
+  return rules.flatMap((rule) => {
+    const payments = family.paidBonuses
+      .filter((bonus) => bonus.child === child && bonus.rule === rule)
+      .sort(compareDays)
+    return runs.map((run) => ({
+      rule,
+      markDays: run.countedDays.filter(
+        (day, index) =>
+          day >= rule.countsFrom &&
+          (rule.repeatable ? (index + 1) % rule.days === 0 : index + 1 === rule.days),
+      ),
+      payments: payments.filter((bonus) => includesDay(run, bonus.day)),
+    }))
+  })
+}
+
+function payBonus(family: Family, child: Child, rule: StreakRule, day: string): void {
+  const inherited = family.paidBonuses.findLast(
+    (bonus) =>
+      bonus.child === child &&
+      bonus.day === day &&
+      !bonus.rule &&
+      bonus.detachedAt! <= rule.startedAt,
+  )
+  if (inherited) {
+    inherited.rule = rule
+    return
+  }
+  const amountCents = rule.bonusCents
+  const revoked = family.revokedBonuses
+    .toSorted(compareDays)
+    .find((bonus) => bonus.child === child && bonus.rule === rule && bonus.day >= day)
+  family.revokedBonuses = family.revokedBonuses.filter((bonus) => bonus !== revoked)
+  const split =
+    revoked?.amountCents === amountCents ? revoked.split : splitEarning(child, amountCents)
+  postEntry(child, 'bonus', amountCents, split, family.now)
+  family.paidBonuses.push({ child, rule, day, amountCents, split })
+}
+
+/** The marks that each run has beyond its payments. */
+function listOwedBonuses(family: Family, child: Child) {
+  return listBonusAccounts(family, child).flatMap(({ rule, markDays, payments }) => {
+    const owedCount = markDays.length - payments.length
+    if (owedCount <= 0) return []
+    const unpaidDays = markDays.filter((day) => !payments.some((bonus) => bonus.day === day))
+    return unpaidDays.slice(-owedCount).map((day) => ({ rule, day }))
+  })
+}
+
+export function payBonuses(family: Family, child: Child): void {
+  for (const { rule, day } of listOwedBonuses(family, child)) payBonus(family, child, rule, day)
+}
+
+/** If an undo leaves another run owed a bonus by the same rule, `bonus` stays, for that run. */
+export function reassignBonus(family: Family, bonus: Bonus): boolean {
+  const owed = listOwedBonuses(family, bonus.child).find(({ rule }) => rule === bonus.rule)
+  if (owed) bonus.day = owed.day
+  return owed !== undefined
+}
+
+/** The payments that each run has beyond its marks. */
+export function listUnearnedBonuses(family: Family, child: Child): Bonus[] {
+  return listBonusAccounts(family, child).flatMap(({ markDays, payments }) =>
+    payments.slice(markDays.length),
+  )
+}
+
+export function revokeBonus(family: Family, bonus: Bonus): void {
+  postEntry(bonus.child, 'bonus', -bonus.amountCents, negateSplit(bonus.split), family.now)
+  family.paidBonuses = family.paidBonuses.filter((other) => other !== bonus)
+  family.revokedBonuses.push(bonus)
+}
+
+function detachBonuses(family: Family, rule: StreakRule): void {
+  for (const bonus of family.paidBonuses)
+    if (bonus.rule === rule) Object.assign(bonus, { rule: undefined, detachedAt: family.now })
+}
+
+export function addStreakRule(family: Family, id: string, fields: StreakRuleFields): void {
+  family.streakRules.push({ ...fields, id, startedAt: family.now, countsFrom: family.today })
+}
+
+export function editStreakRule(family: Family, rule: StreakRule, fields: StreakRuleFields): void {
+  if (fields.days !== rule.days || (fields.repeatable && !rule.repeatable)) {
+    detachBonuses(family, rule)
+    Object.assign(rule, { startedAt: family.now, countsFrom: family.today })
+  }
+  Object.assign(rule, fields)
+}
+
+export function removeStreakRule(family: Family, rule: StreakRule): void {
+  detachBonuses(family, rule)
+  family.streakRules = family.streakRules.filter((other) => other !== rule)
+}
