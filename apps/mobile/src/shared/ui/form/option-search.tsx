@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { t } from '../../i18n'
+import { normalizeForSearch } from '../../lib/normalize-for-search'
 import { Icon } from '../icon'
 import { Input } from '../input'
 import { Row } from '../row'
@@ -13,13 +14,6 @@ export interface Option {
   label: string
 }
 
-function folded(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-}
-
 export function OptionSearch({
   options,
   value,
@@ -30,9 +24,9 @@ export function OptionSearch({
   onPick: (value: string) => void
 }): ReactNode {
   const [search, setSearch] = useState('')
-  const words = folded(search).split(/\s+/)
+  const words = normalizeForSearch(search).split(/\s+/)
   const matches = options.filter((option) =>
-    words.every((word) => folded(`${option.label} ${option.value}`).includes(word)),
+    words.every((word) => normalizeForSearch(`${option.label} ${option.value}`).includes(word)),
   )
   return (
     <>
