@@ -142,3 +142,12 @@ test('undoing an approval removes its praise', async () => {
 
   expect(await occurrencesOf(child)).toMatchObject([{ status: 'submitted', praise: null }])
 })
+
+test("a call with only another family's submissions answers 404", async () => {
+  const { parent } = await makeFamily(server, { names: [] })
+  const theirs = await makeFamily(server)
+  const items = toItems(await submitTasks(theirs.parent, theirs.child, 1))
+  expect(await parent.send('POST', '/reviews/approve', { items })).toMatchObject(
+    refusal(404, 'NOT_FOUND'),
+  )
+})

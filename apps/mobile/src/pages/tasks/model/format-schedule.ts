@@ -1,6 +1,6 @@
 import { weekdayText } from '@tidyjar/dates'
 import type { Task } from '@/entities/task'
-import { LOCALE, t } from '@/shared/i18n'
+import { getLanguageTag, t } from '@/shared/i18n'
 import type { Format } from '@/shared/lib/format'
 
 function formatRecurrence(task: Task, format: Format): string {
@@ -9,7 +9,9 @@ function formatRecurrence(task: Task, format: Format): string {
   if (recurrence === 'monthly') return t('tasks.everyMonth', { day: task.monthDay })
   if (recurrence === 'daily' || (weekdays.length === 7 && intervalWeeks === 1))
     return t('tasks.everyDay')
-  const days = weekdays.map((weekday) => weekdayText(weekday, 'weekdayShort', LOCALE)).join(', ')
+  const days = weekdays
+    .map((weekday) => weekdayText(weekday, 'weekdayShort', getLanguageTag()))
+    .join(', ')
   return intervalWeeks > 1 ? t('tasks.everyWeeks', { days, count: intervalWeeks }) : days
 }
 
