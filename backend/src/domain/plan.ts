@@ -122,14 +122,15 @@ export function listMissingOccurrences(
   existing: Pick<PlannedOccurrence, 'childId' | 'dueDate' | 'excuseCause'>[],
   context: PlanningContext,
 ): NewOccurrence[] {
-  const slots = existing.map((other) => ({
-    other,
-    key: getSlotKey(task, other.childId, other.dueDate),
-  }))
+  const getKey = (other: (typeof existing)[number]): string =>
+    getSlotKey(task, other.childId, other.dueDate)
+  const filledKeys = new Set(existing.filter((other) => !isDropped(other)).map(getKey))
+  const dropped = existing.filter(isDropped)
   function isPlanned(childId: string | null, dueDate: Day): boolean {
     const slotKey = getSlotKey(task, childId, dueDate)
-    return slots.some(
-      ({ key, other }) => key === slotKey && (!isDropped(other) || other.childId === childId),
+    return (
+      filledKeys.has(slotKey) ||
+      dropped.some((other) => other.childId === childId && getKey(other) === slotKey)
     )
   }
   return context.calendar.days

@@ -104,13 +104,13 @@ export async function listChildren(
 ): Promise<Child[]> {
   const rows = await overview(store).execute({ familyId: store.familyId, today, childId })
   return rows.map(({ account, request, row }) => ({
-    ...row,
-    displayName: openText(store, row.displayName),
     balanceCents: account.balanceCents,
     savePercent: account.savePercent,
     givePercent: account.givePercent,
     jars: getJars(account),
     payoutRequest: request && decryptPayoutRequest(store, request),
+    ...row,
+    displayName: openText(store, row.displayName),
   }))
 }
 

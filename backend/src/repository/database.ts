@@ -15,9 +15,6 @@ export interface Database {
 }
 
 const MIGRATION_LOCK = 7_410_001
-// With the default page cost, made for spinning disks, the planner reads and sorts a child's whole
-// history for one page of it. Compiling pays off for no query here.
-const PLANNER_SETTINGS = 'set random_page_cost = 1.1; set jit = off'
 const CONFIG = { casing: 'snake_case' } as const
 
 /** Connects, migrates, and checks the master key. */
@@ -30,7 +27,6 @@ export async function openDatabase(
     connectionString: url,
     application_name: getApplicationName(masterKeys.master),
     connectionTimeoutMillis: 10_000,
-    onConnect: (client) => client.query(PLANNER_SETTINGS),
     // A new connection must prepare and plan every statement again.
     idleTimeoutMillis: 600_000,
     // After a network partition, the probes fail this server's queries and the timeout frees its locks.

@@ -1,6 +1,6 @@
 import { and, eq, gte, sql } from 'drizzle-orm'
 import { ledgerEntries } from './schema/ledger'
-import { createOpaquePlaceholder, prepared, type FamilyStore } from './store'
+import { prepared, type FamilyStore } from './store'
 
 const { placeholder } = sql
 const { type, refId, amountCents, createdAt } = ledgerEntries
@@ -19,7 +19,7 @@ const sumsByPeriod = prepared((db) =>
       and(
         eq(ledgerEntries.familyId, placeholder('familyId')),
         eq(ledgerEntries.childId, placeholder('childId')),
-        gte(createdAt, createOpaquePlaceholder('since', 'timestamptz')),
+        gte(createdAt, sql`${placeholder('since')}`),
         isEarning,
       ),
     )

@@ -11,7 +11,7 @@ import { occurrences } from './schema/occurrences'
 import { tasks } from './schema/tasks'
 import { only, openText, prepared, sealText, type FamilyStore } from './store'
 
-const PAGE_SIZE = 50
+const PAGE_SIZE = 20
 
 type EntryRow = typeof ledgerEntries.$inferSelect
 

@@ -116,7 +116,7 @@ export async function findOccurrence(
   return (await byId(store, { id, childId: viewerId }))[0]?.occurrence
 }
 
-const todayDate = createOpaquePlaceholder('today', 'date')
+const todayDate = sql`${placeholder('today')}::date`
 // No index serves this operator. With `=`, the planner may also scan the child's whole history.
 const filterByChild = sql`${occurrences.childId} is not distinct from ${placeholder('childId')}`
 const isAvailableSoon = sql`${occurrences.dueDate} - ${occurrences.earlyDays} <= ${todayDate} + ${placeholder('daysAhead')}::int`
@@ -130,18 +130,18 @@ const shownToday = occurrenceQuery(
       isAvailableSoon,
     ),
     and(filterByChild, isOpen, lt(occurrences.dueDate, todayDate)),
-    and(ofChild, gte(occurrences.submittedAt, createOpaquePlaceholder('startsAt', 'timestamptz'))),
+    and(ofChild, gte(occurrences.submittedAt, placeholder('startsAt'))),
     and(isOffered, isAvailableSoon),
     and(
       ofChild,
       isNotNull(occurrences.praise),
-      gte(occurrences.decidedAt, createOpaquePlaceholder('praisedSince', 'timestamptz')),
+      gte(occurrences.decidedAt, placeholder('praisedSince')),
     ),
     and(
       filterByChild,
       isSubmitted,
       isNotNull(occurrences.proofId),
-      gte(occurrences.submittedAt, createOpaquePlaceholder('waitingSince', 'timestamptz')),
+      gte(occurrences.submittedAt, placeholder('waitingSince')),
     ),
   ),
 )

@@ -90,9 +90,6 @@ export function prepareUpdate<Table extends PgTable>(
  * A placeholder whose value the planner can't see. PostgreSQL replans a prepared statement on every
  * call for as long as the values lower its estimate, as the bound of a range or a short array does.
  */
-export function createOpaquePlaceholder(
-  name: string,
-  type: 'date' | 'timestamptz' | 'uuid[]',
-): SQL {
+export function createOpaquePlaceholder(name: string, type: 'timestamptz' | 'uuid[]'): SQL {
   return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`
 }
