@@ -16,6 +16,7 @@ import family from './family.json' with { type: 'json' }
 import fields from './fields.json' with { type: 'json' }
 import goals from './goals.json' with { type: 'json' }
 import handOver from './hand-over.json' with { type: 'json' }
+import ideas from './ideas.json' with { type: 'json' }
 import interest from './interest.json' with { type: 'json' }
 import jars from './jars.json' with { type: 'json' }
 import keypad from './keypad.json' with { type: 'json' }
@@ -38,6 +39,7 @@ import streaks from './streaks.json' with { type: 'json' }
 import taskIcons from './task-icons.json' with { type: 'json' }
 import tasks from './tasks.json' with { type: 'json' }
 import uploads from './uploads.json' with { type: 'json' }
+import week from './week.json' with { type: 'json' }
 
 export const es = {
   account,
@@ -58,6 +60,7 @@ export const es = {
   fields,
   goals,
   handOver,
+  ideas,
   interest,
   jars,
   keypad,
@@ -80,4 +83,5 @@ export const es = {
   taskIcons,
   tasks,
   uploads,
+  week,
 }
