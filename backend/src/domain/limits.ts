@@ -23,14 +23,9 @@ export const DEFAULT_LIMITS: Limits = {
 }
 
 /** A route's schema can't check this limit, since it depends on the family's currency. */
-export function checkAmount(
-  cents: number,
-  currency: string,
-  language: string,
-  field: string,
-): void {
+export function checkAmount(cents: number, currency: string, locale: string, field: string): void {
   const limitCents = limitCentsOf(currency)
   if (Math.abs(cents) <= limitCents) return
-  const values = { limit: amountText(limitCents, currency, language) }
+  const values = { limit: amountText(limitCents, currency, locale) }
   throw new Refusal('invalid', 'common.errors.AMOUNT_TOO_LARGE', { field, values })
 }

@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http'
 import { issueText } from '@tidyjar/api/inputs/issues'
 import { translator, type Translate } from '@tidyjar/i18n'
 import type { Context } from 'hono'
@@ -49,15 +50,22 @@ function describeIssues({ issues }: ZodError, t: Translate): ErrorReply {
   return { code: 'INVALID_INPUT', message, fields }
 }
 
+function isMalformedBody(error: Error, request: IncomingMessage): boolean {
+  // Hono's validator throws these for a body that is not JSON.
+  if (error instanceof HTTPException) return error.status < 500
+  // Reading a body fails when its client disconnects partway.
+  return request.destroyed && !request.complete
+}
+
 /** The one place where an error becomes a reply. */
 export function replyToError(error: Error, c: Context<ApiEnv>): Response {
   const { language, runtime, now } = c.var.visitor
   const t = translator(language)
   if (error instanceof ZodError) return c.json(describeIssues(error, t), STATUS.invalid)
 
-  // Hono's validator throws these for a body that is not JSON.
-  const isMalformed = error instanceof HTTPException && error.status < 500
-  const refusal = isMalformed ? new Refusal('invalid', 'common.errors.MALFORMED_BODY') : error
+  const refusal = isMalformedBody(error, c.env.incoming)
+    ? new Refusal('invalid', 'common.errors.MALFORMED_BODY')
+    : error
   if (refusal instanceof Refusal) {
     const { lockedUntil } = refusal.details
     if (lockedUntil)
