@@ -5,6 +5,7 @@ import { useFormat } from '@/shared/lib/format'
 import { Avatar } from '@/shared/ui/avatar'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
+import { Chip } from '@/shared/ui/chip'
 import { Row } from '@/shared/ui/row'
 import { Text } from '@/shared/ui/text'
 import type { PendingRequest } from '../model/use-pending-requests'
@@ -35,6 +36,11 @@ export function RequestCard({ request, onPay, onDecline }: Props): ReactNode {
           {t('payoutRequests.quote', { text: note })}
         </Text>
       ) : null}
+      {request.goalId !== null && (
+        <View className="flex-row">
+          <Chip icon="flag" tone="success" label={t('payoutRequests.closesGoal')} />
+        </View>
+      )}
       <View className="mt-auto flex-row gap-2.5">
         <Button
           small
