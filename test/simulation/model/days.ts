@@ -37,6 +37,7 @@ export function changeTimeZone(family: Family, timeZone: string): void {
   payDueAmounts(family)
   for (const occurrence of family.occurrences) moveDeadline(family, occurrence, timeZone)
   family.timeZone = timeZone
+  family.timeZoneSetAt = family.now
   setClock(family, family.now)
   startDay(family)
 }
