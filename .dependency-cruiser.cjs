@@ -1,6 +1,6 @@
 const APP = '^apps/mobile/src'
 const SERVER = '^backend/src'
-const LAYERS = ['app', 'pages', 'widgets', 'features', 'entities', 'shared']
+const LAYERS = ['app', 'lazy-screens', 'pages', 'widgets', 'features', 'entities', 'shared']
 const SLICED = '(pages|widgets|features|entities)'
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to })

@@ -1,4 +1,4 @@
-import { FAILURES_PER_LOCK, LOCK_MINUTES } from '@tidyjar/api/inputs/auth'
+import { FAILURES_PER_LOCK, LOCK_MINUTES } from '@tidyjar/api'
 import { after, MINUTE_MS } from '@tidyjar/dates'
 
 const LOCK_MS = LOCK_MINUTES * MINUTE_MS

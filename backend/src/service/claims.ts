@@ -1,4 +1,4 @@
-import { isUnclaimed } from '@tidyjar/api/inputs/occurrence'
+import { isUnclaimed } from '@tidyjar/api'
 import { endOfDay } from '@tidyjar/dates'
 import { hasExpired, type Occurrence } from '../domain/occurrence'
 import { Refusal } from '../domain/refusal'

@@ -1,4 +1,4 @@
-import { HEARTBEAT_MS } from '@tidyjar/api/inputs/notification'
+import { HEARTBEAT_MS } from '@tidyjar/api'
 import { findSignIn } from '../repository/sessions'
 import { isVisible, type MemberContext } from './access'
 

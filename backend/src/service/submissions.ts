@@ -1,4 +1,5 @@
-import { isUnclaimed, type SubmissionInput } from '@tidyjar/api/inputs/occurrence'
+import { isUnclaimed } from '@tidyjar/api'
+import { type SubmissionInput } from '@tidyjar/api/inputs/occurrence'
 import type { Occurrence } from '../domain/occurrence'
 import { isDropped } from '../domain/plan'
 import { Refusal } from '../domain/refusal'

@@ -1,11 +1,9 @@
 import { z } from 'zod'
+import { PIN_LENGTH } from '../constants'
 import { emailField, mailedCodeField, typedCode, typedText } from './fields'
 
 export const JOIN_CODE_LENGTH = 8
 export const RESET_CODE_LENGTH = 8
-export const PIN_LENGTH = 4
-export const FAILURES_PER_LOCK = 5
-export const LOCK_MINUTES = 15
 export const DEVICE_KINDS = ['iphone', 'ipad', 'android', 'browser'] as const
 
 export const passwordField = z.string().min(8).max(128)

@@ -1,8 +1,5 @@
 import { z } from 'zod'
 
-/** The longest that a working event stream stays silent. */
-export const HEARTBEAT_MS = 20_000
-
 export const notificationPatch = z
   .object({
     emailEnabled: z.boolean(),

@@ -1,6 +1,5 @@
 import { z } from 'zod'
 import { dayField, idField, instantField } from './fields'
-import type { Assignment } from './task'
 
 export const OCCURRENCE_STATUSES = [
   'todo',
@@ -29,14 +28,6 @@ export const occurrenceFilter = z.object({
 export const weekFilter = z.object({
   day: dayField.optional().describe('Any day of the week. Defaults to today'),
 })
-
-/** Whether the occurrence is an extra job that no child has claimed. */
-export function isUnclaimed(occurrence: {
-  assignment: Assignment
-  claimedAt: Date | string | null
-}): boolean {
-  return occurrence.assignment === 'claim' && occurrence.claimedAt === null
-}
 
 export type OccurrenceFilter = z.output<typeof occurrenceFilter>
 export type OccurrenceStatus = (typeof OCCURRENCE_STATUSES)[number]

@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/pages/account'
+export { AccountScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { ChangeEmailScreen as default } from '@/pages/change-email'
+export { ChangeEmailScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { CreateFamilyScreen as default } from '@/pages/create-family'
+export { CreateFamilyScreen as default } from '@/lazy-screens'

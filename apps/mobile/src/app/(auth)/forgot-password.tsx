@@ -1,1 +1,1 @@
-export { ForgotPasswordScreen as default } from '@/pages/forgot-password'
+export { ForgotPasswordScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from '@/pages/sign-in'
+export { SignInScreen as default } from '@/lazy-screens'

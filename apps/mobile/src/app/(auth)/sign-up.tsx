@@ -1,1 +1,1 @@
-export { SignUpScreen as default } from '@/pages/sign-up'
+export { SignUpScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { ShareDeviceScreen as default } from '@/pages/share-device'
+export { ShareDeviceScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { ParentReturnScreen as default } from '@/pages/parent-return'
+export { ParentReturnScreen as default } from '@/lazy-screens'

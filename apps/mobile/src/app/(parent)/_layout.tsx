@@ -1,1 +1,1 @@
-export { ParentLayout as default } from '@/pages/parent-area'
+export { ParentLayout as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { ActivityScreen as default } from '@/pages/activity'
+export { ActivityScreen as default } from '@/lazy-screens'

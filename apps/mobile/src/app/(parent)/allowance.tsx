@@ -1,1 +1,1 @@
-export { AllowanceScreen as default } from '@/pages/allowance'
+export { AllowanceScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { CoParentScreen as default } from '@/pages/co-parent'
+export { CoParentScreen as default } from '@/lazy-screens'

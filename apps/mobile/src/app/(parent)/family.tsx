@@ -1,1 +1,1 @@
-export { FamilySettingsScreen as default } from '@/pages/family-settings'
+export { FamilySettingsScreen as default } from '@/lazy-screens'

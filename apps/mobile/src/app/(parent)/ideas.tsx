@@ -1,1 +1,1 @@
-export { IdeasScreen as default } from '@/pages/ideas'
+export { IdeasScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { WeekScreen as default } from '@/pages/week'
+export { WeekScreen as default } from '@/lazy-screens'

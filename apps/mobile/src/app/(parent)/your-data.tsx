@@ -1,1 +1,1 @@
-export { YourDataScreen as default } from '@/pages/your-data'
+export { YourDataScreen as default } from '@/lazy-screens'

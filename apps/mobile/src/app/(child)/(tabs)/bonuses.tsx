@@ -1,1 +1,1 @@
-export { BonusesScreen as default } from '@/pages/bonuses'
+export { BonusesScreen as default } from '@/lazy-screens'

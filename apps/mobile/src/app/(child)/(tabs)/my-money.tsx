@@ -1,1 +1,1 @@
-export { MyMoneyScreen as default } from '@/pages/my-money'
+export { MyMoneyScreen as default } from '@/lazy-screens'

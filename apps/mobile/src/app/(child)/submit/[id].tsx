@@ -1,1 +1,1 @@
-export { SubmitProofScreen as default } from '@/pages/submit-proof'
+export { SubmitProofScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { ParentTabs as default } from '@/pages/parent-tabs'
+export { ParentTabs as default } from '@/lazy-screens'

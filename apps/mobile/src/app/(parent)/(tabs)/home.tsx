@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/pages/dashboard'
+export { HomeScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '@/pages/review'
+export { ReviewScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/pages/settings'
+export { SettingsScreen as default } from '@/lazy-screens'

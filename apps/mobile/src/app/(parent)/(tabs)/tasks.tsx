@@ -1,1 +1,1 @@
-export { TasksScreen as default } from '@/pages/tasks'
+export { TasksScreen as default } from '@/lazy-screens'

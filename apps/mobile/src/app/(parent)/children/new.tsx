@@ -1,1 +1,1 @@
-export { AddChildScreen as default } from '@/pages/add-child'
+export { AddChildScreen as default } from '@/lazy-screens'

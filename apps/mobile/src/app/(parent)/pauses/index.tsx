@@ -1,1 +1,1 @@
-export { PausesScreen as default } from '@/pages/pauses'
+export { PausesScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { NewPauseScreen as default } from '@/pages/pauses'
+export { NewPauseScreen as default } from '@/lazy-screens'

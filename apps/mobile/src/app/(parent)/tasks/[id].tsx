@@ -1,1 +1,1 @@
-export { EditTaskScreen as default } from '@/pages/task-editor'
+export { EditTaskScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { NewTaskScreen as default } from '@/pages/task-editor'
+export { NewTaskScreen as default } from '@/lazy-screens'

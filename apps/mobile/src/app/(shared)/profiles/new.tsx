@@ -1,1 +1,1 @@
-export { JoinScreen as default } from '@/pages/join'
+export { JoinScreen as default } from '@/lazy-screens'

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import { dataOf, type Schemas } from '@tidyjar/api'
-import { isUnclaimed } from '@tidyjar/api/inputs/occurrence'
+import { dataOf, isUnclaimed, type Schemas } from '@tidyjar/api'
 import type { Day } from '@tidyjar/dates'
 import { api } from '@/shared/api/client'
 

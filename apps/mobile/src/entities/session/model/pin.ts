@@ -1,5 +1,4 @@
-import { dataOf, type Schemas } from '@tidyjar/api'
-import { FAILURES_PER_LOCK, LOCK_MINUTES } from '@tidyjar/api/inputs/auth'
+import { dataOf, FAILURES_PER_LOCK, LOCK_MINUTES, type Schemas } from '@tidyjar/api'
 import { after, MINUTE_MS } from '@tidyjar/dates'
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto'
 import { createMemberClient } from '@/shared/api/client'

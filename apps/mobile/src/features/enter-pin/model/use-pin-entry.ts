@@ -1,4 +1,4 @@
-import { FAILURES_PER_LOCK, PIN_LENGTH } from '@tidyjar/api/inputs/auth'
+import { FAILURES_PER_LOCK, PIN_LENGTH } from '@tidyjar/api'
 import { useState } from 'react'
 import { useLockMinutes, verifyPin } from '@/entities/session'
 import type { SignIn } from '@/shared/api/session'

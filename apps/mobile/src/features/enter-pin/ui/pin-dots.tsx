@@ -1,4 +1,4 @@
-import { PIN_LENGTH } from '@tidyjar/api/inputs/auth'
+import { PIN_LENGTH } from '@tidyjar/api'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { t } from '@/shared/i18n'

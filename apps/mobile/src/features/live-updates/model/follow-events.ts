@@ -1,4 +1,4 @@
-import { HEARTBEAT_MS } from '@tidyjar/api/inputs/notification'
+import { HEARTBEAT_MS } from '@tidyjar/api'
 import { createParser } from 'eventsource-parser'
 import { openReply } from '@/shared/api/open-reply'
 import { hasCode } from '@/shared/lib/error-text'

@@ -3,11 +3,10 @@ import { View } from 'react-native'
 import type { EarnedWeek } from '@/entities/ledger'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
+import { Bars, CHART_HEIGHT } from '@/shared/ui/bar-chart'
 import { Card } from '@/shared/ui/card'
 import { Pressable } from '@/shared/ui/pressable'
 import { Text } from '@/shared/ui/text'
-import { CHART_HEIGHT } from './chart/bar-layout'
-import { Bars } from './chart/bars'
 
 const RECENT_WEEKS = ['myMoney.thisWeek', 'myMoney.lastWeek'] as const
 

@@ -1,4 +1,4 @@
-import { isUnclaimed } from '@tidyjar/api/inputs/occurrence'
+import { isUnclaimed } from '@tidyjar/api'
 import { shiftDay, timeAt } from '@tidyjar/dates'
 import { canSubmitOn, type Occurrence } from '@/entities/occurrence'
 import type { QueuedSubmission } from '@/entities/submission'

@@ -19,7 +19,7 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View className="rounded-t-4xl bg-card" style={style} />
 }
 
-export default function SheetPanel({
+export function SheetPanel({
   onClose,
   children,
 }: PropsWithChildren<{ onClose: () => void }>): ReactNode {

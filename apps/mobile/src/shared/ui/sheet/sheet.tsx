@@ -1,12 +1,11 @@
-import { lazy, Suspense, type ReactNode } from 'react'
-import { Modal, View } from 'react-native'
+import type { PropsWithChildren, ReactNode } from 'react'
+import { Modal, ScrollView, View } from 'react-native'
 import { t } from '../../i18n'
+import { useLazyModule } from '../../lib/lazy-module'
 import { DialogHost } from '../dialog'
+import { lazyGraphics } from '../graphics'
 import { IconButton } from '../icon-button'
 import { Text } from '../text'
-
-// The gesture and animation libraries are large, and the first screen needs neither.
-const SheetPanel = lazy(() => import('./sheet-panel'))
 
 interface Props {
   title: string
@@ -17,33 +16,39 @@ interface Props {
   children: ReactNode
 }
 
+/** Replaces the draggable panel when a browser could not download its chunk. */
+function StaticPanel({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView className="mt-auto grow-0 rounded-t-4xl bg-card">
+      <View className="w-full max-w-xl gap-4 self-center p-5">{children}</View>
+    </ScrollView>
+  )
+}
+
 /** Open for as long as it is rendered. The modal holds the focus, and Escape or Back closes it. */
 export function Sheet({ title, caption, leading, action, onClose, children }: Props): ReactNode {
+  const { module: graphics, hasFailed } = useLazyModule(lazyGraphics)
+  const content = (
+    <>
+      <View className="flex-row items-center gap-3">
+        {leading}
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
+            {title}
+          </Text>
+          {caption ? <Text variant="caption">{caption}</Text> : null}
+        </View>
+        {action}
+        <IconButton icon="close" tone="soft" label={t('common.close')} className="-mx-2" onPress={onClose} />
+      </View>
+      {children}
+    </>
+  )
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <View className="flex-1 bg-scrim">
-        <Suspense>
-          <SheetPanel onClose={onClose}>
-            <View className="flex-row items-center gap-3">
-              {leading}
-              <View className="flex-1">
-                <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
-                  {title}
-                </Text>
-                {caption ? <Text variant="caption">{caption}</Text> : null}
-              </View>
-              {action}
-              <IconButton
-                icon="close"
-                tone="soft"
-                label={t('common.close')}
-                className="-mx-2"
-                onPress={onClose}
-              />
-            </View>
-            {children}
-          </SheetPanel>
-        </Suspense>
+        {graphics && <graphics.SheetPanel onClose={onClose}>{content}</graphics.SheetPanel>}
+        {hasFailed && <StaticPanel>{content}</StaticPanel>}
       </View>
       <DialogHost />
     </Modal>

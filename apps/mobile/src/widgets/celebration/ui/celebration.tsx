@@ -1,13 +1,11 @@
-import { lazy, Suspense, useCallback, useState, type ReactNode } from 'react'
+import { useCallback, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Reward } from '@/entities/reward'
 import { useFormat } from '@/shared/lib/format'
 import { describeGoal, describeRewards } from '../model/content'
 import { useNewRewards } from '../model/use-new-rewards'
 import { useReachedGoal } from '../model/use-reached-goal'
-
-// Reanimated is large, and the first screen doesn't need it.
-const CelebrationCard = lazy(() => import('./celebration-card'))
+import { CelebrationCard } from './celebration-card'
 
 /** An overlay for new rewards, and then for a reached goal. Taps pass through it. */
 export function Celebration(): ReactNode {
@@ -22,7 +20,6 @@ export function Celebration(): ReactNode {
       className="absolute inset-0 items-center justify-center overflow-hidden p-8"
       style={{ pointerEvents: 'none' }}
     >
-      <Suspense>
         {rewards[0] && (
           <CelebrationCard
             key={rewards[0].id}
@@ -33,7 +30,6 @@ export function Celebration(): ReactNode {
         {rewards.length === 0 && goal && (
           <CelebrationCard key={goal.id} {...describeGoal(goal, format)} onEnd={markCelebrated} />
         )}
-      </Suspense>
     </View>
   )
 }

@@ -1,1 +1,1 @@
-export { ChildDetailScreen as default } from '@/pages/child-detail'
+export { ChildDetailScreen as default } from '@/lazy-screens'

@@ -1,1 +1,1 @@
-export { SavingsScreen as default } from '@/pages/savings'
+export { SavingsScreen as default } from '@/lazy-screens'

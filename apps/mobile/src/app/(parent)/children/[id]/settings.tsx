@@ -1,1 +1,1 @@
-export { ChildSettingsScreen as default } from '@/pages/child-settings'
+export { ChildSettingsScreen as default } from '@/lazy-screens'

@@ -2,7 +2,7 @@ import { Canvas, RoundedRect } from '@shopify/react-native-skia'
 import type { ReactNode } from 'react'
 import { BAR_RADIUS, CHART_HEIGHT, type BarsProps } from './bar-layout'
 
-export default function SkiaBars({ bars, color }: BarsProps): ReactNode {
+export function SkiaBars({ bars, color }: BarsProps): ReactNode {
   return (
     <Canvas style={{ height: CHART_HEIGHT }}>
       {bars.map((bar) => (

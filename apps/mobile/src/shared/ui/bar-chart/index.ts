@@ -1,0 +1,2 @@
+export { CHART_HEIGHT } from './bar-layout'
+export { Bars } from './bars'
