@@ -48,9 +48,12 @@ export function sampleOf(reference: any, known: Record<string, unknown>): any {
       return true
     default:
       return (
-        { date: '2027-01-05', 'date-time': '2027-01-04T15:00:00Z', email: 'someone@tidyjar.test', uuid: crypto.randomUUID() }[
-          schema.format as string
-        ] ?? 'Some text'
+        {
+          date: '2027-01-05',
+          'date-time': '2027-01-04T15:00:00Z',
+          email: 'someone@tidyjar.test',
+          uuid: crypto.randomUUID(),
+        }[schema.format as string] ?? 'Some text'
       )
   }
 }

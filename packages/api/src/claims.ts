@@ -7,4 +7,3 @@ export function isUnclaimed(occurrence: {
 }): boolean {
   return occurrence.assignment === 'claim' && occurrence.claimedAt === null
 }
-

@@ -1,5 +1,10 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react'
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated'
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated'
 import { Confetti } from './confetti'
 
 /** Scales `children` in over confetti. With reduced motion, it only shows them. */

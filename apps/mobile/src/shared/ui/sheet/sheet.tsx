@@ -39,7 +39,13 @@ export function Sheet({ title, caption, leading, action, onClose, children }: Pr
           {caption ? <Text variant="caption">{caption}</Text> : null}
         </View>
         {action}
-        <IconButton icon="close" tone="soft" label={t('common.close')} className="-mx-2" onPress={onClose} />
+        <IconButton
+          icon="close"
+          tone="soft"
+          label={t('common.close')}
+          className="-mx-2"
+          onPress={onClose}
+        />
       </View>
       {children}
     </>

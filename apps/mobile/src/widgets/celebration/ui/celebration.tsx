@@ -20,16 +20,16 @@ export function Celebration(): ReactNode {
       className="absolute inset-0 items-center justify-center overflow-hidden p-8"
       style={{ pointerEvents: 'none' }}
     >
-        {rewards[0] && (
-          <CelebrationCard
-            key={rewards[0].id}
-            {...describeRewards(rewards, format)}
-            onEnd={handleEnd}
-          />
-        )}
-        {rewards.length === 0 && goal && (
-          <CelebrationCard key={goal.id} {...describeGoal(goal, format)} onEnd={markCelebrated} />
-        )}
+      {rewards[0] && (
+        <CelebrationCard
+          key={rewards[0].id}
+          {...describeRewards(rewards, format)}
+          onEnd={handleEnd}
+        />
+      )}
+      {rewards.length === 0 && goal && (
+        <CelebrationCard key={goal.id} {...describeGoal(goal, format)} onEnd={markCelebrated} />
+      )}
     </View>
   )
 }
