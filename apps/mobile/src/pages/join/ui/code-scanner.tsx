@@ -6,7 +6,7 @@ import { t } from '@/shared/i18n'
 import { Banner } from '@/shared/ui/banner'
 import { ScannerCamera } from '../lib/scanner-camera'
 
-export default function CodeScanner({ onScan }: { onScan: (code: string) => void }): ReactNode {
+export function CodeScanner({ onScan }: { onScan: (code: string) => void }): ReactNode {
   const [permission] = useCameraPermissions({ request: true })
   const [hasFailed, setHasFailed] = useState(false)
   const [sawOtherCode, setSawOtherCode] = useState(false)

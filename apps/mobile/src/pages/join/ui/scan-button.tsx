@@ -1,11 +1,9 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { t } from '@/shared/i18n'
 import { Button } from '@/shared/ui/button'
 import { Sheet } from '@/shared/ui/sheet'
-import { Spinner } from '@/shared/ui/spinner'
-
-const CodeScanner = lazy(() => import('./code-scanner'))
+import { CodeScanner } from './code-scanner'
 
 export function ScanButton({ onScan }: { onScan: (code: string) => void }): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
@@ -31,9 +29,7 @@ export function ScanButton({ onScan }: { onScan: (code: string) => void }): Reac
       />
       {isOpen && (
         <Sheet title={t('children.scan.action')} onClose={handleClose}>
-          <Suspense fallback={<Spinner large />}>
-            <CodeScanner onScan={handleScan} />
-          </Suspense>
+          <CodeScanner onScan={handleScan} />
           <Button variant="plain" label={t('children.scan.type')} onPress={handleClose} />
         </Sheet>
       )}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
-import type { EarnedWeek } from '@/entities/ledger'
+import type { EarnedWeek } from '@/entities/savings'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
 import { Bars, CHART_HEIGHT } from '@/shared/ui/bar-chart'

@@ -1,8 +1,7 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useCallback, useEffect, useRef } from 'react'
 import { useFamily } from '@/entities/family'
-import { useMoneySummary } from '@/entities/ledger'
-import { isGoalReached, type Goal } from '@/entities/savings'
+import { useMoneySummary, isGoalReached, type Goal } from '@/entities/savings'
 
 // Stored in the query cache because that is persisted per member and cleared at sign-out.
 const CELEBRATED_KEY = ['celebrated-goal-ids']
