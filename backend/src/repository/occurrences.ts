@@ -22,6 +22,7 @@ import { occurrences } from './schema/occurrences'
 import { taskChildren, tasks } from './schema/tasks'
 import {
   createOpaquePlaceholder,
+  createTextOpener,
   only,
   openText,
   prepared,
@@ -89,12 +90,14 @@ function occurrenceQuery(
       familyId: store.familyId,
       limit: limit ?? null,
     })
+    // The occurrences of one task share its sealed title and notes.
+    const openSharedText = createTextOpener(store)
     return rows.map(({ position, row }) => ({
       position,
       occurrence: {
         ...row,
-        title: openText(store, row.title),
-        notes: openText(store, row.notes) ?? '',
+        title: openSharedText(row.title),
+        notes: row.notes ? openSharedText(row.notes) : '',
         checklist: openChecklist(store, row.checklist),
         rejectReason: openText(store, row.rejectReason),
         praise: openText(store, row.praise),

@@ -31,6 +31,17 @@ export function openText<Sealed extends Buffer | null>(
   return sealed ? unseal(store.familyKey, sealed).toString() : (sealed as Exclude<Sealed, Buffer>)
 }
 
+/** An `openText` for the rows of one query, which decrypts a repeated value only once. */
+export function createTextOpener(store: FamilyStore): (sealed: Buffer) => string {
+  const texts = new Map<string, string>()
+  return (sealed) => {
+    const key = sealed.toString('latin1')
+    const text = texts.get(key) ?? openText(store, sealed)
+    texts.set(key, text)
+    return text
+  }
+}
+
 /** The row of a statement that always returns one. */
 export function only<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row')
