@@ -11,7 +11,7 @@ import { useProductionBuild } from '../support/production-build'
 import { connectToDatabase, countBlockedQueries, seedDatabase } from '../support/seed-database'
 import type { TestServer } from '../support/test-server'
 
-/** For a long run: FAULT_ROUNDS=50 npx vitest run faults */
+/** For a long run: FAULT_ROUNDS=15 npx vitest run faults */
 const ROUND_COUNT = Number(process.env.FAULT_ROUNDS ?? 1)
 const FAMILY_COUNT = 4
 const TASKS_PER_ROUND = 3
