@@ -5,7 +5,7 @@ import type { ProofFile } from '@/entities/submission'
 import { t } from '@/shared/i18n'
 import { Button } from '@/shared/ui/button'
 import { Icon } from '@/shared/ui/icon'
-import { Text } from '@/shared/ui/text'
+import { LiveText } from '@/shared/ui/text'
 import type { Checklist } from '../model/use-checklist'
 import { useSend } from '../model/use-send'
 import { LabeledProgress } from './labeled-progress'
@@ -30,11 +30,11 @@ export function SendStep({ occurrence, checklist, file, onRetake }: Props): Reac
         {isSending && file ? (
           <LabeledProgress label={t(`capture.${file.mediaType}.sending`)} share={progress} />
         ) : (
-          <Text variant="caption" aria-live="polite" className="text-center">
+          <LiveText variant="caption" className="text-center">
             {uncheckedCount > 0
               ? t('capture.checklist.remaining', { count: uncheckedCount })
               : t('capture.whoSees')}
-          </Text>
+          </LiveText>
         )}
       </View>
       <View className="flex-row gap-3">

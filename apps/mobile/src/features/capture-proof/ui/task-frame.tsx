@@ -33,6 +33,7 @@ export function TaskFrame({
     <Screen
       exit="back"
       title={title}
+      pageTitle={t('capture.title')}
       action={rewardCents > 0 && <Chip tone="success" label={format.change(rewardCents)} />}
       footer={
         <>

@@ -30,6 +30,7 @@ export function ChildDetailScreen(): ReactNode {
       scroll={false}
       exit="back"
       title={name}
+      pageTitle={t('childDetail.balance')}
       leading={<Avatar person={child} size={40} />}
       action={
         <IconButton

@@ -36,7 +36,12 @@ export function ChildSettingsScreen(): ReactNode {
 
   const name = child.displayName
   return (
-    <Screen exit="back" eyebrow={t('children.settings.eyebrow')} title={name}>
+    <Screen
+      exit="back"
+      eyebrow={t('children.settings.eyebrow')}
+      title={name}
+      pageTitle={t('children.settings.eyebrow')}
+    >
       {!isOnline && (
         <Banner tone="warning" icon="cloud-offline" message={t('common.needsConnection')} />
       )}

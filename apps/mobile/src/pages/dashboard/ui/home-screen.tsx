@@ -21,6 +21,7 @@ export function HomeScreen(): ReactNode {
       wide
       eyebrow={format.day(format.today, 'full')}
       title={family.name}
+      pageTitle={t('common.tabs.home')}
       action={
         family.children.length > 0 && (
           <Button

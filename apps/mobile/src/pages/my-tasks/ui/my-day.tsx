@@ -8,12 +8,14 @@ import { useNow } from '@/shared/lib/use-now'
 import { QueryState } from '@/shared/ui/query-state'
 import { Text } from '@/shared/ui/text'
 import { buildDayList } from '../model/day-list'
+import { useStatusAnnouncements } from '../model/use-status-announcements'
 import { MoneyCard } from './money-card'
 import { StreakNote } from './streak-note'
 import { TaskSections } from './task-sections'
 
 export function MyDay({ child }: { child: Child }): ReactNode {
   const query = useMyOccurrences(child.id)
+  useStatusAnnouncements(query.data)
   const format = useFormat()
   const isPaused = useMyPausedDays(child.id).includes(format.today)
   const list = buildDayList(

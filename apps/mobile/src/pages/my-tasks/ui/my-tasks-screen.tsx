@@ -16,6 +16,7 @@ export function MyTasksScreen(): ReactNode {
       wide
       eyebrow={format.day(format.today, 'weekday')}
       title={t('myTasks.greeting', { name: child.displayName })}
+      pageTitle={t('common.tabs.myTasks')}
       leading={<ProfileButton child={child} />}
       action={<StreakFlame child={child} />}
     >

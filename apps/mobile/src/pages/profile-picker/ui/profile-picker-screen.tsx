@@ -9,7 +9,7 @@ import { Avatar } from '@/shared/ui/avatar'
 import { Banner } from '@/shared/ui/banner'
 import { Icon } from '@/shared/ui/icon'
 import { Pressable } from '@/shared/ui/pressable'
-import { Screen } from '@/shared/ui/screen'
+import { Screen, ScreenTitle } from '@/shared/ui/screen'
 import { Text } from '@/shared/ui/text'
 import { showError } from '@/shared/ui/toast'
 
@@ -41,9 +41,7 @@ export function ProfilePickerScreen(): ReactNode {
     <Screen wide>
       <View className="grow justify-center gap-10 py-6">
         <View className="items-center gap-1">
-          <Text role="heading" variant="title">
-            {t('sharedDevice.picker.title')}
-          </Text>
+          <ScreenTitle variant="title">{t('sharedDevice.picker.title')}</ScreenTitle>
           <Text tone="soft" className="text-lg">
             {t('sharedDevice.picker.intro')}
           </Text>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
@@ -7,6 +6,7 @@ import { PraiseSheet, RejectSheet, useDecide } from '@/features/decide'
 import { t } from '@/shared/i18n'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { useBottomSpace } from '@/shared/ui/screen'
+import { VirtualList } from '@/shared/ui/virtual-list'
 import { showError } from '@/shared/ui/toast'
 import { PayoutRequests, usePendingRequests } from '@/widgets/payout-requests'
 import { useJustMoved } from '../model/use-just-moved'
@@ -53,15 +53,13 @@ export function ReviewQueue({
   )
   return (
     <>
-      <FlashList
+      <VirtualList
         key={`${columns} ${selection.isActive}`}
         data={queue}
         numColumns={columns}
         masonry={columns > 1}
         keyExtractor={({ id }) => id}
         getItemType={({ proofType }) => proofType}
-        // An undone card returns at the top, and should come into view there.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 14, paddingBottom }}
         renderItem={({ item: occurrence }) => (
           <View className="p-1.5">

@@ -9,7 +9,7 @@ import { useFormat } from '@/shared/lib/format'
 import { useOnline } from '@/shared/lib/use-online'
 import { Banner } from '@/shared/ui/banner'
 import { Button } from '@/shared/ui/button'
-import { Text } from '@/shared/ui/text'
+import { LiveText } from '@/shared/ui/text'
 import { showError } from '@/shared/ui/toast'
 import type { Selection } from '../model/use-selection'
 
@@ -39,9 +39,9 @@ export function SelectionBar({ queue, selection }: Props): ReactNode {
   return (
     <View className="gap-1 px-5 pb-2">
       <View className="flex-row items-center justify-between gap-2">
-        <Text variant="strong" aria-live="polite" className="shrink">
+        <LiveText variant="strong" className="shrink">
           {summary}
-        </Text>
+        </LiveText>
         <Button
           variant="plain"
           label={t(isAllSelected ? 'review.selection.none' : 'review.selection.all')}

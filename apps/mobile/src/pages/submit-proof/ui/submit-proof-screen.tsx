@@ -41,7 +41,7 @@ export function SubmitProofScreen(): ReactNode {
   if (opened?.id === id) return <CaptureProof key={id} occurrence={opened} />
 
   return (
-    <Screen exit="back" title={listed?.title ?? t('capture.title')}>
+    <Screen exit="back" title={listed?.title ?? t('capture.title')} pageTitle={t('capture.title')}>
       <QueryState query={query}>
         {() =>
           standing !== 'open' && (

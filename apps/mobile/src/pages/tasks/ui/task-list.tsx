@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
@@ -8,6 +7,7 @@ import { Button } from '@/shared/ui/button'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { QueryState } from '@/shared/ui/query-state'
 import { useBottomSpace } from '@/shared/ui/screen'
+import { VirtualList } from '@/shared/ui/virtual-list'
 import { TaskCard } from './task-card'
 
 const TWO_COLUMNS_FROM = 768
@@ -25,11 +25,10 @@ export function TaskList({ which, childId, onAdd }: Props): ReactNode {
   return (
     <QueryState query={query}>
       {(tasks) => (
-        <FlashList
+        <VirtualList
           data={childId ? tasks.filter((task) => task.childIds.includes(childId)) : tasks}
           keyExtractor={(task) => task.id}
           numColumns={width >= TWO_COLUMNS_FROM ? 2 : 1}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: 14, paddingBottom }}
           renderItem={({ item }) => (
             <View className="grow p-1.5">

@@ -13,7 +13,7 @@ export function UnlockProfileScreen(): ReactNode {
 
   const { profile } = signIn
   return (
-    <Screen exit="back" title={profile.displayName}>
+    <Screen exit="back" title={profile.displayName} pageTitle={t('children.pinSheet.label')}>
       <PinEntry
         signIn={signIn}
         child={{ ...profile, hasPin: profile.pinVersion !== null }}

@@ -10,7 +10,7 @@ import { Button } from '@/shared/ui/button'
 import { IconButton } from '@/shared/ui/icon-button'
 import { QueryState } from '@/shared/ui/query-state'
 import { Screen } from '@/shared/ui/screen'
-import { Text } from '@/shared/ui/text'
+import { LiveText } from '@/shared/ui/text'
 import { WeekGrid } from './week-grid'
 
 export function WeekScreen(): ReactNode {
@@ -47,15 +47,9 @@ export function WeekScreen(): ReactNode {
           label={t('week.previous')}
           onPress={() => setWeekOffset(weekOffset - 1)}
         />
-        <Text
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          variant="section"
-          className="flex-1 text-center"
-        >
+        <LiveText role="heading" aria-level={2} variant="section" className="flex-1 text-center">
           {t('week.range', { from: format.day(monday, 'short'), to: format.day(sunday, 'short') })}
-        </Text>
+        </LiveText>
         <IconButton
           icon="arrow-forward"
           tone="primary"

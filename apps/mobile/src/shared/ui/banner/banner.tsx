@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { twMerge } from 'tailwind-merge'
 import { Icon, type IconName } from '../icon'
-import { Text } from '../text'
+import { LiveText } from '../text'
 import { TONES, type Tone } from '../tone'
 
 interface Props {
@@ -19,13 +19,17 @@ export function Banner({
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
       className={twMerge('flex-row items-center gap-2.5 rounded-2xl px-3.5 py-3', TONES[tone].tint)}
     >
       <Icon name={icon} tone={tone} size={20} />
-      <Text variant="caption" tone={tone} className="flex-1 font-label">
+      <LiveText
+        announceOnMount={tone === 'danger' || tone === 'success'}
+        variant="caption"
+        tone={tone}
+        className="flex-1 font-label"
+      >
         {message}
-      </Text>
+      </LiveText>
     </View>
   )
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { Day } from '@tidyjar/dates'
 import { useMemo, type ReactElement, type ReactNode } from 'react'
@@ -9,9 +8,7 @@ import { Button } from '../button'
 import { QueryState } from '../query-state'
 import { useBottomSpace } from '../screen'
 import { Text } from '../text'
-
-// Holding the first item in place would scroll the header away whenever that grows.
-const FROM_THE_TOP = { disabled: true }
+import { VirtualList } from '../virtual-list'
 
 interface Dated {
   id: string
@@ -52,7 +49,7 @@ export function DayList<Item extends Dated>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
       getItemType={(row) => typeof row}
@@ -65,8 +62,6 @@ export function DayList<Item extends Dated>({
           renderItem(item)
         )
       }
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: useBottomSpace() }}
       ListHeaderComponent={<View className="gap-3 px-5 pt-2 pb-1">{header}</View>}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { twMerge } from 'tailwind-merge'
-import { Text } from '../text'
+import { LiveText, Text } from '../text'
 
 interface Props {
   label: string
@@ -20,9 +20,9 @@ export function Field({ label, hint, error, className, children }: Props): React
       </Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+        <LiveText role="alert" variant="caption" tone="danger">
           {error}
-        </Text>
+        </LiveText>
       ) : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>

@@ -2,13 +2,13 @@ import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form'
 import { View, type TextInput } from 'react-native'
 import { useFormat } from '../../lib/format'
-import { Text } from '../text'
+import { LiveText } from '../text'
 import type { Tone } from '../tone'
 import { AmountInput } from './amount-input'
 import { Keys } from './keys'
 import { afterKey, notationOf } from './notation'
 
-// A browser would scroll to the field, which moves a sheet that is still sliding in.
+// A browser would scroll to the field, which moves the keys from under the finger.
 const IN_PLACE = { preventScroll: true }
 
 interface Props<Values extends FieldValues, Output> {
@@ -63,15 +63,14 @@ export function AmountKeypad<Values extends FieldValues, Output>({
           onChangeText={handleText}
           onSubmitEditing={onSubmit}
         />
-        <Text
+        <LiveText
           role={error && 'alert'}
-          aria-live="polite"
           variant="caption"
           tone={error ? 'danger' : captionTone}
           className="text-center"
         >
           {error?.message ?? caption}
-        </Text>
+        </LiveText>
       </View>
       {children}
       <Keys mark={notation.mark} onKey={handleKey} />

@@ -6,7 +6,7 @@ import { Screen } from '../screen'
 
 export function NotFoundScreen(): ReactNode {
   return (
-    <Screen>
+    <Screen exit="back" title={t('common.appName')} pageTitle={t('common.notFound.title')}>
       <EmptyState
         icon="compass"
         title={t('common.notFound.title')}

@@ -1,2 +1,3 @@
 export { Screen } from './screen'
 export { FloatingBarContext, useBottomSpace } from './bottom-space'
+export { ScreenTitle } from './screen-title'

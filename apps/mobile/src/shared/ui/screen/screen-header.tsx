@@ -4,9 +4,12 @@ import { t } from '../../i18n'
 import { goBack } from '../../lib/go-back'
 import { IconButton } from '../icon-button'
 import { Text } from '../text'
+import { ScreenTitle } from './screen-title'
 
 export interface HeaderProps {
   title: string
+  /** Required when `title` contains family text. See `ScreenTitle`. */
+  pageTitle?: string
   /** A small line above the title. */
   eyebrow?: string
   /** The way out of a screen that is not a tab. */
@@ -15,7 +18,14 @@ export interface HeaderProps {
   action?: ReactNode
 }
 
-export function ScreenHeader({ title, eyebrow, exit, leading, action }: HeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  pageTitle,
+  eyebrow,
+  exit,
+  leading,
+  action,
+}: HeaderProps): ReactNode {
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       {exit && (
@@ -29,9 +39,13 @@ export function ScreenHeader({ title, eyebrow, exit, leading, action }: HeaderPr
       {leading}
       <View className="flex-1">
         {eyebrow ? <Text variant="caption">{eyebrow}</Text> : null}
-        <Text role="heading" variant={exit || leading ? 'heading' : 'title'} numberOfLines={2}>
+        <ScreenTitle
+          pageTitle={pageTitle}
+          variant={exit || leading ? 'heading' : 'title'}
+          numberOfLines={2}
+        >
           {title}
-        </Text>
+        </ScreenTitle>
       </View>
       {action}
     </View>

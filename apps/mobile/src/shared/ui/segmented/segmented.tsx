@@ -34,8 +34,8 @@ export function Segmented<Value extends string | number>({
             aria-checked={checked}
             disabled={disabled}
             className={twMerge(
-              'min-h-11 min-w-11 grow items-center justify-center rounded-[14px] px-2',
-              checked && 'bg-card shadow-card',
+              'min-h-11 min-w-11 grow items-center justify-center rounded-[14px] border-[1.5px] px-1.5',
+              checked ? 'border-primary bg-card' : 'border-transparent',
             )}
             onPress={() => onChange(option.value)}
           >

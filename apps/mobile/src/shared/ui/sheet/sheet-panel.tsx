@@ -3,13 +3,18 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
 import { useRef, type PropsWithChildren, type ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { InputContext } from '../input'
+import { Backdrop } from './backdrop'
 import { SheetInput } from './sheet-input'
 
 const SLIDE = { duration: 180 }
+
+// A browser scrolls a clipping container to reveal a control that is focused during the slide, which
+// displaces the sheet. A detached sheet's container does not clip.
+const PLATFORM_PROPS = Platform.select({ web: { detached: true, enableOverDrag: false } })
 
 function Handle(): ReactNode {
   return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-line" />
@@ -34,12 +39,7 @@ export function SheetPanel({
 
   return (
     <GestureHandlerRootView>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        className="absolute inset-0 outline-none"
-        onPress={onClose}
-      />
+      <Backdrop onPress={onClose} />
       <BottomSheet
         // As one accessible element, the sheet would hide its content from VoiceOver.
         accessible={false}
@@ -51,6 +51,7 @@ export function SheetPanel({
         animationConfigs={SLIDE}
         handleComponent={Handle}
         backgroundComponent={Background}
+        {...PLATFORM_PROPS}
         ref={sheet}
         onClose={handleSwipedAway}
       >

@@ -5,7 +5,7 @@ import { twMerge } from 'tailwind-merge'
 import { t } from '@/shared/i18n'
 import { IconButton } from '@/shared/ui/icon-button'
 import { Input } from '@/shared/ui/input'
-import { Text } from '@/shared/ui/text'
+import { LiveText } from '@/shared/ui/text'
 import type { FieldProps } from '../../model/schema'
 
 interface Props extends FieldProps {
@@ -45,10 +45,10 @@ export function ChecklistItem({ control, index, onNext, onRemove }: Props): Reac
           onPress={onRemove}
         />
       </View>
-      {error && (
-        <Text role="alert" variant="caption" tone="danger">
+      {error?.message !== undefined && (
+        <LiveText role="alert" variant="caption" tone="danger">
           {error.message}
-        </Text>
+        </LiveText>
       )}
     </>
   )

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form'
 import { View } from 'react-native'
 import { t } from '@/shared/i18n'
 import { IconButton } from '@/shared/ui/icon-button'
-import { Text } from '@/shared/ui/text'
+import { LiveText } from '@/shared/ui/text'
 import type { FieldProps } from '../../model/schema'
 
 export function IntervalField({ control }: FieldProps): ReactNode {
@@ -18,9 +18,9 @@ export function IntervalField({ control }: FieldProps): ReactNode {
         disabled={value <= 1}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="strong" aria-live="polite" className="flex-1 text-center">
+      <LiveText variant="strong" className="flex-1 text-center">
         {t('tasks.interval.label', { count: value })}
-      </Text>
+      </LiveText>
       <IconButton
         icon="add"
         tone="primary"

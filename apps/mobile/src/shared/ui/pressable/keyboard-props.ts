@@ -1,0 +1,2 @@
+/** iOS and Android handle hardware keyboards themselves. */
+export const KEYBOARD_PROPS = {}
