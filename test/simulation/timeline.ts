@@ -19,6 +19,9 @@ export const TIME_ZONES = [
 // Each is shortly before daylight saving changes, a 53rd week's end or a leap day.
 const START_DAYS = ['2027-03-08', '2027-09-01', '2026-12-20', '2027-10-20', '2028-02-10']
 
+/** A command is created this long before its tick, and so before the request that the tick delivers. */
+export const REQUEST_LATENCY_MS = 1
+
 /** An instant at which every family of a cohort takes one step. */
 export interface Tick {
   now: number
@@ -44,7 +47,7 @@ function drawNextBurstStart(random: Random, previousStart: number): number {
 /** Ticks one second apart, so that they share a sweep and an access token. */
 function createBurst(start: number, tickCount: number, sweepIndex: number): Tick[] {
   return Array.from({ length: tickCount }, (_, index) => ({
-    now: start + index * SECOND_MS,
+    now: start + index * SECOND_MS + REQUEST_LATENCY_MS,
     serverState: index < sweepIndex ? 'unswept' : 'up',
     runsSweep: index === sweepIndex,
   }))

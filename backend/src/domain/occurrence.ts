@@ -14,7 +14,7 @@ export interface Occurrence {
   dueDate: Day
   /** The first day on which it can be submitted. */
   availableFrom: Day
-  /** When it was moved to a later day while it was due. What was done before then still counts. */
+  /** When an edit or a zone change moved its day. Work completed before then is never too early. */
   postponedAt: Date | null
   dueTime: WallTime | null
   title: string

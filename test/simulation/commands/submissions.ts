@@ -4,6 +4,7 @@ import { isAvailable, listChildren } from '../model/plan'
 import type { Family, Occurrence } from '../model/state'
 import { claimJob, giveBackJob, submitOccurrence, takeBackSubmission } from '../model/submissions'
 import type { Random } from '../random'
+import { REQUEST_LATENCY_MS } from '../timeline'
 import {
   createOccurrenceRequest,
   formatInstant,
@@ -14,7 +15,10 @@ import {
 
 function createSubmission(family: Family, random: Random, occurrence: Occurrence): Command {
   const child = occurrence.child ?? random.pickItem(listChildren(family, occurrence.task))
-  const completion = { completedAt: family.now, wasAvailable: isAvailable(family, occurrence) }
+  const completion = {
+    completedAt: family.now - REQUEST_LATENCY_MS,
+    wasAvailable: isAvailable(family, occurrence),
+  }
   return {
     ...createOccurrenceRequest(occurrence, 'submit'),
     child,

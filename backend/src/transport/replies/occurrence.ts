@@ -12,7 +12,10 @@ export const occurrenceReply = z
     claimedAt: z.iso.datetime().nullable().describe('When the child claimed this extra job'),
     dueDate: z.iso.date(),
     availableFrom: z.iso.date().describe('The first day on which it can be submitted'),
-    postponedAt: z.iso.datetime().nullable().describe('When it was moved to a later day while due'),
+    postponedAt: z.iso
+      .datetime()
+      .nullable()
+      .describe('When an edit or a zone change moved its day while it was available'),
     dueTime: z.string().nullable(),
     title: z.string(),
     notes: z.string(),
