@@ -1,4 +1,5 @@
-import type { ComponentType, ReactNode } from 'react'
+import { replaceEqualDeep } from '@tanstack/react-query'
+import { memo, type ComponentType, type ReactNode } from 'react'
 import { useFamily } from '@/entities/family'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
@@ -15,6 +16,14 @@ interface Props {
   list: DayList
   isPaused: boolean
 }
+
+/** `buildDayList` creates new `task` objects on each render, so they are compared by value. */
+function hasEqualTask(previous: { task: object }, next: { task: object }): boolean {
+  return replaceEqualDeep(previous.task, next.task) === previous.task
+}
+
+const MemoizedToDoCard = memo(ToDoCard, hasEqualTask)
+const MemoizedSentCard = memo(SentCard, hasEqualTask)
 
 function CardSection<Task extends { id: string }>({
   title,
@@ -69,15 +78,15 @@ export function TaskSections({ list, isPaused }: Props): ReactNode {
   return (
     <>
       <DaySummary list={list} isPaused={isPaused} />
-      <CardSection title={t('myTasks.toDo')} tasks={list.toDo} card={ToDoCard} />
+      <CardSection title={t('myTasks.toDo')} tasks={list.toDo} card={MemoizedToDoCard} />
       {!isPaused && (
         <CardSection title={t('myTasks.jobs.title')} tasks={list.jobs} card={JobCard} />
       )}
-      <CardSection title={t('myTasks.early')} tasks={list.early} card={ToDoCard} />
-      <CardSection title={t('myTasks.sent')} tasks={list.sent} card={SentCard} />
-      <CardSection title={t('myTasks.praised')} tasks={list.praised} card={SentCard} />
-      <CardSection title={t('myTasks.stillWaiting')} tasks={list.waiting} card={SentCard} />
-      <CardSection title={t('myTasks.closed')} tasks={list.closed} card={SentCard} />
+      <CardSection title={t('myTasks.early')} tasks={list.early} card={MemoizedToDoCard} />
+      <CardSection title={t('myTasks.sent')} tasks={list.sent} card={MemoizedSentCard} />
+      <CardSection title={t('myTasks.praised')} tasks={list.praised} card={MemoizedSentCard} />
+      <CardSection title={t('myTasks.stillWaiting')} tasks={list.waiting} card={MemoizedSentCard} />
+      <CardSection title={t('myTasks.closed')} tasks={list.closed} card={MemoizedSentCard} />
     </>
   )
 }
