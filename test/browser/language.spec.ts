@@ -1,4 +1,5 @@
 import { makeFamily } from '../support/family'
+import { getRadio } from './support/controls'
 import { expect, test } from './support/fixtures'
 import { button, field, signInAsParent, tab, text } from './support/steps'
 
@@ -14,6 +15,15 @@ test('a Spanish device shows Spanish screens and a Spanish server error', async 
   await expect(page.locator('html')).toHaveAttribute('lang', 'es')
 })
 
+test('a language chosen on Welcome keeps that screen open', async ({ openDevice }) => {
+  const page = await openDevice()
+  await page.goto('/')
+  await button(page, 'Language: English').click()
+  await getRadio(page, 'Español').click()
+  await button(page, 'Soy mamá o papá').click()
+  await expect(text(page, 'Crea tu cuenta')).toBeVisible()
+})
+
 test('a language chosen in Settings applies at once and is saved', async ({
   openDevice,
   server,
@@ -21,7 +31,7 @@ test('a language chosen in Settings applies at once and is saved', async ({
   const { parent } = await makeFamily(server)
   const page = await signInAsParent(await openDevice(), parent)
   await tab(page, 'Settings').click()
-  await page.getByRole('radio', { name: 'Español' }).click()
+  await getRadio(page, 'Español').click()
   await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible()
   await expect.poll(() => parent.get('/me')).toMatchObject({ language: 'es' })
 

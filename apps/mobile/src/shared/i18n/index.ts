@@ -44,6 +44,8 @@ export function getLanguageTag(): string {
 /** Uses the language at the time of the call, so it must not be called at module level. */
 export const t: Translate = (key, values) => translator(getLanguage())(key, values)
 
+export const subscribeToLanguage = state.subscribe
+
 export function useLanguageState(): LanguageState {
   return useStore(state)
 }

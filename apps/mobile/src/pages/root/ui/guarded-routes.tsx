@@ -1,19 +1,19 @@
-import type { Language } from '@tidyjar/i18n'
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useActiveSignIn, useJoinedChildren } from '@/entities/session'
 import { useRefetchOnNavigation } from '@/widgets/connection'
 import { useBackgroundSync } from '../model/use-background-sync'
+import { useNavigatorKey } from '../model/use-navigator-key'
 
 /** A route that is closed to the present role leads to `index`, which picks the right start. */
-export function GuardedRoutes({ language }: { language: Language }): ReactNode {
+export function GuardedRoutes(): ReactNode {
   const { role, handOver } = useActiveSignIn() ?? {}
   const hasProfiles = useJoinedChildren().length > 0
+  const navigatorKey = useNavigatorKey()
   useBackgroundSync()
   useRefetchOnNavigation()
   return (
-    // `t` is not reactive, so a change of `language` remounts the screens.
-    <Stack key={language} screenOptions={{ headerShown: false }}>
+    <Stack key={navigatorKey} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={!role && !hasProfiles}>
         <Stack.Screen name="(auth)" />

@@ -13,7 +13,8 @@ import { useStartup } from '../model/use-startup'
 import { GuardedRoutes } from './guarded-routes'
 
 export function RootLayout(): ReactNode {
-  const { language } = useLanguageState()
+  // Re-renders the components outside the navigator when the language changes.
+  useLanguageState()
   useDeviceLocaleSync()
   if (!useStartup()) return null
   return (
@@ -21,7 +22,7 @@ export function RootLayout(): ReactNode {
       <Theme>
         <View role="main" className="flex-1 bg-page">
           {secureStorage.isAvailable ? (
-            <GuardedRoutes language={language} />
+            <GuardedRoutes />
           ) : (
             <EmptyState
               icon="lock-closed"
