@@ -11,7 +11,7 @@ export interface Keyring extends MasterKeys {
 }
 
 /** All but `master` derive from the server key, so a new master key signs nobody out. */
-export async function createKeyring(master: VersionedKey, server: VersionedKey): Promise<Keyring> {
+export function createKeyring(master: VersionedKey, server: VersionedKey): Keyring {
   const derive = (use: string): Buffer =>
     Buffer.from(hkdfSync('sha256', server.secret, '', use, KEY_BYTES))
   const hashing = derive('hashing')

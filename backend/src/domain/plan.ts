@@ -139,11 +139,11 @@ export function listMissingOccurrences(
       listAssignees(task, day, context.pauses)
         .filter((childId) => !isPlanned(childId, day))
         .map((childId) => ({
-          ...getPlannedState(task, childId, day, context),
           taskId: task.id,
           childId,
           dueDate: day,
           expiresAt: endsAt,
+          ...getPlannedState(task, childId, day, context),
         })),
     )
 }

@@ -62,7 +62,7 @@ export async function loadKeyring(db: NodePgDatabase, keys: MasterKeys): Promise
     .onConflictDoNothing()
   const key = unwrapServerKey(keys, await lockServerKey(db, 'share'))
   await checkFamilyKeys(db, keys)
-  return { ...(await createKeyring(keys.master, key)), ...keys }
+  return { ...createKeyring(keys.master, key), ...keys }
 }
 
 /** Call it in the transaction that stores the result, so that a rotation cannot miss that row. */
