@@ -506,6 +506,7 @@ CREATE INDEX "invites_family" ON "invites" USING btree ("family_id");--> stateme
 CREATE INDEX "invites_expiry" ON "invites" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "ledger_by_time" ON "ledger_entries" USING btree ("child_id","created_at","position");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_one_task_entry" ON "ledger_entries" USING btree ("ref_id") WHERE "ledger_entries"."type" = 'task';--> statement-breakpoint
+CREATE INDEX "ledger_adjustments_by_occurrence" ON "ledger_entries" USING btree ("ref_id") WHERE "ledger_entries"."type" = 'adjustment';--> statement-breakpoint
 CREATE INDEX "review_reminders_due" ON "review_reminders" USING btree ("due_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "occurrences_one_a_day" ON "occurrences" USING btree ("task_id","due_date",(case when assignment <> 'claim' then child_id end));--> statement-breakpoint
 CREATE INDEX "occurrences_unclaimed" ON "occurrences" USING btree ("family_id","due_date") WHERE "occurrences"."child_id" is null and "occurrences"."status" = 'todo';--> statement-breakpoint

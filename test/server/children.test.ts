@@ -167,3 +167,13 @@ test('a day after consent, one e-mail confirms it and says how to withdraw', asy
   await server.goTo('2027-01-07')
   expect(confirmations()).toHaveLength(1)
 })
+
+test('a rejection that expires while collecting is stopped is excused', async () => {
+  const { parent, child } = await makeFamily(server)
+  await makeTask(parent, [child])
+  const path = `/occurrences/${(await submitNext(child)).id}`
+  await parent.patch(`/children/${child.id}`, { active: false })
+  await parent.post(`${path}/reject`, { reason: 'Bed not made' })
+  await server.goTo('2027-01-07')
+  expect(await parent.get(path)).toMatchObject({ status: 'excused' })
+})

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { makeTask, submitNext } from '../support/chores'
 import { Client, refusal } from '../support/client'
-import { addCoParent, makeFamily, makeParent } from '../support/family'
+import { addCoParent, makeFamily, makeParent, PASSWORD } from '../support/family'
 import { useServer } from '../support/use-server'
 
 const server = useServer()
@@ -113,6 +113,20 @@ test('a removed parent loses access at once, also by a join code that they saw',
   expect((await child.send('GET', '/family')).status).toBe(200)
   await server.outbox.waitFor(coParent.email, /Sam has removed you/)
 })
+
+test.each(['leaves', 'deletes their account'])(
+  'a parent who %s cannot come back by a join code that they saw',
+  async (action) => {
+    const { parent, child } = await makeFamily(server)
+    const coParent = await addCoParent(server, parent)
+    const { code } = await coParent.post(`/children/${child.id}/join-code`)
+    const path = action === 'leaves' ? `/family/parents/${coParent.id}` : '/me'
+    await coParent.delete(path, { password: PASSWORD })
+    expect(
+      await new Client(server.url).send('POST', '/auth/join', { code, deviceId: 'theirs' }),
+    ).toMatchObject(refusal(422, 'INVALID_CODE'))
+  },
+)
 
 test('two parents who remove each other at once leave one owner', async () => {
   const { parent } = await makeFamily(server)

@@ -1,7 +1,8 @@
 import { instantAt } from '@tidyjar/dates'
 import { beforeEach, expect, test } from 'vitest'
 import { TUESDAY } from '../support/chores'
-import { getJars, setJars } from '../support/money'
+import { makeFamily } from '../support/family'
+import { getJars, setAllowance, setJars } from '../support/money'
 import { familyWithStory } from '../support/streaks'
 import { MONDAY, ZONE } from '../support/test-server'
 import { useServer } from '../support/use-server'
@@ -37,4 +38,13 @@ test('new jar percentages do not apply to a bonus that is already owed', async (
   const { parent, child } = await createFamilyOwedBonus()
   await setJars(parent, child)
   expect(await getJars(child)).toEqual([500, 0, 0])
+})
+
+test('stopping collecting first pays an allowance that is already owed', async () => {
+  const { parent, child } = await makeFamily(server)
+  await setAllowance(parent, child, { weekday: 2 })
+  now = instantAt(TUESDAY, '00:05', ZONE)
+  expect(await parent.patch(`/children/${child.id}`, { active: false })).toMatchObject({
+    balanceCents: 500,
+  })
 })

@@ -1,7 +1,7 @@
 import { updateFamily } from '@tidyjar/backend/repository/families'
 import { createContext } from '@tidyjar/backend/service/context'
 import { createLogger } from '@tidyjar/backend/logger'
-import { awaitAll, changeEachFamily, changeFamily } from '@tidyjar/backend/service/transaction'
+import { changeEachFamily, awaitAll, changeFamily } from '@tidyjar/backend/service/transaction'
 import { expect, test } from 'vitest'
 import { makeFamily } from '../support/family'
 import { useServer } from '../support/use-server'

@@ -3,6 +3,9 @@ import type { AddressInfo } from 'node:net'
 import { text } from 'node:stream/consumers'
 import type { Mailer } from '@tidyjar/backend/mail/mailer'
 import { createSmtpMailer } from '@tidyjar/backend/mail/smtp-mailer'
+import { createContext } from '@tidyjar/backend/service/context'
+import { deliverMail, queueMail } from '@tidyjar/backend/service/mail'
+import { after } from '@tidyjar/dates'
 import { SMTPServer } from 'smtp-server'
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest'
 import { makeTask } from '../support/chores'
@@ -96,4 +99,20 @@ test('mail to an address that does not exist is not tried again', async () => {
   await startFamily()
   await soon(queue).toEqual([])
   expect(inbox).toEqual([])
+})
+
+test('delivery to a mail server that times out frees its worker after a minute', async () => {
+  // Ahead of the server's clock, so that the server's own worker leaves this mail alone.
+  let now = new Date('2028-01-01')
+  async function sendWithTimeout() {
+    now = after(now, 15_000)
+    throw new Error('timeout')
+  }
+  const clock = { now: () => now }
+  const context = createContext({ ...server.runtime, clock, mailer: { send: sendWithTimeout } })
+  const mail = { to: 'sam@tidyjar.test', subject: 'Hello', text: 'Hello' }
+  for (let index = 0; index < 10; index++) await queueMail(context, mail, {})
+
+  await deliverMail(context)
+  expect(await server.sql('select from queued_mail where attempts > 0')).toHaveLength(4)
 })

@@ -68,6 +68,24 @@ test('a sibling sees nothing of a rejected attempt that was given back', async (
   expect(await occurrencesOf(theo)).toEqual([{ ...job, childId: theo.id }])
 })
 
+test('giving back an auto-approved job and resubmitting does not override a rejection', async () => {
+  const { parent, maya, path } = await createJob({ autoApprove: true })
+  await submitNext(maya)
+  await parent.post(`${path}/undo`)
+  await parent.post(`${path}/reject`, { reason: 'Still muddy' })
+  await maya.post(`${path}/give-back`)
+  expect(await submitNext(maya)).toMatchObject({ status: 'submitted' })
+})
+
+test('a rejected job that was archived meanwhile is not offered when given back', async () => {
+  const { parent, maya, theo, task, path } = await createJob()
+  await submitNext(maya)
+  await parent.post(`${path}/reject`, { reason: 'Still muddy' })
+  await parent.patch(`/tasks/${task.id}`, { archived: true })
+  await maya.post(`${path}/give-back`)
+  expect(await occurrencesOf(theo)).toEqual([])
+})
+
 test('a submitted job cannot be given back', async () => {
   const { maya, path } = await createJob()
   await submitNext(maya)

@@ -1,9 +1,9 @@
 import { pruneAccountCodes } from '../service/account-codes'
 import { payAllowances } from '../service/allowance'
 import { createContext, type Context, type Runtime } from '../service/context'
+import { startDueDays } from '../service/day-start'
 import { payInterest } from '../service/interest'
 import { expireMedia, removeDiscardedMedia } from '../service/media-retention'
-import { startDueDays } from '../service/planning'
 import { mailReviewReminders } from '../service/review-reminders'
 import { pruneSignIns } from '../service/sessions'
 

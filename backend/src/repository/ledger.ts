@@ -1,6 +1,6 @@
 import type { TaskIcon } from '@tidyjar/api/inputs/task'
 import type { JarSplit } from '@tidyjar/money'
-import { and, desc, eq, exists, getTableColumns, gte, sql } from 'drizzle-orm'
+import { and, desc, eq, exists, getTableColumns, gt, gte, or, sql } from 'drizzle-orm'
 import type { Account } from '../domain/jars'
 import { accountColumns } from './children'
 import { selectAsJson } from './json-row'
@@ -91,7 +91,7 @@ export async function appendEntry(
 
 const taskEntry = prepared((db) =>
   db
-    .select({ saveCents: ledgerEntries.saveCents, giveCents: ledgerEntries.giveCents })
+    .select({ id: ledgerEntries.id })
     .from(ledgerEntries)
     .where(
       and(
@@ -106,8 +106,29 @@ export async function hasTaskEntry(store: FamilyStore, occurrenceId: string): Pr
   return (await taskEntry(store).execute({ familyId: store.familyId, occurrenceId })).length > 0
 }
 
-export async function getTaskSplit(store: FamilyStore, occurrenceId: string): Promise<JarSplit> {
-  return only(await taskEntry(store).execute({ familyId: store.familyId, occurrenceId }))
+/** The child's latest credit for the occurrence. An extra job can have credited a sibling before. */
+export async function findLastReward(
+  store: FamilyStore,
+  childId: string,
+  occurrenceId: string,
+): Promise<(JarSplit & { amountCents: number }) | undefined> {
+  const { amountCents, saveCents, giveCents } = ledgerEntries
+  const [reward] = await store.db
+    .select({ amountCents, saveCents, giveCents })
+    .from(ledgerEntries)
+    .where(
+      and(
+        eq(ledgerEntries.familyId, store.familyId),
+        eq(ledgerEntries.childId, childId),
+        eq(ledgerEntries.refId, occurrenceId),
+        // Each alternative has a partial index on `refId`.
+        or(eq(ledgerEntries.type, 'task'), eq(ledgerEntries.type, 'adjustment')),
+        gt(amountCents, 0),
+      ),
+    )
+    .orderBy(desc(position))
+    .limit(1)
+  return reward
 }
 
 /** Sums the child's entries that are dated at or after `since`. */

@@ -1,5 +1,5 @@
 import { after, DAY_MS } from '@tidyjar/dates'
-import { and, asc, eq, exists, lte, sql, sum, type SQL } from 'drizzle-orm'
+import { and, eq, exists, lte, sql, sum, type SQL } from 'drizzle-orm'
 import { unwrapKey, wrapKey, type VersionedKey } from '../crypto/cipher'
 import type { OpenFamily } from './families'
 import { occurrences } from './schema/occurrences'
@@ -37,15 +37,6 @@ export async function findProof(store: FamilyStore, id: string): Promise<Proof |
     .from(proofs)
     .where(inFamily(store, eq(proofs.id, id)))
   return row && openProof(store, row)
-}
-
-export async function listProofs(store: FamilyStore): Promise<Proof[]> {
-  const rows = await store.db
-    .select()
-    .from(proofs)
-    .where(inFamily(store))
-    .orderBy(asc(proofs.uploadedAt))
-  return rows.map((row) => openProof(store, row))
 }
 
 export async function hasProof(store: FamilyStore, occurrenceId: string): Promise<boolean> {

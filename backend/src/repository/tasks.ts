@@ -49,10 +49,6 @@ async function selectTasks(
   return rows.map(({ position, task }) => ({ position, task: openTask(store, task) }))
 }
 
-export async function listTasks(store: FamilyStore, archived: boolean): Promise<Task[]> {
-  return (await selectTasks(store, eq(tasks.archived, archived))).map((row) => row.task)
-}
-
 const currentTasks = prepared((db) =>
   db
     .select({ task: taskJson })

@@ -11,6 +11,7 @@ import {
   type Parent,
 } from '../repository/parents'
 import type { AccountContext } from './access'
+import { recheckAccess } from './access-recheck'
 import { viewParent, type ParentView } from './co-parents'
 import type { Context } from './context'
 import { startSession, type SignIn } from './sessions'
@@ -54,7 +55,9 @@ export async function checkPassword(context: AccountContext, password: string): 
 }
 
 export async function lockCaller(context: AccountContext): Promise<Parent> {
-  return (await lockParent(context, context.actor.id)) ?? notFound()
+  const parent = await lockParent(context, context.actor.id)
+  await recheckAccess(context)
+  return parent ?? notFound()
 }
 
 export type AccountView = ParentView & Pick<Parent, 'language'>

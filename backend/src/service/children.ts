@@ -6,6 +6,7 @@ import { hasSharedDevice, resetPinAttempts } from '../repository/devices'
 import { deleteJoinCode } from '../repository/join-codes'
 import { deleteSessionsOf } from '../repository/sessions'
 import type { ParentContext } from './access'
+import { catchUpPayments } from './catch-up'
 import type { FamilyContext } from './context'
 import { issueJoinCode, type FreshCode } from './join-codes'
 import { replanChild } from './planning'
@@ -40,6 +41,7 @@ export async function addChild(
 }
 
 async function setCollecting(change: Change, childId: string, active: boolean): Promise<void> {
+  await catchUpPayments(change)
   await updateChild(change, childId, { active })
   if (!active) {
     await deleteSessionsOf(change, { childId })

@@ -1,13 +1,16 @@
 import { isUnclaimed } from '@tidyjar/api'
 import { endOfDay } from '@tidyjar/dates'
 import { hasExpired, type Occurrence } from '../domain/occurrence'
-import { Refusal } from '../domain/refusal'
+import { notFound, Refusal } from '../domain/refusal'
 import { checkNotSubmitted, UNSUBMITTED } from '../domain/submission'
 import { updateOccurrence } from '../repository/occurrences'
 import { deleteProof } from '../repository/proofs'
 import { listJobChildIds } from '../repository/shared-occurrences'
+import { findTask } from '../repository/tasks'
 import type { ChildContext } from './access'
+import { catchUpDay } from './day-start'
 import { viewOccurrence } from './occurrences'
+import { replanTasks } from './planning'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 async function viewOpenJob(change: ChildContext & Change, id: string): Promise<Occurrence> {
@@ -45,17 +48,24 @@ export function claimJob(context: ChildContext, id: string): Promise<Occurrence>
 /** Erases the child's attempt, since the siblings see this same occurrence next. */
 export function giveBackJob(context: ChildContext, id: string): Promise<Occurrence> {
   return changeFamily(context, async (change) => {
+    await catchUpDay(change)
     const job = await viewOpenJob(change, id)
     if (isUnclaimed(job)) return job
     const { childId, title, proofId, dueDate } = job
     const wasSubmitted = job.submittedAt !== null || job.takenBackAt !== null
     // The extra day after a rejection belonged to this child's attempt.
     const expiresAt = wasSubmitted ? endOfDay(dueDate, change.family.timeZone) : job.expiresAt
-    const patch = { ...UNSUBMITTED, claimedAt: null, takenBackAt: null, expiresAt }
+    // `takenBackAt` turns auto-approval off, which would otherwise override a rejection or an undo.
+    const takenBackAt = wasSubmitted && job.autoApprove ? change.now : null
+    const patch = { ...UNSUBMITTED, claimedAt: null, takenBackAt, expiresAt }
     await updateOccurrence(change, id, { ...patch, childId: null, beforeDecision: null })
     if (proofId) await deleteProof(change, proofId)
     await touchJobChildren(change, id)
     await recordActivity(change, { kind: 'jobGivenBack', childId, subject: title })
+    // Edits to the task skip a rejected job.
+    if (job.status === 'rejected' && expiresAt > change.now) {
+      await replanTasks(change, [(await findTask(change, job.taskId)) ?? notFound()])
+    }
     return { ...job, ...patch }
   })
 }

@@ -55,6 +55,9 @@ export async function releaseParent(
   await updateFamily(change, { ownerParentId: staying.id })
   await setParentFamily(change, parentId, null)
   await deleteHandOverSessions(change, parentId)
+  // A join code that the parent has seen would let them back in as a child.
+  for (const child of await listChildren(change, change.calendar.today))
+    await deleteJoinCode(change, child.id)
   await deleteRepliesOf(change, [parentId])
   await deleteFamilyMailTo(change, parentId)
   await recordActivity(change, { kind: 'parentLeft' })
@@ -66,10 +69,6 @@ export function removeParent(context: ParentContext, parentId: string): Promise<
   return changeFamily(context, async (change) => {
     const { leaving, staying } = await releaseParent(change, parentId)
     if (leaving.id === change.actor.id) return tellOfCoParent(change, staying, 'left', leaving)
-
-    // A join code that the removed parent has seen would let them back in as a child.
-    for (const child of await listChildren(change, change.calendar.today))
-      await deleteJoinCode(change, child.id)
     return tellOfCoParent(change, leaving, 'removed', staying)
   })
 }

@@ -10,9 +10,9 @@ import { listSubmitted } from '../repository/occurrences'
 import type { Page } from '../repository/paging'
 import type { ParentContext } from './access'
 import { applyDecision } from './apply-decision'
+import { catchUpDay } from './day-start'
 import { checkDecidable } from './decision-checks'
 import { viewOccurrence } from './occurrences'
-import { catchUpDay } from './planning'
 import { changeFamily, touchChild, type Change } from './transaction'
 
 type ParentChange = ParentContext & Change

@@ -9,8 +9,9 @@ import type { AccountContext, ParentContext } from './access'
 import { checkPassword } from './accounts'
 import { releaseParent } from './co-parents'
 import type { Context } from './context'
+import { catchUpDay } from './day-start'
 import { mailParent } from './mail'
-import { catchUpDay, replanTask } from './planning'
+import { replanTasks } from './planning'
 import { changeFamily, recordActivity, touchChild, transact, type Change } from './transaction'
 
 /** The mail waits in the database, so it names nobody and nothing that was deleted. */
@@ -51,17 +52,11 @@ export function deleteChild(context: ParentContext, childId: string): Promise<vo
     await deleteChildRow(change, childId)
     for (const task of tasks.filter(({ childIds }) => childIds.includes(childId))) {
       const childIds = task.childIds.filter((id) => id !== childId)
-      if (childIds.length > 0) await replanTask(change, { ...task, childIds })
+      if (childIds.length > 0) await replanTasks(change, [{ ...task, childIds }])
     }
     await recordActivity(change, { kind: 'childDeleted' })
     await tellOtherParent(change, parents, 'child')
   })
-}
-
-/** The caller may have been removed from the family while waiting for its lock. */
-async function listParentsWithCaller(change: Change): Promise<Parent[]> {
-  const parents = await listParents(change)
-  return parents.some(({ id }) => id === change.actor?.id) ? parents : notFound()
 }
 
 async function eraseFamily(change: Change, parents: Parent[]): Promise<void> {
@@ -78,7 +73,7 @@ async function eraseFamily(change: Change, parents: Parent[]): Promise<void> {
 export async function deleteFamily(context: ParentContext, password: string): Promise<void> {
   await checkPassword(context, password)
   await changeFamily(context, async (change) => {
-    const parents = await listParentsWithCaller(change)
+    const parents = await listParents(change)
     await eraseFamily(change, parents)
     await tellOtherParent(change, parents, 'family')
   })
@@ -99,7 +94,7 @@ export async function deleteAccount(context: AccountContext, password: string): 
   if (!membership) return transact(context, (inner) => eraseAccount(inner, actor.id))
 
   await changeFamily({ ...context, familyId: membership.familyId }, async (change) => {
-    const parents = await listParentsWithCaller(change)
+    const parents = await listParents(change)
     if (parents.length === 1) await eraseFamily(change, parents)
     else await releaseParent(change, actor.id)
     await tellOtherParent(change, parents, 'account')

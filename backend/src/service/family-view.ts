@@ -21,33 +21,19 @@ export interface FamilyView
 }
 
 export async function viewFamily(context: MemberContext): Promise<FamilyView> {
-  const {
-    id,
-    name,
-    currency,
-    timeZone,
-    ownerParentId,
-    consentedAt,
-    mediaRetentionDays,
-    createdAt,
-  } = context.family
-  const { today, days } = context.calendar
-  const children = await listChildren(
-    context,
-    today,
-    context.actor.role === 'child' ? context.actor.id : null,
-  )
+  const { actor, calendar, family } = context
+  const onlyChildId = actor.role === 'child' ? actor.id : null
   return {
-    id,
-    name,
-    currency,
-    timeZone,
-    ownerParentId,
-    consentedAt,
-    mediaRetentionDays,
-    createdAt,
-    today,
-    days,
-    children,
+    id: family.id,
+    name: family.name,
+    currency: family.currency,
+    timeZone: family.timeZone,
+    ownerParentId: family.ownerParentId,
+    consentedAt: family.consentedAt,
+    mediaRetentionDays: family.mediaRetentionDays,
+    createdAt: family.createdAt,
+    today: calendar.today,
+    days: calendar.days,
+    children: await listChildren(context, calendar.today, onlyChildId),
   }
 }

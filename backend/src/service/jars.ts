@@ -3,24 +3,21 @@ import { translator } from '@tidyjar/i18n'
 import { amountText, splitTransfer } from '@tidyjar/money'
 import { getJars } from '../domain/jars'
 import { Refusal } from '../domain/refusal'
-import { listChildren, updateChild, type Child } from '../repository/children'
+import { updateChild, type Child } from '../repository/children'
 import type { LedgerEntry } from '../repository/ledger'
-import { only } from '../repository/store'
 import type { ParentContext } from './access'
-import { postDuePayments } from './interest'
+import { catchUpPayments } from './catch-up'
+import { viewChild } from './children'
 import { postEntry } from './ledger'
-import { catchUpDay } from './planning'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 export function setJars(context: ParentContext, childId: string, input: JarsInput): Promise<Child> {
   return changeFamily(context, async (change) => {
     await touchChild(change, childId)
-    // A payment that the sweep has not reached yet is split by the previous percentages.
-    await catchUpDay(change)
-    await postDuePayments(change)
+    await catchUpPayments(change)
     await updateChild(change, childId, { ...input, jarsEnabled: true })
     await recordActivity(change, { kind: 'jarsChanged', childId, detail: input })
-    return only(await listChildren(change, change.calendar.today, childId))
+    return viewChild(change, childId)
   })
 }
 
@@ -36,8 +33,7 @@ function postTransfer(
 /** Transfers Save and Give to Spend first, so that each jar remains the sum of its ledger parts. */
 export function disableJars(context: ParentContext, childId: string): Promise<void> {
   return changeFamily(context, async (change) => {
-    await catchUpDay(change)
-    await postDuePayments(change)
+    await catchUpPayments(change)
     const child = await touchChild(change, childId)
     if (!child.jarsEnabled) return
     for (const from of ['save', 'give'] as const) {

@@ -16,7 +16,7 @@ import { notFound, Refusal } from '../domain/refusal'
 import {
   addToBalance,
   appendEntry,
-  getTaskSplit,
+  findLastReward,
   listEntries,
   type LedgerEntry,
   type ListedEntry,
@@ -26,15 +26,19 @@ import type { Page } from '../repository/paging'
 import { checkChildVisible, isVisible, type MemberContext, type ParentContext } from './access'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
-/** An undo reverses the split of the occurrence's `task` entry, and a later approval repeats it. */
+/**
+ * An undo reverses the split of the child's last reward for the occurrence, and a later approval
+ * repeats it. A reward that has changed since is split anew.
+ */
 async function getEarningSplit(
   change: Change,
-  draft: NewEntry,
+  { type, childId, refId, amountCents }: NewEntry,
   account: Account,
 ): Promise<JarSplit> {
-  if (draft.type !== 'adjustment' || !draft.refId) return splitEarning(draft.amountCents, account)
-  const original = await getTaskSplit(change, draft.refId)
-  return draft.amountCents < 0 ? negateSplit(original) : original
+  const reward = type === 'adjustment' && refId && (await findLastReward(change, childId, refId))
+  if (!reward || reward.amountCents !== Math.abs(amountCents))
+    return splitEarning(amountCents, account)
+  return amountCents < 0 ? negateSplit(reward) : reward
 }
 
 /**

@@ -13,6 +13,8 @@ import {
 import type { Context } from './context'
 import { transact } from './transaction'
 
+const MAX_DELIVERY_RUN_MS = MINUTE_MS
+
 /** Inside a transaction, the mail goes out only if that commits. */
 export async function queueMail(
   context: Context,
@@ -59,7 +61,11 @@ async function deliverNext(context: Context): Promise<boolean> {
   return true
 }
 
+/** A run is time-limited, or a mail server that times out would keep every worker from the sweep. */
 export async function deliverMail(context: Context): Promise<void> {
-  let more = true
-  while (more) more = await transact(context, deliverNext)
+  const deadline = after(context.now, MAX_DELIVERY_RUN_MS)
+  let hasMoreMail = true
+  while (hasMoreMail && context.runtime.clock.now() < deadline) {
+    hasMoreMail = await transact(context, deliverNext)
+  }
 }

@@ -6,9 +6,9 @@ import { deletePause, insertPause, listPauses } from '../repository/pauses'
 import { listChildStates, listUnfinished } from '../repository/planning'
 import { listCurrentTasks } from '../repository/tasks'
 import type { ParentContext } from './access'
-import { payDueAllowances } from './allowance'
+import { catchUpPayments } from './catch-up'
 import type { FamilyContext } from './context'
-import { catchUpDay, excusePaused, replanTasks, settleStreaks } from './planning'
+import { excusePaused, replanTasks, settleStreaks } from './planning'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 /** An ended pause stays in the list, and counts toward `MAX_PAUSES`, for this many days. */
@@ -45,8 +45,7 @@ export function addPause(
         values: { limit: MAX_PAUSES },
       })
     }
-    await catchUpDay(change)
-    await payDueAllowances(change)
+    await catchUpPayments(change)
     const pause = await insertPause(change, {
       childId,
       from,
@@ -70,8 +69,7 @@ export function addPause(
 /** Past days stay excused, so removing a long-running pause cannot break a streak. */
 export function removePause(context: ParentContext, id: string): Promise<void> {
   return changeFamily(context, async (change) => {
-    await catchUpDay(change)
-    await payDueAllowances(change)
+    await catchUpPayments(change)
     const pause = (await deletePause(change, id)) ?? notFound()
     await replanChildren(change, await listPausedChildIds(change, pause))
     await recordActivity(change, { kind: 'pauseRemoved', childId: pause.childId ?? undefined })

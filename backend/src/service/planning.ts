@@ -1,4 +1,4 @@
-import { dayAt, shiftDay, type Day, type PausePeriod } from '@tidyjar/dates'
+import { shiftDay, type Day, type PausePeriod } from '@tidyjar/dates'
 import { expiresDuringPause, type UnfinishedOccurrence } from '../domain/pause'
 import {
   listMissingOccurrences,
@@ -7,7 +7,6 @@ import {
 } from '../domain/plan'
 import { reviseOccurrences } from '../domain/plan-revision'
 import type { Task } from '../domain/schedule'
-import { updateFamily } from '../repository/families'
 import { listPauses } from '../repository/pauses'
 import {
   applyRevisions,
@@ -15,19 +14,19 @@ import {
   excuseOpen,
   insertOccurrences,
   listChildStates,
-  listFamiliesDue,
   listPlanned,
   listPlannedSlots,
-  missExpired,
   ZONE_SPAN_DAYS,
 } from '../repository/planning'
 import { listCurrentTasks } from '../repository/tasks'
-import type { Context } from './context'
 import { settleStreak } from './streaks'
-import { changeEachFamily, touchChild, type Change } from './transaction'
+import { touchChild, type Change } from './transaction'
 
 /** Nothing is planned for a child whose parents stopped collecting. */
-function omitInactiveChildren(tasks: Task[], children: { id: string; active: boolean }[]): Task[] {
+export function omitInactiveChildren(
+  tasks: Task[],
+  children: { id: string; active: boolean }[],
+): Task[] {
   const activeIds = new Set(children.filter((child) => child.active).map((child) => child.id))
   return tasks.map((task) => ({
     ...task,
@@ -35,13 +34,17 @@ function omitInactiveChildren(tasks: Task[], children: { id: string; active: boo
   }))
 }
 
-async function loadPlanningContext(change: Change, firstDay: Day): Promise<PlanningContext> {
+export async function loadPlanningContext(change: Change, firstDay: Day): Promise<PlanningContext> {
   const { now, calendar, family } = change
   const pauses = await listPauses(change, shiftDay(firstDay, -ZONE_SPAN_DAYS))
   return { now, calendar, timeZone: family.timeZone, pauses }
 }
 
-async function planAhead(change: Change, tasks: Task[], context: PlanningContext): Promise<void> {
+export async function planAhead(
+  change: Change,
+  tasks: Task[],
+  context: PlanningContext,
+): Promise<void> {
   const existing = await listPlannedSlots(change, tasks, change.calendar.today)
   await insertOccurrences(
     change,
@@ -123,13 +126,8 @@ export async function replanTasks(change: Change, saved: Task[]): Promise<void> 
   await settleStreaks(change, childIds, revised)
 }
 
-export function replanTask(change: Change, task: Task): Promise<void> {
-  return replanTasks(change, [task])
-}
-
 /** Updates a child's occurrences after collecting was stopped or resumed. */
 export async function replanChild(change: Change, childId: string): Promise<void> {
-  await catchUpDay(change)
   const tasks = await listCurrentTasks(change, change.calendar.today)
   await replanTasks(
     change,
@@ -137,39 +135,4 @@ export async function replanChild(change: Change, childId: string): Promise<void
   )
   if ((await touchChild(change, childId)).active) return
   await settleStreaks(change, [childId], await excuseOpen(change, childId, change.now))
-}
-
-/**
- * Closes what ran out of time, plans the days ahead, and recounts the streaks from the first day
- * that they have not seen. Running it again changes nothing.
- */
-export async function startDay(
-  change: Change,
-  firstNewDay: Day = dayAt(change.family.nextDayAt, change.family.timeZone),
-): Promise<void> {
-  const { today, endsAt } = change.calendar
-  const firstDay = firstNewDay < today ? firstNewDay : today
-  const context = await loadPlanningContext(change, firstDay)
-  const expired = await missExpired(change, change.now)
-  await excusePaused(change, expired, context.pauses)
-
-  const children = await listChildStates(change)
-  const tasks = omitInactiveChildren(await listCurrentTasks(change, today), children)
-  await planAhead(change, tasks, context)
-  await settleStreaks(
-    change,
-    children.map((child) => child.id),
-    expired,
-    firstDay,
-  )
-  await updateFamily(change, { nextDayAt: endsAt })
-}
-
-/** Just after midnight, a change must see yesterday as the sweep is about to leave it. */
-export async function catchUpDay(change: Change): Promise<void> {
-  if (change.family.nextDayAt <= change.now) await startDay(change)
-}
-
-export async function startDueDays(context: Context): Promise<void> {
-  await changeEachFamily(context, await listFamiliesDue(context, context.now), startDay)
 }

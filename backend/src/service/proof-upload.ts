@@ -9,7 +9,6 @@ import type { ProofFiles } from '../media/proof-files'
 import { StorageFailure, type Bytes } from '../media/sealed-file'
 import { attachFiles, holdFiles, releaseFiles } from '../repository/media-files'
 import { hasProof, insertProof, sumMediaBytes, type Proof } from '../repository/proofs'
-import { findSignIn } from '../repository/sessions'
 import type { ChildContext } from './access'
 import { eraseFiles } from './media-retention'
 import { viewOccurrence } from './occurrences'
@@ -60,9 +59,7 @@ function recordProof(
     content: `${context.request.content}${occurrenceId} ${digest}`,
   }
   return changeFamily({ ...context, request }, async (change) => {
-    // An upload takes a while, in which a parent may sign the device out or drop the task.
-    if (!(await findSignIn(change, change.actor.sessionId)))
-      throw new Refusal('unauthenticated', 'common.errors.UNAUTHENTICATED')
+    // A parent may have dropped the task during the upload.
     const { childId } = await viewOccurrence(change, occurrenceId)
     await touchChild(change, childId)
     await checkRoom(change, sizeBytes)

@@ -28,14 +28,14 @@ export interface SignIn {
   memberId: string
 }
 
-async function signInOf(context: Context, actor: Actor, refreshToken: string): Promise<SignIn> {
-  const accessToken = await signAccessToken(context.keys, actor.sessionId, context.now)
+function createSignIn(context: Context, actor: Actor, refreshToken: string): SignIn {
+  const accessToken = signAccessToken(context.keys, actor.sessionId, context.now)
   return { accessToken, refreshToken, role: actor.role, memberId: actor.id }
 }
 
 export async function startSession(context: Context, owner: SessionOwner): Promise<SignIn> {
   const refreshToken = firstRefreshToken()
-  return signInOf(
+  return createSignIn(
     context,
     await insertSession(context, owner, refreshToken, context.now),
     refreshToken,
@@ -57,7 +57,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     return undefined
   })
   if (!actor) throw new Refusal('unauthenticated', 'common.errors.UNAUTHENTICATED')
-  return signInOf(context, actor, successor)
+  return createSignIn(context, actor, successor)
 }
 
 export function endSession(context: SignedInContext): Promise<void> {

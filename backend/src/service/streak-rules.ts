@@ -8,7 +8,7 @@ import { listChildren } from '../repository/children'
 import type { Page } from '../repository/paging'
 import { deleteStreakRule, listStreakRules, saveStreakRule } from '../repository/streak-rules'
 import type { ParentContext } from './access'
-import { catchUpDay } from './planning'
+import { catchUpDay } from './day-start'
 import { settleStreak } from './streaks'
 import { changeFamily, recordActivity, type Change } from './transaction'
 

@@ -13,12 +13,13 @@ import {
   saveTask,
 } from '../repository/tasks'
 import type { ParentContext } from './access'
-import { catchUpDay, replanTask } from './planning'
+import { catchUpDay } from './day-start'
+import { replanTasks } from './planning'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 async function checkTask(change: Change, task: Task, before: Task | undefined): Promise<void> {
   const { today } = change.calendar
-  checkAmount(task.rewardCents, change.family.currency, change.language, 'rewardCents')
+  checkAmount(task.rewardCents, change.family.currency, change.locale, 'rewardCents')
   // A task's children can all have been deleted since it was saved.
   if (task.childIds.length === 0 && !task.archived) {
     throw new Refusal('invalid', 'tasks.errors.CHILD_REQUIRED', { field: 'childIds' })
@@ -58,7 +59,7 @@ async function applyTask(change: Change, draft: Task, before?: Task): Promise<Ta
   await checkTask(change, task, before)
   await catchUpDay(change)
   await saveTask(change, task)
-  await replanTask(change, task)
+  await replanTasks(change, [task])
   // A child removed from an extra job has no occurrence of their own, but their list changes.
   for (const childId of before?.childIds ?? []) change.touched.add(childId)
   const kind = !before

@@ -3,7 +3,7 @@ import { updateFamily } from '../repository/families'
 import { updateOccurrence } from '../repository/occurrences'
 import { listDeadlines } from '../repository/planning'
 import { withFamily } from './context'
-import { catchUpDay, startDay } from './planning'
+import { catchUpDay, startDay } from './day-start'
 import type { Change } from './transaction'
 
 /** Saves the family's zone, and moves its deadlines, its next midnight and its streaks along. */

@@ -5,6 +5,7 @@ import { lockChild, type ChildRecord } from '../repository/children'
 import { inTransaction } from '../repository/database'
 import { lockFamily } from '../repository/families'
 import { reserveKey, saveReply } from '../repository/saved-replies'
+import { recheckAccess } from './access-recheck'
 import { withFamily, type Context, type FamilyContext } from './context'
 
 /** A transaction that holds its family's lock. */
@@ -55,7 +56,9 @@ async function beginChange<Outer extends Context>(
   familyId: string,
   touched: Set<string>,
 ): Promise<Outer & Change> {
-  const family = (await lockFamily(context, familyId)) ?? notFound()
+  // The recheck runs once the lock is held, so it sees a removal or sign-out that committed first.
+  const [family] = await awaitAll([lockFamily(context, familyId), recheckAccess(context)])
+  if (!family) notFound()
   // The time is read after the wait for the lock, so that it never runs backward for a family.
   return withFamily({ ...context, now: context.runtime.clock.now(), touched }, family)
 }

@@ -6,6 +6,6 @@ export {
   limitCentsOf,
 } from './currencies'
 export { amountText, changeText, decimalText, formatShortAmount } from './format'
-export { readAmount, type AmountReading } from './read-amount'
+export { readAmount } from './read-amount'
 export * from './interest'
 export * from './jars'

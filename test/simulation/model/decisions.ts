@@ -17,10 +17,15 @@ function recordDecision(family: Family, occurrence: Occurrence, outcome: Occurre
 }
 
 export function payReward(family: Family, occurrence: Occurrence): void {
-  const { child, rewardCents } = occurrence
-  const type = occurrence.rewardSplit ? 'adjustment' : 'task'
-  occurrence.rewardSplit ??= splitEarning(child!, rewardCents)
-  postEntry(child!, type, rewardCents, occurrence.rewardSplit, family.now)
+  const { rewardCents: amountCents, rewards = [] } = occurrence
+  const child = occurrence.child!
+  const previous = rewards.findLast(
+    (reward) => reward.childId === child.id && reward.amountCents > 0,
+  )
+  const split =
+    previous?.amountCents === amountCents ? previous.split : splitEarning(child, amountCents)
+  postEntry(child, rewards.length > 0 ? 'adjustment' : 'task', amountCents, split, family.now)
+  occurrence.rewards = [...rewards, { childId: child.id, amountCents, split }]
   recordDecision(family, occurrence, { status: 'approved' })
 }
 
@@ -81,7 +86,7 @@ export function undoDecision(
   occurrence: Occurrence,
   { decidedAt, unlessBonusLost }: { decidedAt: number; unlessBonusLost: boolean },
 ): void {
-  const { child, state, rewardCents, rewardSplit } = occurrence
+  const { child, state, rewardCents, rewards } = occurrence
   checkExists(family, occurrence)
   refuseUnless(state.decision?.decidedAt === decidedAt, 'decision replaced')
   refuseUnless(family.now - decidedAt <= UNDO_WINDOW_MS, 'older than 7 days')
@@ -97,6 +102,6 @@ export function undoDecision(
   checkMinimumBalance(child!, -lostBonusCents - (wasApproved ? rewardCents : 0))
 
   if (wasApproved)
-    postEntry(child!, 'adjustment', -rewardCents, negateSplit(rewardSplit!), family.now)
+    postEntry(child!, 'adjustment', -rewardCents, negateSplit(rewards!.at(-1)!.split), family.now)
   for (const bonus of restorePreviousState(family, occurrence)) revokeBonus(family, bonus)
 }

@@ -86,8 +86,8 @@ export interface Occurrence {
   rewardCents: number
   state: OccurrenceState
   wasTakenBack?: boolean
-  /** Set by the first approval, and repeated by each later one. */
-  rewardSplit?: Split
+  /** One for each approval so far, oldest first. */
+  rewards?: { childId: string; amountCents: number; split: Split }[]
 }
 
 export interface PauseFields {

@@ -1,7 +1,7 @@
 import { DAY_MS, findDayEnd } from './calendar'
 import { hasTimeLeft, reopenOccurrence } from './deadlines'
 import { checkExists, payReward } from './decisions'
-import { isAvailable, isDropped, listAlternatives, markDropped } from './plan'
+import { isAvailable, isDropped, listAlternatives, markDropped, replanTask } from './plan'
 import { refuseUnless, type Child, type Family, type Occurrence } from './state'
 
 const LATE_ARRIVAL_WINDOW_MS = 7 * DAY_MS
@@ -59,9 +59,11 @@ export function claimJob(family: Family, job: Occurrence, child: Child): void {
 /** The extra day after a rejection does not pass to the siblings. */
 export function giveBackJob(family: Family, job: Occurrence): void {
   refuseUnless(hasTimeLeft(family, job), 'job is submitted or closed')
-  if (job.state.submittedAt || job.wasTakenBack)
-    job.expiresAt = findDayEnd(job.dueDate, family.timeZone)
+  const wasRejected = job.state.status === 'rejected'
+  const wasSubmitted = Boolean(job.state.submittedAt || job.wasTakenBack)
+  if (wasSubmitted) job.expiresAt = findDayEnd(job.dueDate, family.timeZone)
   job.child = undefined
-  job.wasTakenBack = false
+  job.wasTakenBack = wasSubmitted && job.task.autoApprove
   job.state = { status: 'todo' }
+  if (wasRejected && hasTimeLeft(family, job)) replanTask(family, job.task)
 }

@@ -40,6 +40,9 @@ export const ledgerEntries = pgTable(
     uniqueIndex('ledger_one_task_entry')
       .on(table.refId)
       .where(sql`${table.type} = 'task'`),
+    index('ledger_adjustments_by_occurrence')
+      .on(table.refId)
+      .where(sql`${table.type} = 'adjustment'`),
     oneOf('ledger_type', table.type, ENTRY_TYPES),
     oneOf('ledger_method', table.method, PAYOUT_METHODS),
     check('ledger_payout_method', sql`(${table.type} = 'payout') = (${table.method} is not null)`),

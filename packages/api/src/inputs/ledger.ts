@@ -43,7 +43,6 @@ export const adjustmentInput = z.object({
   jar: jarField.nullish().describe('Defaults to `spend`'),
 })
 
-export type EntryType = (typeof ENTRY_TYPES)[number]
 export type PayoutMethod = (typeof PAYOUT_METHODS)[number]
 export type PayoutInput = z.output<typeof payoutInput>
 export type AdjustmentInput = z.output<typeof adjustmentInput>

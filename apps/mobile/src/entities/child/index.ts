@@ -9,5 +9,5 @@ export {
 } from './model/use-children'
 export { useDevices, useSignOutDevice, type Device } from './model/use-devices'
 export { ChildPill } from './ui/child-pill'
-export { ChildPicker } from './ui/child-picker'
 export { ChildOrAllPicker } from './ui/child-or-all-picker'
+export { useChildPicker } from './ui/use-child-picker'

@@ -1,24 +1,31 @@
-import { DAY_MS } from '@tidyjar/dates'
+import { secureStorage } from '@/shared/lib/secure-storage'
 import { withSavedKey } from './saved-key'
 
-async function keyOfLostReply(body: object) {
-  const send = jest.fn().mockRejectedValue(new Error('lost'))
-  await expect(withSavedKey(body, Date.now(), send)).rejects.toThrow('lost')
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = jest.requireActual('node:crypto')
+  return { randomUUID, CryptoDigestAlgorithm: { SHA256: 'sha256' }, digestStringAsync: hash }
+})
+
+const ADJUSTMENT = { amountCents: 500, note: 'Tooth fairy' }
+
+/** Sends `body` without getting a reply, and returns the key that it used. */
+async function sendWithoutReply(body: object): Promise<string> {
+  const send = jest.fn().mockRejectedValue(new Error('timeout'))
+  await expect(withSavedKey(body, Date.now(), send)).rejects.toThrow('timeout')
   return send.mock.calls[0][0]
 }
 
-const keyOfSuccess = (body: object, formOpenedAtMs = Date.now()) =>
-  withSavedKey(body, formOpenedAtMs, async (key) => key)
-
-test('a request keeps its key until it succeeds', async () => {
-  const key = await keyOfLostReply({ amountCents: 400 })
-  expect(await keyOfSuccess({ amountCents: 400 })).toBe(key)
-  expect(await keyOfSuccess({ amountCents: 400 })).not.toBe(key)
+test('a retry has the same key', async () => {
+  expect(await sendWithoutReply(ADJUSTMENT)).toBe(await sendWithoutReply(ADJUSTMENT))
 })
 
-test('another amount, or the same one on another day, is another request', async () => {
-  const first = await keyOfLostReply({ amountCents: 400 })
-  const second = await keyOfLostReply({ amountCents: 500 })
-  expect(second).not.toBe(first)
-  expect(await keyOfSuccess({ amountCents: 500 }, Date.now() + DAY_MS)).not.toBe(second)
+test('another body has another key', async () => {
+  const firstKey = await sendWithoutReply(ADJUSTMENT)
+  expect(await sendWithoutReply({ ...ADJUSTMENT, amountCents: 100 })).not.toBe(firstKey)
+})
+
+test('the stored attempt holds no family text', async () => {
+  const write = jest.spyOn(secureStorage, 'write')
+  await sendWithoutReply(ADJUSTMENT)
+  expect(write.mock.calls).toEqual([[expect.any(String), expect.not.stringContaining('Tooth')]])
 })

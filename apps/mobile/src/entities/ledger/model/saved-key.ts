@@ -1,10 +1,11 @@
 import { HOUR_MS } from '@tidyjar/dates'
-import { randomUUID } from 'expo-crypto'
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto'
 import { currentMember } from '@/shared/api/session'
 import { secureStorage } from '@/shared/lib/secure-storage'
 
 interface Attempt {
-  content: string
+  /** A digest, because the attempt outlives a sign-out and a body can hold a note. */
+  bodyDigest: string
   key: string
   sentAtMs: number
 }
@@ -20,11 +21,11 @@ export async function withSavedKey<Result>(
   send: (key: string) => Promise<Result>,
 ): Promise<Result> {
   const name = `unanswered-entry.${currentMember.get()?.memberId}`
-  const content = JSON.stringify(body)
+  const bodyDigest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(body))
   const earlier = JSON.parse((await secureStorage.read(name)) ?? 'null') as Attempt | null
-  const isRetry = earlier?.content === content && earlier.sentAtMs > formOpenedAtMs - HOUR_MS
+  const isRetry = earlier?.bodyDigest === bodyDigest && earlier.sentAtMs > formOpenedAtMs - HOUR_MS
   const attempt: Attempt = {
-    content,
+    bodyDigest,
     key: isRetry ? earlier.key : randomUUID(),
     sentAtMs: Date.now(),
   }

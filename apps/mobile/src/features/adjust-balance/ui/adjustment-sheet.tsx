@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react'
-import { ChildPicker } from '@/entities/child'
+import type { ReactNode } from 'react'
+import { useChildPicker } from '@/entities/child'
 import { useFamily } from '@/entities/family'
-import { t } from '@/shared/i18n'
 import { AdjustmentForm } from './adjustment-form'
 
 /** Without a `childId`, the sheet lets the parent pick the child. */
@@ -12,20 +11,11 @@ export function AdjustmentSheet({
   childId?: string
   onClose: () => void
 }): ReactNode {
-  const { children } = useFamily()
-  const [pickedId, setPickedId] = useState(childId ?? children[0]?.id)
-  const child = children.find(({ id }) => id === pickedId)
+  const { child, picker } = useChildPicker(useFamily().children, childId)
   return (
     child && (
       <AdjustmentForm child={child} onClose={onClose}>
-        {!childId && children.length > 1 && (
-          <ChildPicker
-            label={t('ledger.child')}
-            options={children}
-            value={child.id}
-            onChange={setPickedId}
-          />
-        )}
+        {picker}
       </AdjustmentForm>
     )
   )

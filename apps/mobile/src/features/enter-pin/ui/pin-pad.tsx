@@ -7,7 +7,7 @@ import { Pressable } from '@/shared/ui/pressable'
 import { Text } from '@/shared/ui/text'
 import { useHardwareKeys } from '../model/use-hardware-keys'
 
-const KEY_ROWS = [
+const PIN_PAD_LAYOUT = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
@@ -42,7 +42,7 @@ export function PinPad(props: Props): ReactNode {
   useHardwareKeys(props.onKey)
   return (
     <View className="max-h-97 grow gap-3">
-      {KEY_ROWS.map((row) => (
+      {PIN_PAD_LAYOUT.map((row) => (
         <View key={row.join()} className="min-h-14 grow flex-row gap-3">
           {row.map((value) => (
             <PadKey key={value} value={value} {...props} />

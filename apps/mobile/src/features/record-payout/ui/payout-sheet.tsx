@@ -1,7 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react'
-import { ChildPicker } from '@/entities/child'
+import { useEffect, type ReactNode } from 'react'
+import { useChildPicker } from '@/entities/child'
 import { useFamily } from '@/entities/family'
-import { t } from '@/shared/i18n'
 import { useStore } from '@/shared/lib/store'
 import { isSheetOpen, openQuestion } from '../model/payout-question'
 import type { PayoutPreset } from '../model/use-payout-form'
@@ -24,20 +23,11 @@ export function PayoutSheet({
     return () => isSheetOpen.set(false)
   }, [])
 
-  const { children } = useFamily()
-  const [pickedId, setPickedId] = useState(childId ?? children[0]?.id)
-  const child = children.find(({ id }) => id === pickedId)
+  const { child, picker } = useChildPicker(useFamily().children, childId)
   return (
     child && (
       <PayoutForm child={child} preset={preset} onClose={onClose}>
-        {!childId && children.length > 1 && (
-          <ChildPicker
-            label={t('ledger.child')}
-            options={children}
-            value={child.id}
-            onChange={setPickedId}
-          />
-        )}
+        {picker}
         {question && <QuestionDialog key={question.key} question={question} onDone={onClose} />}
       </PayoutForm>
     )
