@@ -3,7 +3,7 @@ import { SimulatedFamily } from './simulated-family'
 import { createTimeline, type Tick } from './timeline'
 
 /** Seeds 0 to 9 share a server and a timeline, as do 10 to 19, and so on. */
-export const COHORT_SIZE = 10
+const COHORT_SIZE = 10
 
 export interface FamilyResult {
   family: SimulatedFamily

@@ -3,7 +3,7 @@ import { isPaused } from './pauses'
 import { replanTask } from './plan'
 import type { Family, Occurrence, OccurrenceState } from './state'
 
-export function isOpen({ state }: Occurrence): boolean {
+function isOpen({ state }: Occurrence): boolean {
   return state.status === 'todo' || state.status === 'rejected'
 }
 

@@ -41,8 +41,8 @@ function payAllowance(family: Family, child: Child): void {
     if (!listPauses(family, child, day).some((pause) => pause.pausesAllowance)) {
       const split = splitEarning(child, amountCents)
       postEntry(child, 'allowance', amountCents, split, getPayTime(family, day))
-      child.allowanceDays.push(day)
     }
+    child.allowanceDays.push(day)
     rule.nextDay = findAllowanceDay(child, rule, addDays(day, 1))
   }
 }

@@ -36,6 +36,7 @@ export interface Child {
   percentages?: { savePercent: number; givePercent: number }
   allowance?: AllowanceRule & { nextDay: string }
   interest?: InterestRule & { nextDay: string }
+  /** The paydays so far, including those that a pause skipped. */
   allowanceDays: string[]
   interestDays: string[]
 }
