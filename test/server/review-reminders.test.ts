@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
 import { makeTask, submitNext } from '../support/chores'
+import type { Client } from '../support/client'
 import { addCoParent, makeFamily } from '../support/family'
 import { MONDAY } from '../support/test-server'
 import { useServer } from '../support/use-server'
@@ -50,6 +51,34 @@ test('what is reviewed meanwhile makes no e-mail, even while an older one waits'
   expect(await remindersBy('10:10')).toHaveLength(1)
   await parent.post(`/occurrences/${(await submitNext(child)).id}/approve`)
   expect(await remindersBy('11:00')).toHaveLength(1)
+})
+
+async function requestPayout({ parent, child }: { parent: Client; child: Client }) {
+  await parent.post('/adjustments', { childId: child.id, amountCents: 500, note: 'Gift' })
+  return child.post('/payout-requests', { amountCents: 300, note: 'Comic' })
+}
+
+test('a payout request makes an e-mail, which names no child, amount or note', async () => {
+  await requestPayout(await makeFamily(server))
+  const [mail] = await remindersBy('10:10')
+  expect(mail!.subject).toBe('1 request for money is waiting for your answer')
+  expect(mail!.text).not.toMatch(/Maya|3\.00|Comic|task/)
+})
+
+test('a payout request and a submission in one burst share an e-mail', async () => {
+  const family = await familyWithTasks(1)
+  await submitNext(family.child)
+  await requestPayout(family)
+  expect(await remindersBy('10:10')).toMatchObject([
+    { text: expect.stringMatching(/1 task .*\n1 request /) },
+  ])
+})
+
+test('a payout request that is canceled meanwhile makes no e-mail', async () => {
+  const family = await makeFamily(server)
+  const request = await requestPayout(family)
+  await family.child.post(`/payout-requests/${request.id}/cancel`)
+  expect(await remindersBy('10:10')).toEqual([])
 })
 
 test('each parent has their own settings', async () => {

@@ -1,7 +1,13 @@
 import { and, count, eq, lte, max, sql } from 'drizzle-orm'
 import { reviewReminders } from './schema/notifications'
 import { occurrences } from './schema/occurrences'
+import { payoutRequests } from './schema/payout-requests'
 import { only, type FamilyStore, type Store } from './store'
+
+interface PendingSummary {
+  count: number
+  newestAt: Date | null
+}
 
 /** Starts a burst, or prolongs the one that is running. */
 export async function upsertReminder(
@@ -31,9 +37,18 @@ export async function takeDueReminder(store: FamilyStore, now: Date): Promise<Da
   return row?.startedAt
 }
 
-export async function summarizeWaiting(
-  store: FamilyStore,
-): Promise<{ count: number; newestAt: Date | null }> {
+export async function summarizePayoutRequests(store: FamilyStore): Promise<PendingSummary> {
+  return only(
+    await store.db
+      .select({ count: count(), newestAt: max(payoutRequests.createdAt) })
+      .from(payoutRequests)
+      .where(
+        and(eq(payoutRequests.familyId, store.familyId), eq(payoutRequests.status, 'pending')),
+      ),
+  )
+}
+
+export async function summarizeSubmissions(store: FamilyStore): Promise<PendingSummary> {
   return only(
     await store.db
       .select({ count: count(), newestAt: max(occurrences.submittedAt) })

@@ -10,6 +10,7 @@ import {
 } from '../repository/payout-requests'
 import { isVisible, type ChildContext, type MemberContext, type ParentContext } from './access'
 import { getOpenGoal } from './goals'
+import { scheduleReviewReminder } from './review-reminders'
 import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 /** Throws 404 unless the caller may see the request, and 409 if it is closed. */
@@ -46,6 +47,7 @@ export function requestPayout(
     }
     const subject = note || goal?.name
     await recordActivity(change, { kind: 'payoutRequested', childId, amountCents, subject })
+    await scheduleReviewReminder(change)
     return insertPayoutRequest(change, {
       childId,
       amountCents,

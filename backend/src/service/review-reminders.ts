@@ -3,7 +3,8 @@ import { readNotificationSettings } from '../repository/notification-settings'
 import { listParents } from '../repository/parents'
 import {
   listFamiliesToRemind,
-  summarizeWaiting,
+  summarizePayoutRequests,
+  summarizeSubmissions,
   takeDueReminder,
   upsertReminder,
 } from '../repository/review-reminders'
@@ -24,11 +25,13 @@ export function scheduleReviewReminder(change: Change): Promise<void> {
   })
 }
 
-/** E-mail isn't sealed and can't be recalled, so it names no child and no task. */
+/** E-mail isn't sealed and can't be recalled, so it names no child, task or amount. */
 async function remindParents(change: Change): Promise<void> {
   const startedAt = await takeDueReminder(change, change.now)
-  const { count, newestAt } = await summarizeWaiting(change)
-  if (!startedAt || !newestAt || newestAt < startedAt) return
+  if (!startedAt) return
+  const submissions = await summarizeSubmissions(change)
+  const requests = await summarizePayoutRequests(change)
+  if (![submissions, requests].some(({ newestAt }) => newestAt && newestAt >= startedAt)) return
 
   const { publicUrl } = change.runtime
   const links = { reviewUrl: `${publicUrl}/review`, settingsUrl: `${publicUrl}/settings` }
@@ -37,11 +40,18 @@ async function remindParents(change: Change): Promise<void> {
     await mailParent(
       change,
       parent,
-      (t) => ({
-        subject: t('notifications.waiting', { count }),
-        text: t('notifications.mail', { ...links, count, name: parent.displayName }),
-        headers: { 'List-Unsubscribe': `<${links.settingsUrl}>` },
-      }),
+      (t) => {
+        const submissionLine = t('notifications.waiting', { count: submissions.count })
+        const requestLine = t('notifications.payoutRequests', { count: requests.count })
+        const summary = [submissions.count > 0 && submissionLine, requests.count > 0 && requestLine]
+          .filter(Boolean)
+          .join('\n')
+        return {
+          subject: submissions.count > 0 ? submissionLine : requestLine,
+          text: t('notifications.mail', { ...links, summary, name: parent.displayName }),
+          headers: { 'List-Unsubscribe': `<${links.settingsUrl}>` },
+        }
+      },
       { familyId: change.familyId },
     )
   }
