@@ -1,3 +1,4 @@
+export { startAutoLock } from './model/auto-lock'
 export { useHandOver } from './model/hand-over'
 export { verifyPin } from './model/pin'
 export { useJoinedChildren, useProfilePolling, type JoinedChild } from './model/profiles'

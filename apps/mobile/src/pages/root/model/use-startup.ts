@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
+import { startAutoLock } from '@/entities/session'
 import { watchConnection } from '@/shared/api/connection'
 import { restoreCache } from '@/shared/api/saved-cache'
 import { restoreServerClock } from '@/shared/api/server-clock'
@@ -18,7 +19,7 @@ export function useStartup(): boolean {
   const isReady = isRestored && (hasFonts || fontError !== null)
   useEffect(() => {
     void Promise.allSettled([
-      restoreSignIn().finally(restoreCache),
+      restoreSignIn().then(startAutoLock).finally(restoreCache),
       restoreServerClock(),
       restoreAppearance(),
       restoreLanguagePreference(),
