@@ -128,6 +128,24 @@ test('a pause gives the child a day off until the parent removes it', async ({
   await expect(button(childPage, 'I did it: Make your bed')).toBeVisible()
 })
 
+test('a pause over past days is saved only after a confirmation', async ({
+  server,
+  openDevice,
+}) => {
+  const { parent } = await makeFamily(server)
+  const page = await signInAsParent(await openDevice(), parent)
+  await page.goto('/pauses/new')
+  await getRadio(page, 'Yesterday').click()
+  await button(page, 'Save pause').click()
+  await expect(text(page, 'Excuse the whole family for past days?')).toBeVisible()
+  await button(page, 'Cancel').click()
+  expect((await parent.get('/pauses')).items).toEqual([])
+
+  await button(page, 'Save pause').click()
+  await button(page, 'Excuse and save').click()
+  await expect(text(page, 'Pause saved')).toBeVisible()
+})
+
 test('a pause that ends before it starts is refused beside the date', async ({
   server,
   openDevice,

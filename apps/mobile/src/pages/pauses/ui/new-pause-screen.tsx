@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react'
+import type { Day } from '@tidyjar/dates'
+import { useEffect, useState, type ReactNode } from 'react'
 import { Controller } from 'react-hook-form'
 import { ChildOrAllPicker } from '@/entities/child'
 import { useFamily } from '@/entities/family'
@@ -7,6 +8,7 @@ import { t } from '@/shared/i18n'
 import { useZodForm } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
 import { goBack } from '@/shared/lib/go-back'
+import { confirm } from '@/shared/ui/dialog'
 import { Field, SubmitButton, useDiscardGuard } from '@/shared/ui/form'
 import { Screen } from '@/shared/ui/screen'
 import { showToast } from '@/shared/ui/toast'
@@ -17,20 +19,37 @@ import { PauseDaysFields } from './pause-days-fields'
 
 export function NewPauseScreen(): ReactNode {
   const { children } = useFamily()
-  const { today } = useFormat()
+  const format = useFormat()
+  const { today } = format
   const [childId, setChildId] = useState(useRouteChild()?.id ?? null)
+  const [isSaved, setIsSaved] = useState(false)
   const addPause = useAddPause()
+
+  // Removing a pause leaves past days excused, so a wrong child or date can't be corrected later.
+  function confirmPastStart(from: Day): Promise<boolean> {
+    const name = children.find(({ id }) => id === childId)?.displayName
+    return confirm({
+      title: name ? t('pauses.past.child', { name }) : t('pauses.past.family'),
+      message: t('pauses.past.message', { day: format.day(from, 'withYear') }),
+      label: t('pauses.past.confirm'),
+    })
+  }
+
   const { form, submit } = useZodForm({
     schema: pauseSchema,
     defaultValues: { ...getPresets(today).today, repeatUntil: '', pausesAllowance: false },
     onSubmit: async (input) => {
+      if (input.from < today && !(await confirmPastStart(input.from))) return
       await addPause.mutateAsync({ ...input, childId })
       showToast({ message: t('pauses.form.saved') })
-      goBack()
+      setIsSaved(true)
     },
   })
   const { control } = form
-  useDiscardGuard(control)
+  useDiscardGuard(control, isSaved)
+  useEffect(() => {
+    if (isSaved) goBack()
+  }, [isSaved])
 
   return (
     <Screen
