@@ -46,11 +46,7 @@ test('check 5: a double tap approves once, and never the next card', async ({
   expect(await ledgerOf(child)).toMatchObject([{ amountCents: 200, note: 'Make your bed' }])
 
   await button(page, 'Undo').click()
-  // The list recycles its elements, so their order in the DOM is not their order on screen.
-  const getTop = async (title: string) => (await card(page, title).boundingBox())!.y
-  await expect
-    .poll(async () => (await getTop('Make your bed')) - (await getTop('Feed the cat')))
-    .toBeLessThan(0)
+  await expect(page.getByRole('group')).toHaveText([/Make your bed/, /Feed the cat/])
   await card(page, 'Make your bed').getByRole('button', { name: 'Approve', exact: true }).dblclick()
   await expect(text(page, '$2.00 added for Maya')).toBeVisible()
 

@@ -26,10 +26,32 @@
       #root {
         display: flex;
       }
+      #announcer {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        clip-path: inset(50%);
+      }
+      /* Keeps a focused control clear of the floating tab bar. */
+      main div {
+        scroll-padding-bottom: 96px;
+      }
+      /* In a layer, so that utility classes override it. */
+      @layer focus-ring {
+        :focus-visible {
+          outline: 2px solid var(--color-primary);
+          outline-offset: 2px;
+        }
+        [tabindex='-1']:focus-visible {
+          outline: none;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>Tidyjar needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="announcer" aria-live="polite"></div>
   </body>
 </html>

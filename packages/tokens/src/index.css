@@ -5,6 +5,13 @@
   --font-strong: 'Outfit_600SemiBold';
   --font-display: 'Outfit_700Bold';
 
+  /* In px, so that a larger text size in a browser enlarges only text, as it does on a phone. */
+  --spacing: 4px;
+  --radius-xl: 12px;
+  --radius-2xl: 16px;
+  --radius-3xl: 24px;
+  --radius-4xl: 32px;
+
   --color-white: #ffffff;
   --color-black: #000000;
   --color-scrim: #0c0b1499;

@@ -25,7 +25,7 @@ export function ChildPill({ child, role, checked, onPress }: Props): ReactNode {
       onPress={onPress}
     >
       <Avatar person={child} size={32} />
-      <Text variant="strong" numberOfLines={1} className="shrink">
+      <Text variant="strong" numberOfLines={1} className="max-w-44 shrink">
         {child.displayName}
       </Text>
       {checked && <Icon name="checkmark" tone="primary" size={16} />}

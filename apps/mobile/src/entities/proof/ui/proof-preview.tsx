@@ -26,7 +26,7 @@ function PhotoTile({ proofId, label, isRoomy, onOpen }: TileProps): ReactNode {
   return (
     <Pressable
       aria-label={t('proofs.photo.open', { label })}
-      className="size-full"
+      className="size-full web:-outline-offset-4"
       onPress={onOpen}
     >
       <Photo source={state} label={label} fit="cover" onError={reportFailure} />
@@ -44,7 +44,7 @@ function VideoTile({ label, isRoomy, onOpen }: TileProps): ReactNode {
   return (
     <Pressable
       aria-label={t('proofs.video.open', { label })}
-      className="size-full items-center justify-center gap-2.5 bg-primary-tint"
+      className="size-full items-center justify-center gap-2.5 bg-primary-tint web:-outline-offset-4"
       onPress={onOpen}
     >
       <View

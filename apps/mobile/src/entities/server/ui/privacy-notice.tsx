@@ -20,18 +20,19 @@ export function PrivacyNotice(): ReactNode {
   return (
     <QueryState query={useServerInfo()}>
       {({ operatorContact }) => (
-        <Card className="gap-4">
+        // Focusable, because a keyboard needs a focused element to scroll the screen.
+        <Card tabIndex={0} className="gap-5">
           {NOTICE_SECTIONS.map((section) => (
-            <View key={section} className="flex-row gap-3">
-              <IconTile name={ICONS[section]} />
-              <View className="flex-1">
-                <Text role="heading" aria-level={2} variant="strong">
+            <View key={section} className="gap-2">
+              <View className="flex-row items-center gap-3">
+                <IconTile name={ICONS[section]} />
+                <Text role="heading" aria-level={2} variant="strong" className="flex-1">
                   {t(`privacy.notice.${section}.title`)}
                 </Text>
-                <Text variant="caption">
-                  {t(`privacy.notice.${section}.text`, { contact: operatorContact })}
-                </Text>
               </View>
+              <Text variant="caption">
+                {t(`privacy.notice.${section}.text`, { contact: operatorContact })}
+              </Text>
             </View>
           ))}
         </Card>

@@ -25,11 +25,7 @@ export function GoalCard({ goal, onPress, children }: Props): ReactNode {
         title={goal.name}
         caption={describeProgress(goal, format)}
         trailing={
-          <Text
-            variant="strong"
-            tone={isGoalReached(goal) ? 'success' : 'ink'}
-            className="max-w-[40%] text-right"
-          >
+          <Text variant="strong" tone={isGoalReached(goal) ? 'success' : 'ink'}>
             {progress}
           </Text>
         }

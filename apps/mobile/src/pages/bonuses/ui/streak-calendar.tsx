@@ -42,7 +42,8 @@ export function StreakCalendar({ days }: Pick<Streak, 'days'>): ReactNode {
   const lived = days.slice(days.findIndex(({ state }) => state !== 'neutral'))
   const mondays = [...new Set(lived.map(({ day }) => mondayOf(day)))]
   return (
-    <Card className="gap-0.5 px-3">
+    // Focusable, because a keyboard needs a focused element to scroll the screen.
+    <Card tabIndex={0} className="gap-0.5 px-3">
       <View aria-hidden className="flex-row pb-1">
         {weekFrom(mondayOf(format.today)).map((day) => (
           <Text key={day} variant="label" className="flex-1 text-center">

@@ -9,7 +9,7 @@ import { useFormat } from '@/shared/lib/format'
 import { Button } from '@/shared/ui/button'
 import { Card } from '@/shared/ui/card'
 import { Chip } from '@/shared/ui/chip'
-import { Text } from '@/shared/ui/text'
+import { HeroAmount, Text } from '@/shared/ui/text'
 
 export function BalanceCard({ child }: { child: Child }): ReactNode {
   const format = useFormat()
@@ -28,7 +28,7 @@ export function BalanceCard({ child }: { child: Child }): ReactNode {
             />
           )}
         </View>
-        <Text variant="hero">{format.amount(child.balanceCents)}</Text>
+        <HeroAmount>{format.amount(child.balanceCents)}</HeroAmount>
       </View>
       {child.jars && <JarTiles jars={child.jars} />}
       <View className="flex-row flex-wrap gap-2.5">

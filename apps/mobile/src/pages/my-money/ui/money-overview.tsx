@@ -8,7 +8,8 @@ import { useFormat } from '@/shared/lib/format'
 import { Banner } from '@/shared/ui/banner'
 import { Button } from '@/shared/ui/button'
 import { QueryState } from '@/shared/ui/query-state'
-import { Text } from '@/shared/ui/text'
+import { ScreenTitle } from '@/shared/ui/screen'
+import { HeroAmount } from '@/shared/ui/text'
 import { EarningsCard } from './earnings-card'
 import { InterestForecast } from './interest-forecast'
 import { NextAllowance } from './next-allowance'
@@ -32,12 +33,8 @@ export function MoneyOverview({ child }: { child: Child }): ReactNode {
   return (
     <>
       <View className="pt-3">
-        <Text role="heading" variant="caption">
-          {t('common.tabs.myMoney')}
-        </Text>
-        <Text testID="balance" variant="hero">
-          {format.amount(balanceCents)}
-        </Text>
+        <ScreenTitle variant="caption">{t('common.tabs.myMoney')}</ScreenTitle>
+        <HeroAmount testID="balance">{format.amount(balanceCents)}</HeroAmount>
       </View>
       {jars && <JarTiles jars={jars} />}
       {balanceCents < 0 && <Banner message={t('myMoney.belowZero')} />}

@@ -30,7 +30,7 @@ export function RequestStatus({ request }: { request: PayoutRequest }): ReactNod
             <Button
               variant="plain"
               label={t('payoutRequests.cancel')}
-              className="-mr-2"
+              className="-mx-2"
               disabled={cancelRequest.isPending}
               onPress={() => cancelRequest.mutateAsync().catch(showError)}
             />

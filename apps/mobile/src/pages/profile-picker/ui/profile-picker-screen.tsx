@@ -41,7 +41,9 @@ export function ProfilePickerScreen(): ReactNode {
     <Screen wide>
       <View className="grow justify-center gap-10 py-6">
         <View className="items-center gap-1">
-          <ScreenTitle variant="title">{t('sharedDevice.picker.title')}</ScreenTitle>
+          <ScreenTitle variant="title" className="text-center">
+            {t('sharedDevice.picker.title')}
+          </ScreenTitle>
           <Text tone="soft" className="text-lg">
             {t('sharedDevice.picker.intro')}
           </Text>

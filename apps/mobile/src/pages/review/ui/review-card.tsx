@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useFamily } from '@/entities/family'
 import type { Occurrence } from '@/entities/occurrence'
@@ -11,14 +11,15 @@ import { Avatar } from '@/shared/ui/avatar'
 import { Card } from '@/shared/ui/card'
 import { Text } from '@/shared/ui/text'
 
+export type ReviewAction = 'approve' | 'praise' | 'reject'
+
 interface Props {
   occurrence: Occurrence
-  onApprove: () => void
-  onPraise: () => void
-  onReject: () => void
+  onAction: (action: ReviewAction, occurrence: Occurrence) => void
 }
 
-export function ReviewCard({ occurrence, ...handlers }: Props): ReactNode {
+/** Memoized, so that a decision on one card does not render the others. */
+export const ReviewCard = memo(function ReviewCard({ occurrence, onAction }: Props): ReactNode {
   const format = useFormat()
   const isOnline = useOnline()
   const { title, proofId, proofType, submittedAt } = occurrence
@@ -55,8 +56,13 @@ export function ReviewCard({ occurrence, ...handlers }: Props): ReactNode {
           </Text>
         </View>
         <SubmissionChips occurrence={occurrence} />
-        <ReviewButtons disabled={!isOnline} {...handlers} />
+        <ReviewButtons
+          disabled={!isOnline}
+          onApprove={() => onAction('approve', occurrence)}
+          onPraise={() => onAction('praise', occurrence)}
+          onReject={() => onAction('reject', occurrence)}
+        />
       </View>
     </Card>
   )
-}
+})

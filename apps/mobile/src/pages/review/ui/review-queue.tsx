@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 import type { Occurrence } from '@/entities/occurrence'
 import { PraiseSheet, RejectSheet, useDecide } from '@/features/decide'
 import { t } from '@/shared/i18n'
+import { useStableCallback } from '@/shared/lib/use-stable-callback'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { useBottomSpace } from '@/shared/ui/screen'
 import { VirtualList } from '@/shared/ui/virtual-list'
@@ -11,7 +12,7 @@ import { showError } from '@/shared/ui/toast'
 import { PayoutRequests, usePendingRequests } from '@/widgets/payout-requests'
 import { useJustMoved } from '../model/use-just-moved'
 import type { Selection } from '../model/use-selection'
-import { ReviewCard } from './review-card'
+import { ReviewCard, type ReviewAction } from './review-card'
 import { SelectableCard } from './selectable-card'
 
 const TWO_COLUMNS_FROM_PX = 768
@@ -33,9 +34,17 @@ export function ReviewQueue({
   const [rejecting, setRejecting] = useState<Occurrence | null>(null)
   const [praising, setPraising] = useState<Occurrence | null>(null)
 
-  const unlessJustMoved = (act: () => void) => (): void => {
-    if (!justMoved) act()
+  const handleAction = useStableCallback((action: ReviewAction, occurrence: Occurrence) => {
+    if (justMoved) return
+    if (action === 'reject') setRejecting(occurrence)
+    else if (action === 'praise') setPraising(occurrence)
+    else decide({ action, occurrence }).catch(showError)
+  })
+
+  function handleShowTasks(): void {
+    if (!justMoved) router.navigate('/tasks')
   }
+
   const emptyState = (
     <View className="pt-24">
       <EmptyState
@@ -46,7 +55,7 @@ export function ReviewQueue({
         action={{
           label: t('review.empty.action'),
           variant: 'secondary',
-          onPress: unlessJustMoved(() => router.navigate('/tasks')),
+          onPress: handleShowTasks,
         }}
       />
     </View>
@@ -70,14 +79,7 @@ export function ReviewQueue({
                 onToggle={() => selection.toggle(occurrence)}
               />
             ) : (
-              <ReviewCard
-                occurrence={occurrence}
-                onApprove={unlessJustMoved(
-                  () => void decide({ action: 'approve', occurrence }).catch(showError),
-                )}
-                onReject={unlessJustMoved(() => setRejecting(occurrence))}
-                onPraise={unlessJustMoved(() => setPraising(occurrence))}
-              />
+              <ReviewCard occurrence={occurrence} onAction={handleAction} />
             )}
             {/* Keeps the stray tap from opening a picture, too. */}
             {justMoved && <View collapsable={false} className="absolute inset-0" />}

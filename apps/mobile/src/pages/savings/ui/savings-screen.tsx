@@ -13,7 +13,11 @@ import { JarsSection } from './jars-section'
 
 function ChildSavings({ child }: { child: Child }): ReactNode {
   return (
-    <Screen exit="back" title={t('savings.title', { name: child.displayName })}>
+    <Screen
+      exit="back"
+      pageTitle={t('savings.link')}
+      title={t('savings.title', { name: child.displayName })}
+    >
       <JarsSection child={child} />
       <QueryState query={useMoneySummary(child.id)}>
         {({ goals, interest, savingsCents }) => (

@@ -5,7 +5,7 @@ import { LanguageButton } from '@/features/choose-language'
 import { t } from '@/shared/i18n'
 import { Button } from '@/shared/ui/button'
 import { Pressable } from '@/shared/ui/pressable'
-import { Screen } from '@/shared/ui/screen'
+import { Screen, ScreenTitle } from '@/shared/ui/screen'
 import { Text } from '@/shared/ui/text'
 
 export function WelcomeScreen(): ReactNode {
@@ -36,9 +36,7 @@ export function WelcomeScreen(): ReactNode {
           source={require('../../../../assets/logo.png')}
           style={{ width: 112, height: 112 }}
         />
-        <Text role="heading" variant="hero">
-          {t('common.appName')}
-        </Text>
+        <ScreenTitle variant="hero">{t('common.appName')}</ScreenTitle>
         <Text tone="soft" className="text-center text-lg">
           {t('auth.welcome.tagline')}
         </Text>

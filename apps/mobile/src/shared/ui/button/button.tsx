@@ -37,7 +37,7 @@ export function Button({
       aria-label={label}
       disabled={disabled || loading}
       className={twMerge(
-        'flex-row items-center justify-center gap-2 rounded-2xl px-4 py-2',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-2xl px-4 py-2',
         small ? 'min-h-11' : 'min-h-13',
         box,
         className,
@@ -48,7 +48,7 @@ export function Button({
       <Text
         variant="strong"
         tone={tone}
-        className={twMerge('shrink text-center', !small && 'text-lg')}
+        className={twMerge('min-w-0 shrink text-center', !small && 'text-lg leading-snug')}
       >
         {label}
       </Text>

@@ -62,7 +62,7 @@ export function TextField<Values extends FieldValues, Output>({
           secureTextEntry={secureTextEntry && !isRevealed}
           className={twMerge(
             secureTextEntry && 'pr-13',
-            large && 'px-13 text-center font-display text-2xl tracking-widest uppercase',
+            large && 'px-13 text-center font-display text-2xl tracking-widest web:uppercase',
             input.multiline && 'min-h-24 align-top',
             error && 'border-danger focus:border-danger',
           )}

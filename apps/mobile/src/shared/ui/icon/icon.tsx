@@ -17,5 +17,5 @@ export function Icon({
   size?: number
   tone?: Tone
 }): ReactNode {
-  return <Glyph aria-hidden name={name} size={size} colorClassName={TONES[tone].accent} />
+  return <Glyph aria-hidden name={name} size={size} className={TONES[tone].text} />
 }

@@ -18,22 +18,29 @@ interface Props extends TextInputProps {
 export function AmountInput({ value, notation, ...input }: Props): ReactNode {
   const bringsItsOwnSign = /[^\d.,\u066b\s-]/.test(value)
   const [before, after] = bringsItsOwnSign ? ['', ''] : [notation.signBefore, notation.signAfter]
-  const size = (before + value + after).length > LONG_AMOUNT ? 'text-3xl' : 'text-5xl'
+  // Fixed sizes: they are already large, and a scaled amount would not fit on one line.
+  const size = (before + value + after).length > LONG_AMOUNT ? 'text-[30px]' : 'text-[48px]'
   const type = `font-display ${size} leading-tight`
   const tone = value ? 'ink' : 'soft'
   return (
     <View className="min-h-15 flex-row items-center justify-center pl-4">
-      <Text aria-hidden tone={tone} className={type}>
+      <Text aria-hidden allowFontScaling={false} tone={tone} className={type}>
         {before}
       </Text>
       <View className="min-w-11 shrink">
         {/* An input can't size itself to its text, so this unseen copy does it. */}
-        <Text aria-hidden numberOfLines={1} className={twMerge(type, 'pr-4 opacity-0')}>
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          numberOfLines={1}
+          className={twMerge(type, 'pr-4 opacity-0')}
+        >
           {value || '0'}
         </Text>
         <Input
           aria-label={t('keypad.amount')}
           inputMode="none"
+          allowFontScaling={false}
           autoComplete="off"
           autoCorrect={false}
           placeholder="0"
@@ -45,7 +52,7 @@ export function AmountInput({ value, notation, ...input }: Props): ReactNode {
           {...input}
         />
       </View>
-      <Text aria-hidden tone={tone} className={type}>
+      <Text aria-hidden allowFontScaling={false} tone={tone} className={type}>
         {after}
       </Text>
     </View>

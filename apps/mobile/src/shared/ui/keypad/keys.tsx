@@ -31,7 +31,10 @@ export function Keys({ mark, onKey }: { mark: string; onKey: (key: string) => vo
             {key === 'erase' ? (
               <Icon name="backspace-outline" size={26} />
             ) : (
-              <Text variant="heading" className="font-label text-[1.625rem]">
+              <Text
+                maxFontSizeMultiplier={1.4}
+                className="font-label text-[1.625rem] leading-tight web:text-[min(1.625rem,36px)]"
+              >
                 {key === 'mark' ? mark : key}
               </Text>
             )}

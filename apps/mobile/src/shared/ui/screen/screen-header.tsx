@@ -18,6 +18,13 @@ export interface HeaderProps {
   action?: ReactNode
 }
 
+const LONG_TITLE_LENGTH = 26
+
+function getTitleVariant(title: string, isCompact: boolean): 'title' | 'heading' | 'section' {
+  if (title.length >= LONG_TITLE_LENGTH) return 'section'
+  return isCompact ? 'heading' : 'title'
+}
+
 export function ScreenHeader({
   title,
   pageTitle,
@@ -41,8 +48,8 @@ export function ScreenHeader({
         {eyebrow ? <Text variant="caption">{eyebrow}</Text> : null}
         <ScreenTitle
           pageTitle={pageTitle}
-          variant={exit || leading ? 'heading' : 'title'}
-          numberOfLines={2}
+          variant={getTitleVariant(title, Boolean(exit || leading))}
+          numberOfLines={3}
         >
           {title}
         </ScreenTitle>

@@ -1,2 +1,3 @@
 export { Text } from './text'
 export { LiveText } from './live-text'
+export { HeroAmount } from './hero-amount'

@@ -2,7 +2,7 @@ import { WEEKDAYS, weekdayText } from '@tidyjar/dates'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { twMerge } from 'tailwind-merge'
-import { LOCALE } from '../../i18n'
+import { getLanguageTag } from '../../i18n'
 import { Pressable } from '../pressable'
 import { Text } from '../text'
 
@@ -28,7 +28,7 @@ export function WeekdayPicker({ label, value, onPress }: Props): ReactNode {
             key={weekday}
             role={isList ? 'checkbox' : 'radio'}
             aria-checked={checked}
-            aria-label={weekdayText(weekday, 'weekday', LOCALE)}
+            aria-label={weekdayText(weekday, 'weekday', getLanguageTag())}
             className="min-h-11 min-w-11 flex-1 items-center justify-center"
             onPress={() => onPress(weekday)}
           >
@@ -39,7 +39,7 @@ export function WeekdayPicker({ label, value, onPress }: Props): ReactNode {
               )}
             >
               <Text variant="strong" tone={checked ? 'onPrimary' : 'ink'}>
-                {weekdayText(weekday, 'weekdayNarrow', LOCALE)}
+                {weekdayText(weekday, 'weekdayNarrow', getLanguageTag())}
               </Text>
             </View>
           </Pressable>

@@ -15,7 +15,13 @@ export function ConnectionPill(): ReactNode {
       {!isOnline && (
         <View className="flex-row items-center gap-1 rounded-full bg-ink px-2.5 py-0.5">
           <Icon name="cloud-offline" tone="inverse" size={12} />
-          <LiveText announceOnMount maxFontSizeMultiplier={1.2} variant="tiny" tone="inverse">
+          <LiveText
+            announceOnMount
+            maxFontSizeMultiplier={1.2}
+            className="web:text-[min(0.75rem,14px)]"
+            variant="tiny"
+            tone="inverse"
+          >
             {t('connection.offline')}
           </LiveText>
         </View>

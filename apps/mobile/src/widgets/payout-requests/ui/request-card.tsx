@@ -41,18 +41,19 @@ export function RequestCard({ request, onPay, onDecline }: Props): ReactNode {
           <Chip icon="flag" tone="success" label={t('payoutRequests.closesGoal')} />
         </View>
       )}
-      <View className="mt-auto flex-row gap-2.5">
+      <View className="mt-auto flex-row flex-wrap gap-2.5">
         <Button
           small
           variant="secondary"
           label={t('payoutRequests.decline.action')}
+          className="grow"
           onPress={onDecline}
         />
         <Button
           small
           icon="cash-outline"
           label={t('payoutRequests.pay', { name })}
-          className="flex-1"
+          className="grow-3"
           onPress={onPay}
         />
       </View>

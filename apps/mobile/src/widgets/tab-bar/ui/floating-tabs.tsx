@@ -24,7 +24,10 @@ export function FloatingTabs({
         <TabSlot style={FILL} />
       </FloatingBarContext>
       <View className="absolute w-full max-w-lg self-center px-[14px]" style={{ bottom }}>
-        <View role="tablist" className="flex-row rounded-full bg-card p-[6px] shadow-float">
+        <View
+          role="tablist"
+          className="flex-row rounded-full border border-card bg-card p-[5px] shadow-float dark:border-line"
+        >
           {tabs.map((tab, index) => (
             <Fragment key={tab.name}>
               {actions && index === tabs.length / 2 && <View className="w-[60px]" />}

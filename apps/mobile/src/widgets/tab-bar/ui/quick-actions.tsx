@@ -1,11 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react'
-import { BackHandler, View } from 'react-native'
+import { useRef, useState, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { t } from '@/shared/i18n'
 import { Icon, type IconName } from '@/shared/ui/icon'
 import { IconTile } from '@/shared/ui/icon-tile'
 import { Pressable } from '@/shared/ui/pressable'
 import { Text } from '@/shared/ui/text'
 import type { Tone } from '@/shared/ui/tone'
+import { useDismissKey } from '../model/use-dismiss-key'
 
 export interface QuickAction {
   label: string
@@ -23,17 +24,17 @@ export function QuickActions({
   bottom: number
 }): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
-  useEffect(() => {
-    if (!isOpen || process.env.EXPO_OS !== 'android') return undefined
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsOpen(false)
-      return true
-    })
-    return () => subscription.remove()
-  }, [isOpen])
+  const toggleButton = useRef<View>(null)
+
+  function handleClose(): void {
+    setIsOpen(false)
+    // The actions unmount, so a sheet that one of them opens must restore the focus to this button.
+    toggleButton.current?.focus()
+  }
+  useDismissKey(isOpen, handleClose)
 
   function handleChoice(action: QuickAction): void {
-    setIsOpen(false)
+    handleClose()
     action.onPress()
   }
 
@@ -44,10 +45,11 @@ export function QuickActions({
           aria-hidden
           tabIndex={-1}
           className="absolute inset-0 bg-scrim active:opacity-100"
-          onPress={() => setIsOpen(false)}
+          onPress={handleClose}
         />
       )}
       <Pressable
+        ref={toggleButton}
         aria-label={t('common.tabs.actions')}
         aria-expanded={isOpen}
         className="absolute size-[56px] items-center justify-center self-center rounded-full bg-primary shadow-float"
@@ -61,7 +63,7 @@ export function QuickActions({
           {actions.map((action) => (
             <Pressable
               key={action.label}
-              className="flex-row items-center gap-3 rounded-3xl bg-card p-2 pr-6 shadow-float"
+              className="flex-row items-center gap-3 rounded-3xl border border-card bg-card p-2 pr-6 shadow-float dark:border-line"
               onPress={() => handleChoice(action)}
             >
               <IconTile name={action.icon} tone={action.tone} />

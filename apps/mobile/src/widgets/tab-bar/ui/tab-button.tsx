@@ -36,13 +36,24 @@ export function TabButton({ name, label, icon, badge }: Tab): ReactNode {
         <Icon name={isFocused ? icon : `${icon}-outline`} tone={tone} />
         {badge ? (
           <View className="absolute -top-1.5 left-4 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger px-1">
-            <Text variant="tiny" tone="onPrimary" allowFontScaling={false} className="font-display">
+            <Text
+              variant="tiny"
+              tone="onPrimary"
+              allowFontScaling={false}
+              className="font-display web:text-[12px]"
+            >
               {badge}
             </Text>
           </View>
         ) : null}
       </View>
-      <Text variant="tiny" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="tiny"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className="web:text-[min(0.75rem,14px)]"
+      >
         {label}
       </Text>
     </Pressable>
