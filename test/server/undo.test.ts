@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { daysOf, ledgerOf, occurrencesOf, TUESDAY } from '../support/chores'
+import { daysOf, ledgerOf, makeTask, occurrencesOf, TUESDAY } from '../support/chores'
 import { refusal } from '../support/client'
 import { standingOf } from '../support/family'
 import { familyWithStory } from '../support/streaks'
@@ -130,4 +130,15 @@ test("an undo that cuts a run takes back its own day's bonus, not one behind an 
   await decide('undo', 1)
   await decide('approve', 2)
   expect(await standingOf(child)).toMatchObject({ currentStreak: 2, balanceCents: 600 })
+})
+
+test("an undo takes back its own day's bonus, not that of a later day which was reopened", async () => {
+  const { parent, child, rule, decide, live, bonuses } = await familyWithStory(server, 'A', {
+    days: 1,
+  })
+  await parent.patch(`/streak-rules/${rule.id}`, { bonusCents: 300 })
+  await live('A')
+  await makeTask(parent, [child], { recurrence: 'once' })
+  await decide('undo', 1)
+  expect(await bonuses()).toEqual([100, 300, -100])
 })

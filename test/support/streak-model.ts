@@ -61,8 +61,13 @@ export class StreakModel {
       if (before) {
         let kept = surplus(before)
         for (const piece of this.runs.filter((run) => holds(before, run.through)).toReversed()) {
-          while (surplus(piece) > kept)
-            rule.paidDays.splice(rule.paidDays.indexOf(paidIn(rule, piece).at(-1)!), 1)
+          const isLostMark = (day: string) =>
+            marksOf(rule, before).includes(day) && !marksOf(rule, piece).includes(day)
+          while (surplus(piece) > kept) {
+            const paidDays = paidIn(rule, piece)
+            const revokedDay = paidDays.findLast(isLostMark) ?? paidDays.at(-1)!
+            rule.paidDays.splice(rule.paidDays.indexOf(revokedDay), 1)
+          }
           kept -= Math.max(surplus(piece), 0)
         }
       }

@@ -29,17 +29,21 @@ export interface StreakChange {
   isUndo: boolean
 }
 
-/** A run's latest payments. It ends before `nextRun`, if another run follows it. */
+/** Payments that a run loses. The run ends before `nextRun`, if another run follows it. */
 export interface LostBonuses {
   nextRun: Day | undefined
   count: number
+  /** The payments for these days are revoked first, and then the run's latest. */
+  lostMarks: Day[]
 }
 
 interface RunAccount {
+  start: Day
   lastDay: Day
   nextRun: Day | undefined
   /** Marks less payments, over the whole run. */
   owed: number
+  marks: Day[]
   unpaidMarks: Day[]
 }
 
@@ -67,9 +71,11 @@ function runAccounts(rule: BonusRule, unchanged: StreakDay, days: StreakDay[]): 
     const marks = runDays.filter((day) => isMark(rule, day)).map(({ day }) => day)
     const paid = rule.paidLater.filter(inRun)
     return {
+      start,
       lastDay: (runDays.at(-1) ?? unchanged).day,
       nextRun,
       owed: (start === unchanged.runStart ? carried : 0) + marks.length - paid.length,
+      marks,
       unpaidMarks: marks.filter((mark) => !paid.includes(mark)),
     }
   })
@@ -99,10 +105,14 @@ export function settleBonuses(
   // What was paid beyond the marks already before the undo is not the undo's to take.
   // Those were the run's latest payments, so they are counted from the last piece.
   let kept = surplusOf(before.slice(0, 1))
+  const previousMarks = before[0]?.marks ?? []
   const lose = pieces.toReversed().flatMap((piece) => {
     const count = surplusOf([piece]) - kept
     kept = Math.max(-count, 0)
-    return count > 0 ? [{ nextRun: piece.nextRun, count }] : []
+    const lostMarks = previousMarks.filter(
+      (day) => day >= piece.start && !piece.marks.includes(day),
+    )
+    return count > 0 ? [{ nextRun: piece.nextRun, count, lostMarks }] : []
   })
   return { pay, lose }
 }

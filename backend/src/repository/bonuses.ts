@@ -106,9 +106,9 @@ export async function deletePaidBonuses(
   { db, familyId }: FamilyStore,
   childId: string,
   ruleId: string,
-  { nextRun, count }: LostBonuses,
+  { nextRun, count, lostMarks }: LostBonuses,
 ): Promise<BonusPayment[]> {
-  const latest = db
+  const lost = db
     .select({ id: paidBonuses.id })
     .from(paidBonuses)
     .where(
@@ -119,9 +119,9 @@ export async function deletePaidBonuses(
         nextRun ? lt(paidBonuses.day, nextRun) : undefined,
       ),
     )
-    .orderBy(desc(paidBonuses.day))
+    .orderBy(desc(sql`${paidBonuses.day} = any(${sql.param(lostMarks)})`), desc(paidBonuses.day))
     .limit(count)
-  const rows = await db.delete(paidBonuses).where(inArray(paidBonuses.id, latest)).returning()
+  const rows = await db.delete(paidBonuses).where(inArray(paidBonuses.id, lost)).returning()
   return rows
     .map(({ day, amountCents, saveCents, giveCents }) => ({
       day,

@@ -6,13 +6,17 @@ function compareDays(first: Bonus, second: Bonus): number {
   return Date.parse(first.day) - Date.parse(second.day)
 }
 
-/** For each rule and run, the days that earn a bonus and the payments made for days in that run. */
-function listBonusAccounts(family: Family, child: Child) {
-  const runs = listRuns(family, child)
-  const rules = family.streakRules.toSorted(
+/** Shortest first, which is the order of their ledger entries. */
+function listRules(family: Family): StreakRule[] {
+  return family.streakRules.toSorted(
     (first, second) => first.days - second.days || first.startedAt - second.startedAt,
   )
-  return rules.flatMap((rule) => {
+}
+
+/** For each rule and run, the days that earn a bonus and the payments made for days in that run. */
+export function listBonusAccounts(family: Family, child: Child) {
+  const runs = listRuns(family, child)
+  return listRules(family).flatMap((rule) => {
     const payments = family.paidBonuses
       .filter((bonus) => bonus.child === child && bonus.rule === rule)
       .sort(compareDays)
@@ -72,11 +76,38 @@ export function reassignBonus(family: Family, bonus: Bonus): boolean {
   return owed !== undefined
 }
 
-/** The payments that each run has beyond its marks. */
-export function listUnearnedBonuses(family: Family, child: Child): Bonus[] {
-  return listBonusAccounts(family, child).flatMap(({ markDays, payments }) =>
-    payments.slice(markDays.length),
+type BonusAccount = ReturnType<typeof listBonusAccounts>[number]
+
+function countSurplus(accounts: BonusAccount[]): number {
+  return accounts.reduce(
+    (sum, { markDays, payments }) => sum + Math.max(payments.length - markDays.length, 0),
+    0,
   )
+}
+
+/** The payments that were earned by `previousAccounts`, and no longer are. */
+export function listLostBonuses(
+  family: Family,
+  child: Child,
+  previousAccounts: BonusAccount[],
+): Bonus[] {
+  const accounts = listBonusAccounts(family, child)
+  return listRules(family).flatMap((rule) => {
+    const before = previousAccounts.filter((account) => account.rule === rule)
+    const after = accounts.filter((account) => account.rule === rule)
+    const previousMarkDays = before.flatMap((account) => account.markDays)
+    const isForLostMark = ({ day }: Bonus) =>
+      previousMarkDays.includes(day) && !after.some(({ markDays }) => markDays.includes(day))
+    const sortLostMarksFirst = (bonuses: Bonus[]) => [
+      ...bonuses.filter(isForLostMark),
+      ...bonuses.filter((bonus) => !isForLostMark(bonus)),
+    ]
+    const surplus = after.flatMap((account) =>
+      sortLostMarksFirst(account.payments.toReversed()).slice(0, countSurplus([account])),
+    )
+    const lostCount = Math.max(surplus.length - countSurplus(before), 0)
+    return sortLostMarksFirst(surplus).slice(0, lostCount).sort(compareDays)
+  })
 }
 
 export function revokeBonus(family: Family, bonus: Bonus): void {

@@ -1,4 +1,4 @@
-import { listUnearnedBonuses, reassignBonus, revokeBonus } from './bonuses'
+import { listBonusAccounts, listLostBonuses, reassignBonus, revokeBonus } from './bonuses'
 import { addDays, DAY_MS, findDayEnd } from './calendar'
 import { checkMinimumBalance, negateSplit, postEntry, splitEarning } from './ledger'
 import { isUnfinished, reopenOccurrence } from './deadlines'
@@ -74,10 +74,10 @@ export function excuseOccurrence(family: Family, occurrence: Occurrence): void {
 /** Restores the state before the decision, and returns the bonuses that the child loses by that. */
 function restorePreviousState(family: Family, occurrence: Occurrence) {
   const child = occurrence.child!
-  const alreadyUnearned = listUnearnedBonuses(family, child)
+  const previousAccounts = listBonusAccounts(family, child)
   reopenOccurrence(family, occurrence, occurrence.state.decision!.previousState)
-  return listUnearnedBonuses(family, child).filter(
-    (bonus) => !alreadyUnearned.includes(bonus) && !reassignBonus(family, bonus),
+  return listLostBonuses(family, child, previousAccounts).filter(
+    (bonus) => !reassignBonus(family, bonus),
   )
 }
 
