@@ -1,9 +1,11 @@
 import { updateFamily } from '@tidyjar/backend/repository/families'
 import { createContext } from '@tidyjar/backend/service/context'
 import { createLogger } from '@tidyjar/backend/logger'
-import { changeEachFamily, awaitAll, changeFamily } from '@tidyjar/backend/service/transaction'
+import { changeEachFamily } from '@tidyjar/backend/service/sweep-batches'
+import { awaitAll, changeFamily } from '@tidyjar/backend/service/transaction'
 import { expect, test } from 'vitest'
 import { makeFamily } from '../support/family'
+import { countLockWaiters, withRowLocks } from '../support/locks'
 import { useServer } from '../support/use-server'
 
 const server = useServer({ logger: createLogger('silent') })
@@ -63,4 +65,19 @@ test('the sweep rolls back a failing family and commits the rest of its batch', 
   })
   expect(await getRetentionDays(failingId)).toBe(30)
   expect(await getRetentionDays(healthyId)).toBe(7)
+})
+
+test('the worker skips a sweep while the previous one is still running', async () => {
+  const addSweepJob = () => server.sql(`select id from graphile_worker.add_job('sweep')`)
+  const pollOptions = { timeout: 15_000 }
+  await createFamilyId()
+  await server.sql('update families set next_day_at = created_at')
+  await withRowLocks(server, 'families', async () => {
+    // Repeated, because the minute's own sweep may be finishing and cause the first to be skipped.
+    const startBlockedSweep = () => addSweepJob().then(() => countLockWaiters(server))
+    await expect.poll(startBlockedSweep, pollOptions).toBeGreaterThan(0)
+    const [{ id }] = await addSweepJob()
+    const findJob = () => server.sql('select from graphile_worker.jobs where id = $1', [id])
+    await expect.poll(findJob, pollOptions).toEqual([])
+  })
 })

@@ -2,32 +2,20 @@ import { expect, test } from 'vitest'
 import { makeTask, occurrencesOf } from '../support/chores'
 import { Client, refusal, type Reply } from '../support/client'
 import { addCoParent, makeFamily, makeParent, PASSWORD } from '../support/family'
+import { countLockWaiters, withRowLocks } from '../support/locks'
 import { useServer } from '../support/use-server'
 
 const server = useServer()
 
-async function countLockWaiters(): Promise<number> {
-  const rows = await server.sql(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  )
-  return rows.length
-}
-
 /** Locks the rows of `table` until all `requests` are authenticated and waiting, in this order. */
 async function sendBehindLock(table: string, requests: (() => Promise<Reply>)[]) {
-  const client = await server.runtime.database.pool.connect()
   const replies: Promise<Reply>[] = []
-  try {
-    await client.query('begin')
-    await client.query(`select from ${table} for no key update`)
+  await withRowLocks(server, table, async () => {
     for (const sendRequest of requests) {
       replies.push(sendRequest())
-      await expect.poll(countLockWaiters, { timeout: 15_000 }).toBe(replies.length)
+      await expect.poll(() => countLockWaiters(server), { timeout: 15_000 }).toBe(replies.length)
     }
-  } finally {
-    await client.query('rollback')
-    client.release()
-  }
+  })
   return Promise.all(replies)
 }
 

@@ -10,8 +10,21 @@ const CRONTAB = `
 `
 
 export async function startWorker(runtime: Runtime): Promise<Runner> {
+  let isSweeping = false
+
+  // Overlapping sweeps wait for the same locks, and would leave requests no pooled connection.
+  async function sweepUnlessRunning(): Promise<void> {
+    if (isSweeping) return
+    isSweeping = true
+    try {
+      await sweep(runtime)
+    } finally {
+      isSweeping = false
+    }
+  }
+
   const taskList: Record<string, Task> = {
-    sweep: () => sweep(runtime),
+    sweep: sweepUnlessRunning,
     deliver_mail: () => deliverMail(createContext(runtime)),
   }
   const runner = await run({

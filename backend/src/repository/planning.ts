@@ -231,17 +231,18 @@ export function excuseOpen(
     .returning(unfinishedColumns)
 }
 
-/** The families past their midnight. After a change of zone, a task can also expire between two. */
-export async function listFamiliesDue(store: Store, now: Date): Promise<string[]> {
+export async function listFamiliesPastMidnight(store: Store, now: Date): Promise<string[]> {
   const rows = await store.db
     .select({ id: families.id })
     .from(families)
     .where(lte(families.nextDayAt, now))
-    .union(
-      store.db
-        .select({ id: occurrences.familyId })
-        .from(occurrences)
-        .where(and(isOpen, lte(occurrences.expiresAt, now))),
-    )
+  return rows.map((row) => row.id)
+}
+
+export async function listFamiliesWithExpired(store: Store, now: Date): Promise<string[]> {
+  const rows = await store.db
+    .selectDistinct({ id: occurrences.familyId })
+    .from(occurrences)
+    .where(and(isOpen, lte(occurrences.expiresAt, now)))
   return rows.map((row) => row.id)
 }

@@ -13,13 +13,8 @@ import { listPauses } from '../repository/pauses'
 import type { ParentContext } from './access'
 import type { Context, FamilyContext } from './context'
 import { postEntry } from './ledger'
-import {
-  changeEachFamily,
-  changeFamily,
-  recordActivity,
-  touchChild,
-  type Change,
-} from './transaction'
+import { changeEachFamily } from './sweep-batches'
+import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 /** How far past a paused payday to search for one that is not paused. */
 const LOOKAHEAD_MS = 400 * DAY_MS

@@ -4,7 +4,8 @@ import { updateFamily } from '../repository/families'
 import {
   excuseForPause,
   listChildStates,
-  listFamiliesDue,
+  listFamiliesPastMidnight,
+  listFamiliesWithExpired,
   missExpired,
 } from '../repository/planning'
 import { listCurrentTasks } from '../repository/tasks'
@@ -16,7 +17,8 @@ import {
   planAhead,
   settleStreaks,
 } from './planning'
-import { changeEachFamily, type Change } from './transaction'
+import { changeEachFamily } from './sweep-batches'
+import type { Change } from './transaction'
 
 /** An inactive child cannot resubmit, so a rejection that expires is excused as in a pause. */
 function excuseInactive(
@@ -63,5 +65,8 @@ export async function catchUpDay(change: Change): Promise<void> {
 }
 
 export async function startDueDays(context: Context): Promise<void> {
-  await changeEachFamily(context, await listFamiliesDue(context, context.now), startDay)
+  // `catchUpDay` skips a family that an overlapping sweep has reached first.
+  await changeEachFamily(context, await listFamiliesPastMidnight(context, context.now), catchUpDay)
+  // After a change of zone, a task can also expire between two midnights.
+  await changeEachFamily(context, await listFamiliesWithExpired(context, context.now), startDay)
 }

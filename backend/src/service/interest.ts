@@ -14,13 +14,8 @@ import type { ParentContext } from './access'
 import { payDueAllowances } from './allowance'
 import type { Context } from './context'
 import { postEntry } from './ledger'
-import {
-  changeEachFamily,
-  changeFamily,
-  recordActivity,
-  touchChild,
-  type Change,
-} from './transaction'
+import { changeEachFamily } from './sweep-batches'
+import { changeFamily, recordActivity, touchChild, type Change } from './transaction'
 
 const FIRST_OF_MONTH = { frequency: 'monthly', dayOfPeriod: 1 } as const
 

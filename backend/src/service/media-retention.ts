@@ -7,7 +7,7 @@ import {
   listFamiliesWithExpiredProofs,
 } from '../repository/proofs'
 import type { Context } from './context'
-import { changeEachFamily } from './transaction'
+import { changeEachFamily } from './sweep-batches'
 
 export async function expireMedia(context: Context): Promise<void> {
   const familyIds = await listFamiliesWithExpiredProofs(context, context.now)

@@ -73,6 +73,7 @@ export async function excusePaused(
   unfinished: UnfinishedOccurrence[],
   pauses: PausePeriod[],
 ): Promise<UnfinishedOccurrence[]> {
+  if (pauses.length === 0) return []
   const paused = unfinished.filter((occurrence) =>
     expiresDuringPause(occurrence, pauses, change.family.timeZone),
   )

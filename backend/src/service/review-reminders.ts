@@ -10,7 +10,8 @@ import {
 } from '../repository/review-reminders'
 import type { Context } from './context'
 import { mailParent } from './mail'
-import { changeEachFamily, type Change } from './transaction'
+import { changeEachFamily } from './sweep-batches'
+import type { Change } from './transaction'
 
 /** A burst is over after this much quiet. A parent who is looking has reviewed it by then. */
 const QUIET_MS = 5 * MINUTE_MS

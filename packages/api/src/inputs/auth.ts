@@ -6,7 +6,7 @@ export const JOIN_CODE_LENGTH = 8
 export const RESET_CODE_LENGTH = 8
 export const DEVICE_KINDS = ['iphone', 'ipad', 'android', 'browser'] as const
 
-export const passwordField = z.string().min(8).max(128)
+const passwordField = z.string().min(8).max(128)
 export const currentPasswordField = z.string().min(1).max(128)
 export const pinField = typedCode(new RegExp(`^\\d{${PIN_LENGTH}}$`), 'fields.pin')
 export const deviceIdField = z.string().regex(/^[\w.:-]{1,128}$/)
