@@ -14,6 +14,8 @@ module.exports = {
         'babel-jest',
         {
           configFile: require.resolve('./babel.config.js'),
+          // Metro resolves `import()` itself, and Jest can't.
+          plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
           caller: { name: 'metro', bundler: 'metro', platform },
         },
       ],

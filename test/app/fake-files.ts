@@ -14,6 +14,7 @@ class Entry {
 export class Directory extends Entry {
   exists = true
   create() {}
+  delete = () => this.list().forEach((file) => file.delete())
   list = () =>
     [...phoneFiles.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri))
 }
@@ -24,12 +25,18 @@ export class File extends Entry {
   size = phoneFiles.get(this.uri)?.size ?? 1
   delete = () => phoneFiles.delete(this.uri)
   copy = async (to: File) => phoneFiles.set(to.uri, phoneFiles.get(this.uri)!)
-  createUploadTask = (url: string, { headers, parameters, fieldName, onProgress }: any) => ({
+  createUploadTask = (
+    url: string,
+    { headers, parameters, fieldName, signal, onProgress }: any,
+  ) => ({
     release() {},
     uploadAsync: async () => {
       onProgress({ bytesSent: 1, totalBytes: 2 })
       const body = JSON.stringify({ ...parameters, [fieldName]: phoneFiles.get(this.uri)!.content })
-      const reply = await fetch(new Request(url, { method: 'POST', headers, body }))
+      const reply = await new Promise<Response>((resolve, reject) => {
+        signal.addEventListener('abort', reject)
+        fetch(new Request(url, { method: 'POST', headers, body })).then(resolve, reject)
+      })
       const shouted = [...reply.headers].map(([name, value]) => [name.toUpperCase(), value])
       return {
         status: reply.status,

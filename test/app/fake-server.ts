@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto'
+import { STATIC_RESPONSES } from './fake-family'
 import { CHILD_ID, createFakeSignIn, refusal } from './fake-sign-in'
 
 type Answer = { status: number; body: unknown }
 
-/** The little of the API that a child's screens call, in memory. It answers the global `fetch`. */
+/** The part of the API that the tested screens call, in memory. It answers the global `fetch`. */
 export function startFakeServer() {
   const signIn = createFakeSignIn()
   /** The uploaded files, by proof id. */
@@ -13,6 +14,7 @@ export function startFakeServer() {
   const mishaps: { ending: string; answer: () => Promise<Answer | Response | void> }[] = []
 
   function route(path: string, body: any, memberId: string): Answer {
+    if (path in STATIC_RESPONSES) return { status: 200, body: STATIC_RESPONSES[path] }
     if (path === '/auth/profile') return signIn.getProfile()
     if (path === '/auth/pin') return signIn.verifyPin(body)
     if (path === `/children/${CHILD_ID}/occurrences`)
@@ -55,6 +57,10 @@ export function startFakeServer() {
     addOccurrence(fields = {}) {
       const task = {
         title: 'Make your bed',
+        icon: 'bed',
+        dueTime: null,
+        availableFrom: '2027-01-04',
+        expiresAt: '2027-01-05T05:00:00Z',
         notes: '',
         checklist: [],
         rewardCents: 200,

@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest'
-import { dayAt, dayRange, instantAt, mondayOf, shiftMonth, weekdayOf, zoneName } from './index'
+import {
+  dayAt,
+  dayRange,
+  instantAt,
+  mondayOf,
+  resolveTimeZone,
+  shiftMonth,
+  weekdayOf,
+  zoneName,
+} from './index'
 
 test.each([
   ['a 25-hour day ends', '2027-11-08', '00:00', 'America/New_York', '2027-11-08T05:00'],
@@ -31,4 +40,9 @@ test.each([
   ['Mars/Olympus', null],
 ])('reads the zone %j as %j', (typed, name) => {
   expect(zoneName(typed)).toBe(name)
+})
+
+test("a zone that Intl doesn't know resolves to the host's zone", () => {
+  expect(resolveTimeZone('Europe/Kyiv')).toBe('Europe/Kyiv')
+  expect(resolveTimeZone('Europe/Atlantis')).toBe(process.env.TZ)
 })

@@ -22,6 +22,14 @@ export function zoneName(typed: string): string | null {
   }
 }
 
+/**
+ * `timeZone`, or the host's zone if Intl rejects it. Hermes uses the system's zone database, which
+ * on an old Android lacks newer names such as `Europe/Kyiv`.
+ */
+export function resolveTimeZone(timeZone: string): string {
+  return zoneName(timeZone) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone
+}
+
 /** What the zone's clocks show, as `YYYY-MM-DDTHH:mm`. */
 function wallClock(instant: Date | number, timeZone: string): string {
   const parts = dateFormat('en-US', {

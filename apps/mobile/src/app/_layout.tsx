@@ -1,1 +1,1 @@
-export { RootLayout as default } from '@/pages/root'
+export { ErrorScreen as ErrorBoundary, RootLayout as default } from '@/pages/root'

@@ -1,1 +1,2 @@
+export { ErrorScreen } from './ui/error-screen'
 export { RootLayout } from './ui/root-layout'

@@ -2,6 +2,8 @@ import { dataOf } from '@tidyjar/api'
 import { api } from './client'
 import { currentSignIn, restoreSignIn, updateSignIn } from './session'
 
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+
 const SIGN_IN = {
   role: 'parent',
   memberId: 'sam',
@@ -59,6 +61,14 @@ test('a 401 from refresh signs out', async () => {
   serve(() => reply(401))
   await expect(readFamily()).rejects.toMatchObject({ status: 401 })
   expect(currentSignIn()).toBeNull()
+})
+
+test('a response body that never settles times out', async () => {
+  const response = Object.assign(reply(200), { text: () => new Promise(() => {}) })
+  global.fetch = async () => response
+  const error = readFamily().catch((reason) => reason)
+  await jest.advanceTimersByTimeAsync(15_000)
+  expect(await error).toMatchObject({ code: 'UNREACHABLE' })
 })
 
 test('a POST keeps its key until it is answered', async () => {

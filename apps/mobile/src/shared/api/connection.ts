@@ -32,9 +32,11 @@ export function watchConnection(): () => void {
   const stopListening = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     onlineManager.setOnline(isConnected !== false && !(isProbing && isInternetReachable === false)),
   )
-  const foreground = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  )
+  const foreground = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active')
+    // iOS sends no network events in the background, so the app could stay offline on return.
+    if (state === 'active') void NetInfo.refresh()
+  })
   return () => {
     stopListening()
     foreground.remove()

@@ -9,6 +9,14 @@ export function unreachable(): ApiError {
   return new ApiError(0, { code: 'UNREACHABLE', message: t('common.errors.UNREACHABLE') })
 }
 
+/** On Android, `text()` of Expo's fetch never settles if the body fails or is aborted midway. */
+function readBodyText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', reject)
+    response.text().then(resolve, reject)
+  })
+}
+
 /** One exchange with the server. A timeout, or an answer from something in between, is `unreachable`. */
 export async function send(request: Request): Promise<Response> {
   const timeout = new AbortController()
@@ -21,7 +29,7 @@ export async function send(request: Request): Promise<Response> {
     noteServerTime(response)
     noteReached(true)
     // Read here, so that a reply that stalls halfway also times out.
-    return new Response((await response.text()) || null, { status, headers })
+    return new Response((await readBodyText(response, timeout.signal)) || null, { status, headers })
   } catch {
     noteReached(false)
     throw unreachable()

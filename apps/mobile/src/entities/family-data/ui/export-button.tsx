@@ -1,5 +1,6 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query'
 import { ApiError } from '@tidyjar/api'
+import { useKeepAwake } from 'expo-keep-awake'
 import { useState, type ReactNode } from 'react'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
@@ -16,6 +17,12 @@ export function useIsExporting(): boolean {
   return useIsMutating({ mutationKey }) > 0
 }
 
+/** Disables the auto-lock while mounted. A locked phone suspends the app and its download. */
+function KeepAwake(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  return null
+}
+
 /** It reports beside itself, since a sheet would cover a toast. */
 export function ExportButton({
   label,
@@ -27,6 +34,7 @@ export function ExportButton({
   const {
     mutate,
     error,
+    isPending,
     data: isSaved,
   } = useMutation({
     mutationKey,
@@ -47,6 +55,7 @@ export function ExportButton({
         disabled={!isOnline}
         onPress={() => mutate()}
       />
+      {isPending && <KeepAwake />}
       {isSaved && <Banner tone="success" icon="checkmark-circle" message={t('dataExport.saved')} />}
       {error && (
         <Banner

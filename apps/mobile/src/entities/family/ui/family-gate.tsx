@@ -1,4 +1,4 @@
-import { dayAt } from '@tidyjar/dates'
+import { dayAt, resolveTimeZone } from '@tidyjar/dates'
 import { Redirect } from 'expo-router'
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react'
 import { createFormat, FormatContext } from '@/shared/lib/format'
@@ -7,7 +7,8 @@ import { QueryState } from '@/shared/ui/query-state'
 import { FamilyContext, useFamilyQuery, type Family } from '../model/use-family'
 
 function FamilyProvider({ family, children }: PropsWithChildren<{ family: Family }>): ReactNode {
-  const { currency, timeZone, days } = family
+  const { currency, days } = family
+  const timeZone = useMemo(() => resolveTimeZone(family.timeZone), [family.timeZone])
   const now = useNow(5000)
   // `family.today` would go stale offline, so the day comes from the midnights that the server sent.
   const today = days.find(({ endsAt }) => now < new Date(endsAt))?.day ?? dayAt(now, timeZone)

@@ -1,7 +1,7 @@
 import type { MediaType } from '@tidyjar/api/inputs/proof'
 import { StatusBar } from 'expo-status-bar'
 import { lazy, Suspense, type ReactNode } from 'react'
-import { Modal, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { t } from '@/shared/i18n'
 import { errorText } from '@/shared/lib/error-text'
@@ -9,6 +9,7 @@ import { useOnline } from '@/shared/lib/use-online'
 import { Banner } from '@/shared/ui/banner'
 import { confirm, DialogHost } from '@/shared/ui/dialog'
 import { IconButton } from '@/shared/ui/icon-button'
+import { Modal } from '@/shared/ui/modal'
 import { Text } from '@/shared/ui/text'
 import { useDeleteProof } from '../model/use-delete-proof'
 import { useMedia } from '../model/use-media'
@@ -59,7 +60,7 @@ export function ProofViewer({
   }
 
   return (
-    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal label={label} onClose={onClose}>
       <StatusBar style="light" />
       <View
         className="flex-1 bg-black"

@@ -22,6 +22,8 @@ export default function VideoPlayer({ source, onError }: Props): ReactNode {
     <VideoView
       player={player}
       nativeControls
+      // The viewer already fills the screen, and iOS can't dismiss it under a full-screen player.
+      fullscreenOptions={{ enable: false }}
       playsInline
       contentFit="contain"
       style={{ width: '100%', height: '100%' }}

@@ -18,9 +18,8 @@ import {
 import { cacheFile, phoneFiles } from '../../../../../../test/app/fake-files'
 import { startFakeServer } from '../../../../../../test/app/fake-server'
 import { CHILD_ID, refusal } from '../../../../../../test/app/fake-sign-in'
-import { returnToApp } from '../../../../../../test/app/phone'
+import { returnToApp, suspendApp } from '../../../../../../test/app/phone'
 
-jest.mock('expo-file-system', () => require('../../../../../../test/app/fake-files'))
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
 
 let server: ReturnType<typeof startFakeServer>
@@ -79,6 +78,26 @@ test('work outlives a restart and its token, and keeps the moment it was done', 
   expect(task).toMatchObject({ status: 'submitted', completedAt })
   expect([...server.media]).toEqual([[task.proofId, 'bed']])
   expect(savedFiles()).toEqual([])
+})
+
+test('an upload without progress for a minute is restarted', async () => {
+  server.once('/proofs', () => new Promise(() => {}))
+  const task = await queuePhoto()
+  await pass(59_000)
+  expect(statuses()).toBe('sending')
+  await pass(2000)
+  expect(task.status).toBe('submitted')
+})
+
+test('an upload that continued while the app was suspended is not aborted on resume', async () => {
+  let finishUpload = () => {}
+  server.once('/proofs', () => new Promise<void>((resolve) => (finishUpload = resolve)))
+  const task = await queuePhoto()
+  await suspendApp()
+  expect(statuses()).toBe('sending')
+  finishUpload()
+  await pass()
+  expect(task.status).toBe('submitted')
 })
 
 test("it backs off after a 503, a 429 and a proxy's 413, and none is a refusal", async () => {

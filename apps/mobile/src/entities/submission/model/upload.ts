@@ -10,8 +10,10 @@ import { device } from '../lib/device'
 import type { TransferReply } from '../lib/device/types'
 import type { Submission } from './submission'
 
-/** An upload may take any time, as long as it moves. */
-const STALL_MS = 60_000
+// An upload is aborted after a minute without progress. That minute is counted in ticks, because
+// iOS continues the upload while the app is suspended, and an overdue timeout would fire on resume.
+const TICK_MS = 5000
+const MAX_IDLE_TICKS = 12
 
 export type OnProgress = (share: number) => void
 
@@ -25,7 +27,11 @@ async function transfer(
   const stopWatchingSignIn = deviceMemberIds.subscribe(() => {
     if (!getSignIn(memberId)) abort()
   })
-  let stall = setTimeout(abort, STALL_MS)
+  let idleTickCount = 0
+  const idleTimer = setInterval(() => {
+    idleTickCount += 1
+    if (idleTickCount >= MAX_IDLE_TICKS) abort()
+  }, TICK_MS)
   try {
     const reply = await device.postFile(id, {
       url: `${SERVER_URL}/api/proofs`,
@@ -37,8 +43,7 @@ async function transfer(
       fields: { occurrenceId },
       signal: controller.signal,
       onProgress(share) {
-        clearTimeout(stall)
-        stall = setTimeout(abort, STALL_MS)
+        idleTickCount = 0
         onProgress(share)
       },
     })
@@ -49,7 +54,7 @@ async function transfer(
     noteReached(false)
     throw unreachable()
   } finally {
-    clearTimeout(stall)
+    clearInterval(idleTimer)
     stopWatchingSignIn()
   }
 }

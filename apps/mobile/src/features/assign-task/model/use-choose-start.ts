@@ -2,6 +2,7 @@ import { timeAt, type WallTime } from '@tidyjar/dates'
 import { useFamily } from '@/entities/family'
 import { serverNow } from '@/shared/api/server-clock'
 import { t } from '@/shared/i18n'
+import { useFormat } from '@/shared/lib/format'
 import { ask } from '@/shared/ui/dialog'
 
 const BEDTIME = '19:00'
@@ -16,7 +17,8 @@ export function useChooseStart(): (
   childIds: string[],
   dueTime?: WallTime | null,
 ) => Promise<Start | undefined> {
-  const { children, timeZone } = useFamily()
+  const { children } = useFamily()
+  const { timeZone } = useFormat()
   return async (childIds, dueTime = null) => {
     const time = timeAt(serverNow(), timeZone)
     const isLate = time >= BEDTIME || (dueTime !== null && time >= dueTime)

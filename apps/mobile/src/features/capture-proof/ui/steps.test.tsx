@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import * as ImagePicker from 'expo-image-picker'
+import { useKeepAwake } from 'expo-keep-awake'
 import * as Linking from 'expo-linking'
 import { router } from 'expo-router'
 import { Video } from 'react-native-compressor'
@@ -15,9 +16,6 @@ import { returnToApp } from '../../../../../../test/app/phone'
 import { resumePick } from '../model/recovered-pick'
 import Steps from './steps'
 
-jest.mock('expo-file-system', () => require('../../../../../../test/app/fake-files'))
-jest.mock('expo-camera', () => require('../../../../../../test/app/fake-camera'))
-jest.mock('expo-image-manipulator', () => require('../../../../../../test/app/fake-camera'))
 jest.mock('expo-image-picker', () => ({
   VideoExportPreset: {},
   launchImageLibraryAsync: jest.fn(),
@@ -25,8 +23,6 @@ jest.mock('expo-image-picker', () => ({
   getMediaLibraryPermissionsAsync: async () => ({ status: 'denied' }),
 }))
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
-jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }))
-jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn() } }))
 jest.mock('expo-router', () => ({
   router: { canGoBack: () => true, back: jest.fn(), navigate: jest.fn() },
   useNavigation: jest.fn(),
@@ -115,6 +111,20 @@ test.each([true, false])(
     await sendAndExpect('video')
   },
 )
+
+test('the auto-lock is disabled during a recording', async () => {
+  open('video')
+  await press('Start recording')
+  expect(useKeepAwake).toHaveBeenCalled()
+})
+
+test('a recording that the system ends in the background can be sent on return', async () => {
+  open('video')
+  await press('Start recording')
+  await act(async () => lens.stopRecording())
+  await returnToApp()
+  await sendAndExpect('video')
+})
 
 test('a HEIC from the gallery is sent as a JPEG', async () => {
   open('photo')

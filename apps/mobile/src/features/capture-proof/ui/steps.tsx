@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake'
 import type { ReactNode } from 'react'
 import type { Occurrence } from '@/entities/occurrence'
 import { useChecklist } from '../model/use-checklist'
@@ -6,6 +7,8 @@ import { CameraStep } from './camera-step'
 import { SendStep } from './send-step'
 
 export default function Steps({ occurrence }: { occurrence: Occurrence }): ReactNode {
+  // A phone's auto-lock can be 30 seconds, which would end a recording or its compression.
+  useKeepAwake('capture-proof', { suppressDeactivateWarnings: true })
   const mediaType = occurrence.proofType === 'video' ? 'video' : 'photo'
   const draft = useDraft(occurrence.id, mediaType)
   const task = { occurrence, checklist: useChecklist(occurrence.checklist) }

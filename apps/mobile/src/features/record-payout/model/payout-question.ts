@@ -20,7 +20,7 @@ export interface PayoutQuestion extends Pick<PayoutInput, 'jar' | 'goalId' | 're
 /** The signed-in parent's unanswered question. */
 export const openQuestion = createStore<PayoutQuestion | null>(null)
 
-/** While a payout sheet is open it does the asking, since iOS shows a modal only from the top one. */
+/** An open payout sheet shows the question itself, so that the answer also closes the sheet. */
 export const isSheetOpen = createStore(false)
 
 /** The key of a question that was put off until the next start or the next payout. */

@@ -5,7 +5,7 @@ import { Platform } from 'react-native'
 import { createFormat, FormatContext } from '../../lib/format'
 import { DateTimeField } from './date-time-field'
 
-const openOnAndroid = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation()
+const openOnAndroid = jest.mocked(DateTimePickerAndroid.open)
 
 function show(mode: 'date' | 'time', when: string, props = {}) {
   const form = renderHook(() => useForm({ defaultValues: { when } })).result.current

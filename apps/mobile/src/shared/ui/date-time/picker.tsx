@@ -3,7 +3,7 @@ import { after, MINUTE_MS } from '@tidyjar/dates'
 import { getCalendars } from 'expo-localization'
 import { useState, type ReactNode } from 'react'
 import { Keyboard, Platform, View } from 'react-native'
-import { t } from '../../i18n'
+import { getLanguageTag, t } from '../../i18n'
 import { useFormat } from '../../lib/format'
 import { Button } from '../button'
 import { Dialog } from '../dialog'
@@ -66,6 +66,7 @@ export function Picker({ mode, label, value, firstDay, onChange }: PickerProps):
           <View className="items-center">
             <DateTimePicker
               display="spinner"
+              locale={getLanguageTag()}
               mode={mode}
               minimumDate={minimumDate}
               value={draft}

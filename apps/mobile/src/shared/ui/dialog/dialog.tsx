@@ -1,8 +1,9 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react'
-import { Modal, ScrollView } from 'react-native'
+import { ScrollView } from 'react-native'
 import { t } from '../../i18n'
 import { Button, type ButtonProps } from '../button'
 import { Card } from '../card'
+import { Modal } from '../modal'
 import { Text } from '../text'
 
 interface Prompt {
@@ -20,7 +21,7 @@ export function Dialog({
   children,
 }: PropsWithChildren<Prompt & { onClose: () => void }>): ReactNode {
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal label={title} onClose={onClose}>
       <ScrollView
         className="bg-scrim"
         contentContainerClassName="grow items-center justify-center p-5"
@@ -41,7 +42,7 @@ export function Dialog({
   )
 }
 
-// iOS shows a modal only from the one that is on top, so each sheet has a host and the last one asks.
+// Each sheet has a host and the topmost one shows the dialog, so a dialog closes with its sheet.
 const hosts: ((dialog: ReactNode) => void)[] = []
 
 export function DialogHost(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { twMerge } from 'tailwind-merge'
 import { useBottomSpace } from './bottom-space'
 import { ScreenHeader, type HeaderProps } from './screen-header'
@@ -23,12 +23,15 @@ export function Screen({
   scroll = true,
   ...header
 }: Props): ReactNode {
-  const { top, left, right } = useSafeAreaInsets()
+  const { top, bottom, left, right } = useSafeAreaInsets()
+  // The keyboard's position is relative to the window, and the keyboard covers the bottom inset.
+  const keyboardOffset = useSafeAreaFrame().y - bottom
   const paddingBottom = useBottomSpace()
   const column = twMerge('w-full self-center px-5', wide ? 'max-w-4xl' : 'max-w-xl')
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >

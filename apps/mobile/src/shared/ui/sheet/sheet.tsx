@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { Modal, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { t } from '../../i18n'
 import { useLazyModule } from '../../lib/lazy-module'
 import { DialogHost } from '../dialog'
 import { lazyGraphics } from '../graphics'
 import { IconButton } from '../icon-button'
+import { Modal } from '../modal'
 import { Text } from '../text'
 
 interface Props {
@@ -25,7 +26,7 @@ function StaticPanel({ children }: PropsWithChildren): ReactNode {
   )
 }
 
-/** Open for as long as it is rendered. The modal holds the focus, and Escape or Back closes it. */
+/** Open for as long as it is rendered. */
 export function Sheet({ title, caption, leading, action, onClose, children }: Props): ReactNode {
   const { module: graphics, hasFailed } = useLazyModule(lazyGraphics)
   const content = (
@@ -51,7 +52,7 @@ export function Sheet({ title, caption, leading, action, onClose, children }: Pr
     </>
   )
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal label={title} onClose={onClose}>
       <View className="flex-1 bg-scrim">
         {graphics && <graphics.SheetPanel onClose={onClose}>{content}</graphics.SheetPanel>}
         {hasFailed && <StaticPanel>{content}</StaticPanel>}

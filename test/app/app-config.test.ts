@@ -2,7 +2,8 @@ import { execFileSync } from 'node:child_process'
 import { existsSync, readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
-import { beforeAll, expect, test } from 'vitest'
+import { LANGUAGES } from '@tidyjar/i18n'
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest'
 
 const ROOT = join(import.meta.dirname, '../..')
 const APP = join(ROOT, 'apps/mobile')
@@ -67,9 +68,34 @@ test('iOS can ask only for what the app uses', () => {
       .sort(),
   ).toEqual([
     'NSCameraUsageDescription',
-    // The dev client's, which it strips from release builds.
+    // iOS asks if the server's address is on the local network.
     'NSLocalNetworkUsageDescription',
     'NSMicrophoneUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ])
+})
+
+test('each iOS permission text has a Spanish translation', () => {
+  const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))
+  expect(Object.keys(require(join(APP, 'app.json')).expo.locales.es.ios).sort()).toEqual(
+    keys.sort(),
+  )
+})
+
+test('the phone apps declare every language of the catalogue', () => {
+  expect(infoPlist.CFBundleLocalizations).toEqual(LANGUAGES)
+})
+
+function getServerUrl(setting: string) {
+  vi.stubEnv('EXPO_PUBLIC_SERVER_URL', setting)
+  onTestFinished(() => void vi.unstubAllEnvs())
+  return require(join(APP, 'app.config.js'))({ config: {} }).extra.serverUrl
+}
+
+test("a build uses the origin of the server's address", () => {
+  expect(getServerUrl(' https://Tidyjar.example.com/home/')).toBe('https://tidyjar.example.com')
+})
+
+test("a build fails if the server's address has no scheme", () => {
+  expect(() => getServerUrl('tidyjar.example.com:3000')).toThrow('EXPO_PUBLIC_SERVER_URL')
 })
