@@ -18,7 +18,7 @@ export function JarTiles({ jars }: { jars: JarBalances }): ReactNode {
           key={jar}
           accessible
           className={twMerge(
-            'min-w-[30%] grow rounded-3xl px-3 py-2.5',
+            'min-w-[28%] grow rounded-3xl px-3 py-2.5',
             TONES[JAR_TONES[jar]].tint,
           )}
         >

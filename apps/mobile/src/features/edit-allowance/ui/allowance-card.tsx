@@ -52,7 +52,7 @@ export function AllowanceCard({
   const rule = allowances.data?.find(({ childId }) => childId === child.id)
   return (
     <>
-      <QueryState query={allowances}>
+      <QueryState compact query={allowances}>
         {() => (
           <Pressable
             className={twMerge(CARD, 'grow flex-row items-center')}

@@ -35,7 +35,7 @@ export function StreakRulesSection(): ReactNode {
   const [editing, setEditing] = useState<{ rule?: StreakRule } | null>(null)
   return (
     <Section title={t('streaks.rules.title')}>
-      <QueryState query={useStreakRules()}>
+      <QueryState compact query={useStreakRules()}>
         {(rules) => (
           <Card>
             {rules.map((rule) => (

@@ -40,7 +40,7 @@ export function NotificationToggles(): ReactNode {
   const isPushDenied = useIsPushDenied()
   return (
     <Card>
-      <QueryState query={settings}>
+      <QueryState compact query={settings}>
         {({ emailEnabled, pushEnabled }) => (
           <>
             <SettingToggle name="emailEnabled" saved={emailEnabled} />

@@ -22,7 +22,7 @@ export function MailedCodeCard(): ReactNode {
 
   return (
     <Card className="gap-1 pb-2">
-      <QueryState query={useAccount()}>
+      <QueryState compact query={useAccount()}>
         {({ email }) => (
           <Row
             leading={<IconTile name="mail-unread" tone="success" />}

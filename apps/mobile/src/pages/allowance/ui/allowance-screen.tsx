@@ -37,7 +37,9 @@ export function AllowanceScreen(): ReactNode {
   return (
     <Screen wide exit="back" title={t('allowance.hubTitle')}>
       <Section title={t('ledger.kinds.allowance')}>
-        <QueryState query={useAllowances()}>{() => <Allowances />}</QueryState>
+        <QueryState compact query={useAllowances()}>
+          {() => <Allowances />}
+        </QueryState>
       </Section>
       <StreakRulesSection />
     </Screen>

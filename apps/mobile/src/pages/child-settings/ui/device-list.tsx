@@ -62,7 +62,7 @@ function DeviceRow({ child, device }: { child: Child; device: Device }): ReactNo
 export function DeviceList({ child }: { child: Child }): ReactNode {
   return (
     <Card>
-      <QueryState query={useDevices(child.id)}>
+      <QueryState compact query={useDevices(child.id)}>
         {({ items }) =>
           items.length > 0 ? (
             items.map((device) => <DeviceRow key={device.deviceId} child={child} device={device} />)

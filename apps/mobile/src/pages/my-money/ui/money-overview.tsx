@@ -39,7 +39,7 @@ export function MoneyOverview({ child }: { child: Child }): ReactNode {
       {jars && <JarTiles jars={jars} />}
       {balanceCents < 0 && <Banner message={t('myMoney.belowZero')} />}
       {payoutRequest && <RequestStatus request={payoutRequest} />}
-      <QueryState query={useMoneySummary(child.id)}>
+      <QueryState compact query={useMoneySummary(child.id)}>
         {({ allowance, weeks, goals, interest, savingsCents, declinedRequest }) => (
           <>
             {!payoutRequest && declinedRequest && <RequestStatus request={declinedRequest} />}

@@ -41,9 +41,9 @@ export const ReviewCard = memo(function ReviewCard({ occurrence, onAction }: Pro
         </View>
       )}
       <View className="gap-3 p-4">
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-x-3">
           <Avatar person={child} size={40} />
-          <View className="flex-1">
+          <View className="min-w-[6rem] flex-1">
             <Text variant="strong" className="text-lg leading-snug">
               {title}
             </Text>

@@ -85,7 +85,7 @@ export function TaskForm({ title, values, task, action }: Props): ReactNode {
           control={control}
           name="rewardCents"
           label={t('tasks.reward', { currency })}
-          className="min-w-28 flex-1"
+          className="min-w-[7.5rem] flex-1"
           {...KEYBOARDS.amount}
           onSubmitEditing={submit}
         />
@@ -95,7 +95,7 @@ export function TaskForm({ title, values, task, action }: Props): ReactNode {
           name="dueTime"
           mode="time"
           label={t('tasks.dueTime')}
-          className="min-w-48 flex-1"
+          className="min-w-48 web:min-w-[min(12rem,100%)] flex-1"
         />
       </View>
       <ProofField control={control} />

@@ -17,7 +17,7 @@ export function Chip({
   return (
     <View
       className={twMerge(
-        'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-0.5',
+        'max-w-full flex-row items-center gap-1 rounded-3xl px-2.5 py-0.5',
         TONES[tone].tint,
       )}
     >

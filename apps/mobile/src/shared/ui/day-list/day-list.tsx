@@ -64,7 +64,11 @@ export function DayList<Item extends Dated>({
       }
       contentContainerStyle={{ paddingBottom: useBottomSpace() }}
       ListHeaderComponent={<View className="gap-3 px-5 pt-2 pb-1">{header}</View>}
-      ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
+      ListEmptyComponent={
+        <View className="px-5">
+          <QueryState query={query}>{() => empty}</QueryState>
+        </View>
+      }
       ListFooterComponent={
         query.hasNextPage ? (
           <Button

@@ -6,6 +6,8 @@ import { t } from '../../i18n'
 import { errorText, hasCode } from '../../lib/error-text'
 import { Button } from '../button'
 import { EmptyState } from '../empty-state'
+import { IconTile } from '../icon-tile'
+import { Row } from '../row'
 import { Spinner } from '../spinner'
 import { Text } from '../text'
 
@@ -13,6 +15,8 @@ const SLOW_MS = 5000
 
 interface Props<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isFetching'>
+  /** For one section of a screen: a failure then takes a row, not the whole screen. */
+  compact?: boolean
   children: (data: Data) => ReactNode
 }
 
@@ -32,7 +36,7 @@ function Waiting({ onRetry }: { onRetry: () => void }): ReactNode {
 }
 
 /** Shows a query's data, even when it is old, and otherwise its loading, offline or error state. */
-export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
+export function QueryState<Data>({ query, compact, children }: Props<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data)
 
   // A first fetch that hangs is not restarted by `refetch` alone.
@@ -40,13 +44,19 @@ export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
     void queryClient.cancelQueries().then(() => queryClient.refetchQueries({ type: 'active' }))
   const isOffline = query.isPaused || hasCode(query.error, 'UNREACHABLE')
   if (query.isFetching || !(isOffline || query.error)) return <Waiting onRetry={handleRetry} />
-  return (
-    <EmptyState
-      icon={isOffline ? 'cloud-offline' : 'alert-circle'}
-      tone="warning"
-      title={t(isOffline ? 'common.offlineTitle' : 'common.loadFailed')}
-      message={isOffline ? t('common.errors.UNREACHABLE') : errorText(query.error)}
-      action={{ label: t('common.retry'), onPress: handleRetry }}
-    />
-  )
+
+  const icon = isOffline ? 'cloud-offline' : 'alert-circle'
+  const title = t(isOffline ? 'common.offlineTitle' : 'common.loadFailed')
+  const action = { label: t('common.retry'), onPress: handleRetry }
+  if (compact) {
+    return (
+      <Row
+        leading={<IconTile name={icon} tone="warning" />}
+        title={title}
+        trailing={<Button small variant="secondary" {...action} />}
+      />
+    )
+  }
+  const message = isOffline ? t('common.errors.UNREACHABLE') : errorText(query.error)
+  return <EmptyState icon={icon} tone="warning" title={title} message={message} action={action} />
 }

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
 import { useRef, type PropsWithChildren, type ReactNode } from 'react'
-import { Platform, View } from 'react-native'
+import { Platform, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { InputContext } from '../input'
@@ -11,6 +11,7 @@ import { Backdrop } from './backdrop'
 import { SheetInput } from './sheet-input'
 
 const SLIDE = { duration: 180 }
+const MAX_WIDTH = 576
 
 // A browser scrolls a clipping container to reveal a control that is focused during the slide, which
 // displaces the sheet. A detached sheet's container does not clip.
@@ -29,6 +30,7 @@ export function SheetPanel({
   children,
 }: PropsWithChildren<{ onClose: () => void }>): ReactNode {
   const { top, bottom } = useSafeAreaInsets()
+  const marginHorizontal = Math.max((useWindowDimensions().width - MAX_WIDTH) / 2, 0)
   const sheet = useRef<BottomSheet>(null)
 
   function handleSwipedAway(): void {
@@ -47,6 +49,7 @@ export function SheetPanel({
         accessibilityLabel={null}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
+        containerStyle={{ marginHorizontal }}
         topInset={top + 12}
         animationConfigs={SLIDE}
         handleComponent={Handle}
@@ -56,10 +59,7 @@ export function SheetPanel({
         onClose={handleSwipedAway}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            className="w-full max-w-xl gap-4 self-center px-5 pt-1"
-            style={{ paddingBottom: bottom + 20 }}
-          >
+          <View className="gap-4 px-5 pt-1" style={{ paddingBottom: bottom + 20 }}>
             <InputContext value={SheetInput}>{children}</InputContext>
           </View>
         </BottomSheetScrollView>

@@ -20,7 +20,7 @@ export function DateFields({ control, task }: FieldProps & { task?: Task }): Rea
         label={t(isOnce ? 'tasks.date' : 'tasks.startDate')}
         hint={isOnce && task ? t('tasks.onceHint') : undefined}
         firstDay={!isOnce && task && task.startDate < today ? task.startDate : today}
-        className="min-w-52 flex-1"
+        className="min-w-52 flex-1 web:min-w-[min(13rem,100%)]"
       />
       {!isOnce && (
         <DateTimeField
@@ -30,7 +30,7 @@ export function DateFields({ control, task }: FieldProps & { task?: Task }): Rea
           mode="date"
           label={t('tasks.endDate')}
           firstDay={today}
-          className="min-w-52 flex-1"
+          className="min-w-52 flex-1 web:min-w-[min(13rem,100%)]"
         />
       )}
     </View>
