@@ -95,6 +95,15 @@ test('a parent deletes a photo at once, and can still decide on the task', async
   expect(await decide('approve')).toMatchObject({ status: 'approved', proofId: null })
 })
 
+test('deleting a photo also deletes the rejected photo that it replaced', async () => {
+  const { parent, child, decide } = await familyWithPhoto()
+  await decide('reject')
+  const resubmission = await submitWithPhoto(child)
+  await parent.delete(`/proofs/${resubmission.proofId}`)
+  await server.goTo(MONDAY, '10:01')
+  expect(await storedFiles(server)).toEqual([])
+})
+
 test.each(['occurrences', 'children', 'families'])('files go with their %s', async (table) => {
   await familyWithPhoto()
   await server.sql(`delete from ${table}`)

@@ -51,8 +51,15 @@ export async function sumMediaBytes(store: FamilyStore): Promise<number> {
   return Number(only(rows).total)
 }
 
+/** Also deletes the proofs that it replaced, which no screen shows and so nobody else could delete. */
 export async function deleteProof(store: FamilyStore, id: string): Promise<void> {
-  await store.db.delete(proofs).where(inFamily(store, eq(proofs.id, id)))
+  const proof = await findProof(store, id)
+  if (!proof) return
+  const isSameOrEarlier = and(
+    eq(proofs.occurrenceId, proof.occurrenceId),
+    lte(proofs.uploadedAt, proof.uploadedAt),
+  )
+  await store.db.delete(proofs).where(inFamily(store, isSameOrEarlier))
 }
 
 const markDecidedStatement = prepared((db) => {
