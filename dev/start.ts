@@ -28,6 +28,8 @@ const bundler = spawn(
       // These two keep Expo from calling its servers and from downloading its debugger.
       EXPO_OFFLINE: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Otherwise each lazy chunk is bundled on first use, behind a spinner that looks like a hang.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_SERVER_URL: `http://${host}:${port}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     },

@@ -1,4 +1,6 @@
 import { instantField } from '@tidyjar/api/inputs/fields'
+import { createContext } from '@tidyjar/backend/service/context'
+import { deliverMail } from '@tidyjar/backend/service/mail'
 import { Hono } from 'hono'
 import { z } from 'zod'
 import { listDemoMembers, signInDemoMember } from '../demo/logins'
@@ -21,7 +23,11 @@ export function createDevRoutes(
       await saveClock()
       return c.json({ now: runtime.clock.now() })
     })
-    .get('/outbox', (c) => c.json({ items: outbox.items }))
+    .get('/outbox', async (c) => {
+      // A script reads the outbox right after the call that queued a mail, before the worker runs.
+      await deliverMail(createContext(runtime))
+      return c.json({ items: outbox.items })
+    })
     .get('/members', async (c) => c.json({ items: await listDemoMembers(runtime) }))
     .post('/members/:id/sign-in', async (c) => {
       const signIn = await signInDemoMember(runtime, c.req.param('id'))
