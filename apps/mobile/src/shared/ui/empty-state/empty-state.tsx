@@ -16,7 +16,7 @@ interface Props {
 
 export function EmptyState({ icon, tone, title, message, action }: Props): ReactNode {
   return (
-    <View className="w-full max-w-sm grow items-center justify-center gap-2 self-center px-2 py-8">
+    <View className="w-full max-w-88 grow items-center justify-center gap-2 self-center px-3 py-8">
       <IconTile large name={icon} tone={tone} />
       <Text role="heading" aria-level={2} variant="heading" className="mt-3 text-center">
         {title}

@@ -34,7 +34,7 @@ export function Sheet({ title, caption, leading, action, onClose, children }: Pr
       <View className="flex-row items-center gap-3">
         {leading}
         <View className="flex-1">
-          <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
+          <Text role="heading" aria-level={2} variant="section">
             {title}
           </Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
