@@ -59,6 +59,9 @@ export function keepAppOffline(): void {
     addEventListener(type, () => (hasUserInput = true), { capture: true, once: true })
   // After `load`, so that caching the files doesn't delay the first screen.
   addEventListener('load', () => {
-    navigator.serviceWorker.register('/service-worker.js').then(watchForUpdates, () => undefined)
+    navigator.serviceWorker
+      .register('/service-worker.js')
+      .then(watchForUpdates)
+      .catch(() => undefined)
   })
 }
