@@ -4,7 +4,7 @@ import { makeFamily } from '../support/family'
 import { MONDAY } from '../support/test-server'
 import { expect, test } from './support/fixtures'
 import { goOffline } from './support/offline'
-import { arrivals, sendPhoto } from './support/proof-steps'
+import { arrivals, sendPhoto, taskCard } from './support/proof-steps'
 import { button, joinAsChild, text } from './support/steps'
 
 /** Holds the page's next such call, before the server gets it or after the server has answered. */
@@ -138,4 +138,20 @@ test('a refresh that times out, then gets 503, then works signs nobody out', asy
     await expect(button(page, 'I have a join code')).toBeVisible()
     await expect.poll(() => savedFileCount(page)).toBe(0)
   })
+})
+
+test('a photo that waits to upload is taken back offline, and its file is deleted', async ({
+  openDevice,
+  server,
+}) => {
+  const { parent, child } = await makeFamily(server)
+  await makeTask(parent, [child], { proofType: 'photo' })
+  const page = await joinAsChild(await openDevice(), parent, child)
+  await goOffline(page)
+  await sendPhoto(page)
+  await button(page, 'Take back: Make your bed').click()
+  await button(page, 'Take back').click()
+
+  await expect(taskCard(page, 'Make your bed')).toBeVisible()
+  await expect.poll(() => savedFileCount(page)).toBe(0)
 })

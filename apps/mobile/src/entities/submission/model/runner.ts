@@ -5,7 +5,7 @@ import { currentMember, getSignIn } from '@/shared/api/session'
 import { secureStorage } from '@/shared/lib/secure-storage'
 import { createStore } from '@/shared/lib/store'
 import { deliver } from './deliver'
-import { loadQueue, submissions, watchQueue } from './queue'
+import { loadQueue, removeSubmission, submissions, watchQueue } from './queue'
 import { isPending, type Submission } from './submission'
 
 const FIRST_WAIT_MS = 1000
@@ -36,12 +36,41 @@ function backOff(failures: number, signal: AbortSignal): Promise<void> {
 }
 
 /** One lock per member and proof type, across tabs, so a long video blocks no photo or sibling. */
-function attemptDelivery({ id, memberId, proofType }: Submission): Promise<void> {
+function withDeliveryLock<Result>(
+  { id, memberId, proofType }: Submission,
+  work: (saved: Submission | undefined) => Promise<Result>,
+): Promise<Result> {
   return secureStorage.exclusively(`sending.${memberId}.${proofType}`, async () => {
     // Another tab may have sent it meanwhile.
     await loadQueue()
-    const saved = submissions.get().find((item) => item.id === id)
-    if (saved && isPending(saved)) await deliver(saved, (share) => setProgress(id, share))
+    return work(submissions.get().find((item) => item.id === id))
+  })
+}
+
+function attemptDelivery(submission: Submission): Promise<void> {
+  return withDeliveryLock(submission, async (saved) => {
+    if (saved && isPending(saved)) await deliver(saved, (share) => setProgress(saved.id, share))
+  })
+}
+
+function isAwaitingUpload(submission: Submission): boolean {
+  return isPending(submission) && submission.proofType !== 'none' && !submission.proofId
+}
+
+/**
+ * Deletes the active member's queued proof for `occurrenceId`. Returns false and deletes nothing
+ * once the file is uploaded, since the server may then have the submission too.
+ */
+export async function cancelUpload(occurrenceId: string): Promise<boolean> {
+  const memberId = currentMember.get()?.memberId
+  const queued = submissions
+    .get()
+    .find((item) => item.memberId === memberId && item.occurrenceId === occurrenceId)
+  if (!queued || !isAwaitingUpload(queued)) return false
+  return withDeliveryLock(queued, async (saved) => {
+    if (saved && !isAwaitingUpload(saved)) return false
+    await removeSubmission(queued.id)
+    return true
   })
 }
 

@@ -41,7 +41,7 @@ export function SentCard({ task: { title, occurrence, upload } }: { task: Sent }
           tone={isOnItsWay ? 'warning' : statusTone(status)}
         />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="min-w-24 flex-1">
+          <View className="min-w-[6rem] flex-1">
             <Text variant="strong">{title}</Text>
             {facts.length > 0 && <Text variant="caption">{facts.join(' · ')}</Text>}
           </View>
@@ -57,6 +57,9 @@ export function SentCard({ task: { title, occurrence, upload } }: { task: Sent }
       )}
       {occurrence?.praise ? <Praise praise={occurrence.praise} /> : null}
       {occurrence?.status === 'submitted' && !upload && <TakeBackButton occurrence={occurrence} />}
+      {occurrence && occurrence.proofType !== 'none' && stage === 'waiting' && (
+        <TakeBackButton isQueued occurrence={occurrence} />
+      )}
     </Card>
   )
 }

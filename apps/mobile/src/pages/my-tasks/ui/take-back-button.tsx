@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useOccurrenceAction, type Occurrence } from '@/entities/occurrence'
-import { forgetSubmission } from '@/entities/submission'
+import { cancelUpload, forgetSubmission } from '@/entities/submission'
 import { serverNow } from '@/shared/api/server-clock'
 import { t } from '@/shared/i18n'
 import { useOnline } from '@/shared/lib/use-online'
@@ -8,7 +8,13 @@ import { Button } from '@/shared/ui/button'
 import { confirm } from '@/shared/ui/dialog'
 import { showError } from '@/shared/ui/toast'
 
-export function TakeBackButton({ occurrence }: { occurrence: Occurrence }): ReactNode {
+interface Props {
+  occurrence: Occurrence
+  /** The proof is still in the upload queue, so taking it back needs no connection. */
+  isQueued?: boolean
+}
+
+export function TakeBackButton({ occurrence, isQueued }: Props): ReactNode {
   const { id, title, proofType, expiresAt } = occurrence
   const takeBack = useOccurrenceAction('take-back')
   const isOnline = useOnline()
@@ -21,7 +27,7 @@ export function TakeBackButton({ occurrence }: { occurrence: Occurrence }): Reac
       label: t('myTasks.takeBack.action'),
       variant: hasExpired ? 'danger' : 'primary',
     })
-    if (!isConfirmed) return
+    if (!isConfirmed || (await cancelUpload(id))) return
     // The upload queue's receipt would keep showing the reopened task as sent.
     await forgetSubmission(id)
     await takeBack.mutateAsync(id)
@@ -35,7 +41,7 @@ export function TakeBackButton({ occurrence }: { occurrence: Occurrence }): Reac
       aria-label={t('myTasks.takeBack.actionLabel', { title })}
       className="-mb-4 rounded-none border-t border-line"
       loading={takeBack.isPending}
-      disabled={!isOnline}
+      disabled={!isOnline && !isQueued}
       onPress={() => handlePress().catch(showError)}
     />
   )
