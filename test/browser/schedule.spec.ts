@@ -146,6 +146,14 @@ test('a pause over past days is saved only after a confirmation', async ({
   await expect(text(page, 'Pause saved')).toBeVisible()
 })
 
+test("a pause's last day follows a later first day", async ({ server, openDevice }) => {
+  const { parent } = await makeFamily(server)
+  const page = await signInAsParent(await openDevice(), parent)
+  await page.goto('/pauses/new')
+  await page.getByLabel('First day').fill('2027-07-10')
+  await expect(page.getByLabel('Last day')).toHaveValue('2027-07-10')
+})
+
 test('a pause that ends before it starts is refused beside the date', async ({
   server,
   openDevice,

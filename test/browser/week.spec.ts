@@ -25,6 +25,23 @@ test("a missed task is marked done from its cell in last week's grid", async ({
   expect(await ledgerOf(children[1]!)).toMatchObject([{ amountCents: 200 }])
 })
 
+test("a missed day is paused from its cell, for that cell's child only", async ({
+  server,
+  openDevice,
+}) => {
+  const { parent, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
+  await makeTask(parent, children)
+  await server.goTo(TUESDAY)
+  const page = await signInAsParent(await openDevice(), parent)
+  await button(page, 'Week').click()
+  await button(page, /^Theo, Monday, January 4: Missed/).click()
+  await button(page, 'Pause this day').click()
+  await button(page, 'Save pause').click()
+  await button(page, 'Excuse and save').click()
+
+  await expect(button(page, /: Paused/)).toHaveAccessibleName('Theo, Monday, January 4: Paused')
+})
+
 test('at 320 px, each cell of ten children is on screen and 44 px wide', async ({
   server,
   openDevice,

@@ -1,4 +1,6 @@
+import { dayField } from '@tidyjar/api/inputs/fields'
 import type { Day } from '@tidyjar/dates'
+import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { Controller } from 'react-hook-form'
 import { ChildOrAllPicker } from '@/entities/child'
@@ -13,7 +15,7 @@ import { Field, SubmitButton, useDiscardGuard } from '@/shared/ui/form'
 import { Screen } from '@/shared/ui/screen'
 import { showToast } from '@/shared/ui/toast'
 import { Toggle } from '@/shared/ui/toggle'
-import { getPresets, pauseSchema } from '../model/pause-form'
+import { pauseSchema } from '../model/pause-form'
 import { useRouteChild } from '../model/use-route-child'
 import { PauseDaysFields } from './pause-days-fields'
 
@@ -21,6 +23,7 @@ export function NewPauseScreen(): ReactNode {
   const { children } = useFamily()
   const format = useFormat()
   const { today } = format
+  const day = dayField.safeParse(useLocalSearchParams().day).data ?? today
   const [childId, setChildId] = useState(useRouteChild()?.id ?? null)
   const [isSaved, setIsSaved] = useState(false)
   const addPause = useAddPause()
@@ -37,7 +40,7 @@ export function NewPauseScreen(): ReactNode {
 
   const { form, submit } = useZodForm({
     schema: pauseSchema,
-    defaultValues: { ...getPresets(today).today, repeatUntil: '', pausesAllowance: false },
+    defaultValues: { from: day, to: day, repeatWeeks: 0, repeatUntil: '', pausesAllowance: false },
     onSubmit: async (input) => {
       if (input.from < today && !(await confirmPastStart(input.from))) return
       await addPause.mutateAsync({ ...input, childId })

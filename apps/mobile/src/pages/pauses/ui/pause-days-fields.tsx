@@ -1,6 +1,6 @@
 import { MAX_PAUSE_REPEAT_WEEKS, type PauseInput } from '@tidyjar/api/inputs/pause'
 import { getNextPauseRange, shiftDay } from '@tidyjar/dates'
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form'
 import { View } from 'react-native'
 import { t } from '@/shared/i18n'
@@ -83,6 +83,11 @@ function RepeatFields({ form: { control } }: Props): ReactNode {
 }
 
 export function PauseDaysFields({ form }: Props): ReactNode {
+  const from = useWatch({ control: form.control, name: 'from' })
+  // `to` follows a later `from`, so that its picker opens on the right month.
+  useEffect(() => {
+    if (from > form.getValues('to')) form.setValue('to', from)
+  }, [form, from])
   return (
     <>
       <PresetField form={form} />
@@ -94,7 +99,7 @@ export function PauseDaysFields({ form }: Props): ReactNode {
             name={name}
             mode="date"
             label={t(`pauses.form.${name}`)}
-            className="min-w-40 flex-1"
+            className="min-w-40 flex-1 web:min-w-[min(10rem,100%)]"
           />
         ))}
       </View>

@@ -20,16 +20,18 @@ interface Props {
 }
 
 /** One child's tasks on one day. Each opens with the decisions that apply to it. */
-export function DaySheet({ child, cell: { day, paused }, onClose }: Props): ReactNode {
+export function DaySheet({ child, cell, onClose }: Props): ReactNode {
+  const { day, paused } = cell
+  const unfinishedCount = cell.todo + cell.missed
   const format = useFormat()
   const query = useOccurrences(child.id, day, day)
   const [openedId, setOpenedId] = useState<string | null>(null)
   const opened = query.data?.find(({ id }) => id === openedId)
   const name = child.displayName
 
-  function handleNewTask(): void {
+  function openForm(pathname: '/tasks/new' | '/pauses/new'): void {
     onClose()
-    router.push({ pathname: '/tasks/new', params: { childId: child.id, day } })
+    router.push({ pathname, params: { childId: child.id, day } })
   }
 
   return (
@@ -57,7 +59,20 @@ export function DaySheet({ child, cell: { day, paused }, onClose }: Props): Reac
         }
       </QueryState>
       {day >= format.today && !paused && (
-        <Button variant="secondary" icon="add" label={t('week.addTask')} onPress={handleNewTask} />
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('week.addTask')}
+          onPress={() => openForm('/tasks/new')}
+        />
+      )}
+      {unfinishedCount > 0 && !paused && (
+        <Button
+          variant="plain"
+          icon="pause"
+          label={t('week.pauseDay')}
+          onPress={() => openForm('/pauses/new')}
+        />
       )}
       {opened && (
         <OccurrenceSheet occurrence={opened} child={child} onClose={() => setOpenedId(null)} />
