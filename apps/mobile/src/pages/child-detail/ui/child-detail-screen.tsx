@@ -24,6 +24,7 @@ export function ChildDetailScreen(): ReactNode {
   if (!child) return <NotFoundScreen />
 
   const name = child.displayName
+  const hasDevice = child.deviceIds.length > 0
   const handleSettings = (): void => router.push(`/children/${id}/settings`)
   return (
     <Screen
@@ -45,21 +46,23 @@ export function ChildDetailScreen(): ReactNode {
         childId={id}
         header={
           <View className="gap-4">
-            {child.deviceIds.length === 0 && (
-              <Card className="bg-primary-tint">
+            {child.active && !hasDevice && (
+              <Card>
                 <Row
                   title={t('childDetail.noDevice.title')}
                   caption={t('childDetail.noDevice.message', { name })}
                   leading={<IconTile name="phone-portrait" tone="onPrimary" />}
                   onPress={handleSettings}
                 />
+                <HandOverRow child={child} />
               </Card>
             )}
             <BalanceCard child={child} />
             <PayoutRequests childId={id} />
+            <TasksByDay child={child} />
             <AllowanceCard child={child} />
             <Card>
-              {child.active && <HandOverRow child={child} />}
+              {hasDevice && <HandOverRow child={child} />}
               <Row
                 title={t('savings.link')}
                 caption={t('savings.linkCaption')}
@@ -73,7 +76,6 @@ export function ChildDetailScreen(): ReactNode {
                 onPress={() => router.push(`/pauses?childId=${id}`)}
               />
             </Card>
-            <TasksByDay child={child} />
             <Section title={t('childDetail.history')} />
           </View>
         }

@@ -29,6 +29,11 @@ export function TasksByDay({ child }: { child: Child }): ReactNode {
   const due = week.data?.filter(({ dueDate }) => dueDate === day) ?? []
   const open = week.data?.find(({ id }) => id === openId)
 
+  function handleNewTask(): void {
+    const params = day > today ? { childId: child.id, day } : { childId: child.id }
+    router.push({ pathname: '/tasks/new', params })
+  }
+
   const paging = (
     <View className="-mr-2.5 flex-row">
       {day !== today && (
@@ -62,7 +67,7 @@ export function TasksByDay({ child }: { child: Child }): ReactNode {
         <Text variant="label" tone="soft">
           {relativeDay(day)}
         </Text>
-        <QueryState query={week}>
+        <QueryState compact query={week}>
           {() =>
             due.length > 0 ? (
               due.map((occurrence) => (
@@ -82,7 +87,7 @@ export function TasksByDay({ child }: { child: Child }): ReactNode {
                     variant="secondary"
                     icon="add"
                     label={t('common.tabs.newTask')}
-                    onPress={() => router.push('/tasks/new')}
+                    onPress={handleNewTask}
                   />
                 )}
               </>

@@ -26,7 +26,7 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
     >
       <View className="flex-row flex-wrap items-center gap-x-3">
         <Avatar person={child} />
-        <View className="min-w-24 flex-1">
+        <View className="min-w-[6rem] flex-1">
           <Text variant="section" numberOfLines={2}>
             {child.displayName}
           </Text>
@@ -44,13 +44,14 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
           label={
             currentStreak > 0
               ? t('children.streak', { count: currentStreak })
-              : t('dashboard.noStreak')
+              : t(child.bestStreak > 0 ? 'dashboard.streakEnded' : 'dashboard.noStreak')
           }
         />
         {pendingReviews > 0 && (
           <Chip icon="camera" label={t('dashboard.toReview', { count: pendingReviews })} />
         )}
-        {child.deviceIds.length === 0 && (
+        {!child.active && <Chip icon="hand-left" tone="soft" label={t('settings.stopped')} />}
+        {child.active && child.deviceIds.length === 0 && (
           <Chip icon="phone-portrait" tone="soft" label={t('dashboard.noDevice')} />
         )}
       </View>
