@@ -30,8 +30,9 @@ function storageName(): string {
   return `payout-question.${currentMember.get()?.memberId}`
 }
 
+/** `handle` stays in memory only, because the stored question outlives a sign-out. */
 export async function keepQuestion(question: PayoutQuestion | null): Promise<void> {
-  await secureStorage.write(storageName(), question && JSON.stringify(question))
+  await secureStorage.write(storageName(), question && JSON.stringify({ ...question, handle: '' }))
   openQuestion.set(question)
 }
 

@@ -64,6 +64,13 @@ test('the question is saved before the other app opens, and only for the parent 
   expect(openQuestion.get()).toMatchObject({ amountCents: 725 })
 })
 
+test("the child's payment handle is not stored with the question", async () => {
+  await startPayment({ ...PAYMENT, handle: '@maya-r' }, 'USD')
+  expect(openQuestion.get()).toMatchObject({ handle: '@maya-r' })
+  await restoreQuestion()
+  expect(openQuestion.get()).toMatchObject({ handle: '' })
+})
+
 test('a missing app offers its store page and cash, and the payment can still be confirmed', async () => {
   jest.mocked(openURL).mockRejectedValueOnce(new Error('No app for this link'))
   await startPayment(PAYMENT, 'USD')
