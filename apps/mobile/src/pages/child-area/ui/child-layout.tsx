@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { FamilyGate } from '@/entities/family'
 import { useMyOccurrences } from '@/entities/occurrence'
 import { useMember } from '@/entities/session'
@@ -8,6 +8,7 @@ import { useLiveUpdates } from '@/features/live-updates'
 import { restoredMember } from '@/shared/api/saved-cache'
 import { useStore } from '@/shared/lib/store'
 import { ScreenStack } from '@/shared/ui/screen-stack'
+import { hideToast } from '@/shared/ui/toast'
 import { Celebration } from '@/widgets/celebration'
 
 function ChildScreens(): ReactNode {
@@ -22,6 +23,8 @@ function ChildScreens(): ReactNode {
 
 function ChildArea({ childId }: { childId: string }): ReactNode {
   useLiveUpdates()
+  // A toast that is still shown belongs to the parent or sibling who had the device before.
+  useEffect(() => hideToast(), [])
   // Asked for here, so that it loads beside the family and not after it.
   useMyOccurrences(childId)
   return (

@@ -1,1 +1,1 @@
-export { showError, showToast, ToastHost } from './toast'
+export { hideToast, showError, showToast, ToastHost } from './toast'

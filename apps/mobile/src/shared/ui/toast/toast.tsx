@@ -24,6 +24,10 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message)
 }
 
+export function hideToast(): void {
+  shown.set(null)
+}
+
 /** For a failed action that has no form to show its error in. */
 export function showError(error: unknown): void {
   showToast({ message: errorText(error), icon: 'alert-circle' })
