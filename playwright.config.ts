@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { chromiumOptions, PHONE } from './test/browser/support/chromium'
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -13,6 +14,8 @@ export default defineConfig({
     ...PHONE,
     actionTimeout: 20_000,
     launchOptions: chromiumOptions(),
+    // Precaching the app costs CPU time in every context, so only the offline tests allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 })

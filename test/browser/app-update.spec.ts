@@ -14,6 +14,8 @@ import { expect, test as base } from './support/fixtures'
 import { arrivals, sendPhoto } from './support/proof-steps'
 import { button, field, joinAsChild, text } from './support/steps'
 
+test.use({ serviceWorkers: 'allow' })
+
 const EXPORT_DIRECTORY = 'apps/mobile/dist/web'
 
 /** Copies the export with every script at a new URL, as a release that changed all of them would. */

@@ -174,7 +174,7 @@ test("My money pages through the ledger, and works where the chart can't load", 
   const { parent, child } = await makeFamily(server)
   for (let gift = 1; gift <= 52; gift++) await giveMoney(parent, child, 100, `Gift ${gift}`)
   await parent.post('/payouts', { childId: child.id, amountCents: 400, method: 'venmo' })
-  const page = await openDevice({ serviceWorkers: 'block' })
+  const page = await openDevice()
   await page.addInitScript('HTMLCanvasElement.prototype.getContext = () => null')
   await joinAsChild(page, parent, child)
   await tab(page, 'My money').click()

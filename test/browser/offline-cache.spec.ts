@@ -5,6 +5,8 @@ import { goOffline, savedCaches } from './support/offline'
 import { button, field, joinAsChild, signInAsParent, tab, text } from './support/steps'
 import { DAY_MS } from '@tidyjar/dates'
 
+test.use({ serviceWorkers: 'allow' })
+
 test("a child's app opens offline on the right day's tasks, also after midnight", async ({
   server,
   openDevice,

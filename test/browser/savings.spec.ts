@@ -7,6 +7,8 @@ import { expect, test, type OpenDevice } from './support/fixtures'
 import { goOffline } from './support/offline'
 import { button, field, joinAsChild, signInAsParent, tab, text } from './support/steps'
 
+test.use({ serviceWorkers: 'allow' })
+
 /** Opens My money on the child's `tablet`, and Home on the parent's `phone`. */
 async function openBothSides(server: TestServer, openDevice: OpenDevice) {
   const { parent, child } = await makeFamily(server)

@@ -41,11 +41,7 @@ test("a claimed job leaves the sibling's open screen, and returns when given bac
 test('a child who claims a job just after a sibling is told so', async ({ server, openDevice }) => {
   const { parent, child, children } = await makeFamily(server, { names: ['Maya', 'Theo'] })
   await makeTask(parent, children, { title: 'Wash the car', assignment: 'claim' })
-  const page = await joinAsChild(
-    await openDevice({ serviceWorkers: 'block' }),
-    parent,
-    children[1]!,
-  )
+  const page = await joinAsChild(await openDevice(), parent, children[1]!)
   await page.route('**/claim', async (route) => {
     await submitNext(child)
     await route.continue()

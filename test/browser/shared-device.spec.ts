@@ -7,6 +7,8 @@ import { goOffline, savedCaches } from './support/offline'
 import { arrivals, sendPhoto } from './support/proof-steps'
 import { button, field, joinAsChild, text } from './support/steps'
 
+test.use({ serviceWorkers: 'allow' })
+
 async function tapPin(page: Page, pin: string) {
   for (const digit of pin) await button(page, digit).click()
 }

@@ -7,6 +7,8 @@ import { goOffline } from './support/offline'
 import { arrivals, sendPhoto, taskCard } from './support/proof-steps'
 import { button, joinAsChild, text } from './support/steps'
 
+test.use({ serviceWorkers: 'allow' })
+
 /** Holds the page's next such call, before the server gets it or after the server has answered. */
 async function holdCall(page: Page, urlPattern: string, requestStage: 'Request' | 'Response') {
   const devtools = await page.context().newCDPSession(page)
