@@ -161,3 +161,13 @@ test('the week grid counts each day by status and marks paused days', async () =
     { excused: 1, paused: true },
   ])
 })
+
+test('a resubmission for a paused day is excused when taken back, however old the pause', async () => {
+  const { parent, child, addPause } = await createFamilyWithTask()
+  const path = `/occurrences/${(await submitNext(child)).id}`
+  await addPause(MONDAY)
+  await server.goTo('2027-01-10')
+  await parent.post(`${path}/reject`, { reason: 'Not made' })
+  await child.post(`${path}/submit`)
+  expect(await child.post(`${path}/take-back`)).toMatchObject({ status: 'excused' })
+})

@@ -65,7 +65,7 @@ export function createTimeline(cohortIndex: number, monthCount: number): Tick[] 
   while (completedMonthCount < monthCount) {
     now = drawNextBurstStart(random, now)
     if (now < outageEnd) {
-      ticks.push({ now, serverState: 'down', runsSweep: false })
+      ticks.push({ now: now + REQUEST_LATENCY_MS, serverState: 'down', runsSweep: false })
       continue
     }
     const followsOutage = ticks.at(-1)!.serverState === 'down'

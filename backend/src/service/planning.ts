@@ -52,6 +52,10 @@ export async function planAhead(
   )
 }
 
+function getEarliestDay(occurrences: { dueDate: Day }[], latestDay: Day): Day {
+  return occurrences.reduce((day, { dueDate }) => (dueDate < day ? dueDate : day), latestDay)
+}
+
 /** Recounts each child's streak from their earliest changed occurrence, or else from `firstDay`. */
 export async function settleStreaks(
   change: Change,
@@ -60,10 +64,8 @@ export async function settleStreaks(
   firstDay: Day = change.calendar.today,
 ): Promise<void> {
   for (const childId of new Set(childIds)) {
-    const earliestDay = changed
-      .filter((occurrence) => occurrence.childId === childId)
-      .reduce((day, { dueDate }) => (dueDate < day ? dueDate : day), firstDay)
-    await settleStreak(change, childId, earliestDay)
+    const ownChanged = changed.filter((occurrence) => occurrence.childId === childId)
+    await settleStreak(change, childId, getEarliestDay(ownChanged, firstDay))
   }
 }
 
@@ -105,14 +107,15 @@ export interface PlanChange {
 export async function revisePlan(change: Change, saved: Task[]): Promise<PlanChange> {
   const { today } = change.calendar
   const tasks = omitInactiveChildren(saved, await listChildStates(change))
-  const context = await loadPlanningContext(change, today)
   const existing = await listPlanned(change, tasks, today)
+  const previous = [...existing.values()].flat()
+  const firstDay = getEarliestDay(previous, today)
+  const context = await loadPlanningContext(change, firstDay)
   const revisions = tasks.flatMap((task) =>
     reviseOccurrences(task, existing.get(task.id) ?? [], context),
   )
   await applyRevisions(change, revisions)
   await planAhead(change, tasks, context)
-  const previous = [...existing.values()].flat()
   const previousChildIds = previous.flatMap(({ childId }) => childId ?? [])
   const revisedIds = new Set(revisions.map(({ id }) => id))
   return {
