@@ -1,7 +1,7 @@
 import { connect, dataOf } from '@tidyjar/api'
 import { AVATAR_COLORS } from '@tidyjar/api/inputs/child'
 import type { DevServer } from '../server/dev-server'
-import type { DemoChild } from './daily-life'
+import type { DemoChild } from './submissions'
 import { DEMO_PARENT } from './logins'
 import { addJoinedChild, foundFamily, memberOf, type Member } from './members'
 

@@ -4,7 +4,7 @@ import type { DevServer } from '../server/dev-server'
 import { createHousehold } from './household'
 import { DEMO_PARENT } from './logins'
 import { createMoneyRules, recordCashPayout } from './money'
-import { approveAll, doChores } from './daily-life'
+import { approveAll, submitDueTasks } from './submissions'
 import { createTasks } from './tasks'
 
 const HISTORY_DAYS = 42
@@ -35,7 +35,9 @@ export async function seedDemoFamily(server: Omit<DevServer, 'stop'>): Promise<v
   for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo--) {
     await goTo(daysAgo, `17:${10 + ((daysAgo * 7) % 50)}`)
     const submissions = await Promise.all(
-      [...missedDaysAgo].map(([child, days]) => doChores(child, () => !days.includes(daysAgo))),
+      [...missedDaysAgo].map(([child, days]) =>
+        submitDueTasks(child, () => !days.includes(daysAgo)),
+      ),
     )
     await approveAll(daysAgo % 3 === 0 ? alex : sam, submissions.flat())
     if (daysAgo === 20) await recordCashPayout(sam, maya, 1200, 'Cinema')
@@ -44,8 +46,8 @@ export async function seedDemoFamily(server: Omit<DevServer, 'stop'>): Promise<v
   }
 
   await server.moveClock(after(new Date(), offsetMs))
-  await approveAll(sam, await doChores(ivy, () => true), 'Great job!')
-  await doChores(maya, ({ icon }) => icon !== 'paw')
-  await doChores(theo, ({ icon }) => icon === 'bed')
+  await approveAll(sam, await submitDueTasks(ivy, () => true), 'Great job!')
+  await submitDueTasks(maya, ({ icon }) => icon !== 'paw')
+  await submitDueTasks(theo, ({ icon }) => icon === 'bed')
   server.outbox.items.length = 0
 }

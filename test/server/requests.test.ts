@@ -31,6 +31,24 @@ test('repeating a key changes nothing, even at the same moment', async () => {
   expect((await parent.get('/family')).children).toHaveLength(1)
 })
 
+test('a key repeated with the same fields in another order is a repeat', async () => {
+  const { parent } = await makeFamily(server, { names: [] })
+  const headers = { 'idempotency-key': crypto.randomUUID() }
+  const first = await parent.send(
+    'POST',
+    '/children',
+    { displayName: 'Maya', pin: '1234' },
+    headers,
+  )
+  const repeat = await parent.send(
+    'POST',
+    '/children',
+    { pin: '1234', displayName: 'Maya' },
+    headers,
+  )
+  expect(repeat).toMatchObject({ status: 201, body: first.body })
+})
+
 test('a refused request does not use up its key', async () => {
   const { parent, child } = await makeFamily(server)
   const headers = { 'idempotency-key': crypto.randomUUID() }

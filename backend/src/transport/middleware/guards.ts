@@ -9,7 +9,7 @@ import {
   type SignedInContext,
 } from '../../service/access'
 import type { ApiEnv } from '../router'
-import { keyedRequest } from './idempotency'
+import { readKeyedRequest } from './idempotency'
 
 type CallerEnv<Caller> = ApiEnv & { Variables: { caller: Caller } }
 
@@ -31,7 +31,7 @@ function guard<Caller>(access: string, admit: (context: SignedInContext) => Call
     'x-access': access,
     middleware: createMiddleware<CallerEnv<Caller>>(async (c, next) => {
       const context = await authenticate(c.var.visitor, bearerToken(c.req))
-      if (c.req.method === 'POST') context.request = await keyedRequest(c.req, context.actor.id)
+      if (c.req.method === 'POST') context.request = await readKeyedRequest(c.req, context.actor.id)
       c.set('caller', admit(context))
       await next()
     }),

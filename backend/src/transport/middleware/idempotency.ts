@@ -1,10 +1,14 @@
 import { idField } from '@tidyjar/api/inputs/fields'
 import type { HonoRequest } from 'hono'
+import { configure } from 'safe-stable-stringify'
 import { Refusal } from '../../domain/refusal'
 import type { Context } from '../../service/context'
 import { isUpload } from './json-body'
 
-export async function keyedRequest(
+/** Sorts keys, so that the same JSON in another order or spacing is the same content. */
+const stringifyCanonically = configure({ maximumDepth: 10 })
+
+export async function readKeyedRequest(
   request: HonoRequest,
   memberId: string,
 ): Promise<Context['request']> {
@@ -13,6 +17,7 @@ export async function keyedRequest(
   const idempotencyKey = idField.safeParse(header).data
   if (!idempotencyKey) throw new Refusal('invalid', 'common.errors.INVALID_IDEMPOTENCY_KEY')
   // An upload is streamed, so its use case adds the file's hash to the content.
-  const body = isUpload(request) ? '' : await request.text()
-  return { memberId, idempotencyKey, content: `${request.path} ${body}` }
+  // The route's validator refuses a body that is not JSON.
+  const body: unknown = isUpload(request) ? null : await request.json().catch(() => null)
+  return { memberId, idempotencyKey, content: `${request.path} ${stringifyCanonically(body)}` }
 }

@@ -3,10 +3,12 @@ import { memo, type ComponentType, type ReactNode } from 'react'
 import { useFamily } from '@/entities/family'
 import { t } from '@/shared/i18n'
 import { useFormat } from '@/shared/lib/format'
+import { useOnline } from '@/shared/lib/use-online'
 import { Banner } from '@/shared/ui/banner'
 import { Columns } from '@/shared/ui/columns'
 import { EmptyState } from '@/shared/ui/empty-state'
 import { Section } from '@/shared/ui/section'
+import { Spinner } from '@/shared/ui/spinner'
 import type { DayList } from '../model/day-list'
 import { JobCard } from './job-card'
 import { SentCard } from './sent-card'
@@ -50,6 +52,9 @@ function DaySummary({ list, isPaused }: Props): ReactNode {
   const { today } = useFormat()
   const { toDo, early, jobs, sent, closed } = list
   const isCalendarCurrent = useFamily().days.some(({ day }) => day === today)
+  const isOnline = useOnline()
+  // Online, the current calendar is already being fetched.
+  if (!isCalendarCurrent && isOnline) return <Spinner large />
   if (!isCalendarCurrent)
     return <Banner tone="warning" icon="cloud-offline" message={t('myTasks.outOfDate')} />
   if (toDo.length > 0) return null

@@ -23,7 +23,7 @@ async function uploadPhoto(child: DemoChild, { id, icon, dueDate }: Occurrence):
 }
 
 /** Submits the child's own tasks of today that pass `shouldSubmit`. Extra jobs stay unclaimed. */
-export async function doChores(
+export async function submitDueTasks(
   child: DemoChild,
   shouldSubmit: (occurrence: Occurrence) => boolean,
 ): Promise<Occurrence[]> {
