@@ -19,13 +19,13 @@ export function ChildPill({ child, role, checked, onPress }: Props): ReactNode {
       role={role}
       aria-checked={checked}
       className={twMerge(
-        'min-h-11 max-w-full flex-row items-center gap-2 rounded-full border-2 py-1 pr-3.5 pl-1',
+        'min-h-11 max-w-70 flex-row items-center gap-2 rounded-full border-2 py-1 pr-3.5 pl-1',
         checked ? 'border-primary bg-primary-tint' : 'border-line bg-card',
       )}
       onPress={onPress}
     >
       <Avatar person={child} size={32} />
-      <Text variant="strong" numberOfLines={1} className="max-w-44 shrink">
+      <Text variant="strong" numberOfLines={1} className="shrink">
         {child.displayName}
       </Text>
       {checked && <Icon name="checkmark" tone="primary" size={16} />}

@@ -33,13 +33,15 @@ export function Sheet({ title, caption, leading, action, onClose, children }: Pr
     <>
       <View className="flex-row items-center gap-3">
         {leading}
-        <View className="flex-1">
-          <Text role="heading" aria-level={2} variant="section">
-            {title}
-          </Text>
-          {caption ? <Text variant="caption">{caption}</Text> : null}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+          <View className="shrink grow">
+            <Text role="heading" aria-level={2} variant="section">
+              {title}
+            </Text>
+            {caption ? <Text variant="caption">{caption}</Text> : null}
+          </View>
+          {action}
         </View>
-        {action}
         <IconButton
           icon="close"
           tone="soft"
