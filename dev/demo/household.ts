@@ -1,5 +1,5 @@
 import { connect, dataOf } from '@tidyjar/api'
-import { AVATAR_COLORS } from '@tidyjar/api/inputs/child'
+import { CHILD_COLORS } from '@tidyjar/api/inputs/child'
 import type { DevServer } from '../server/dev-server'
 import type { DemoChild } from './submissions'
 import { DEMO_PARENT } from './logins'
@@ -26,7 +26,7 @@ export async function createHousehold(
   async function child(displayName: string, color: string): Promise<DemoChild> {
     return { ...(await addJoinedChild(url, sam, { displayName, avatarColor: color })), color }
   }
-  const { purple, teal, pink } = AVATAR_COLORS
+  const { purple, teal, pink } = CHILD_COLORS
   return {
     sam,
     alex,

@@ -34,6 +34,7 @@
       --color-card: #ffffff;
       --color-muted: #efedf6;
       --color-line: #e3e0ee;
+      --color-field-border: #8f8ba3;
       --color-ink: #1c1a2b;
       --color-soft: #625f73;
       --color-primary: #5a4fe0;
@@ -52,6 +53,7 @@
       --color-card: #211f2d;
       --color-muted: #2b2939;
       --color-line: #3a374c;
+      --color-field-border: #726e88;
       --color-ink: #f3f1fa;
       --color-soft: #aaa7ba;
       --color-primary: #a19bff;

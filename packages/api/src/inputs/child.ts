@@ -4,7 +4,7 @@ import { emailField, typedText } from './fields'
 import { saying } from './issues'
 
 /** The colors that the app offers. White text keeps a contrast of 4.5 on each. */
-export const AVATAR_COLORS = {
+export const CHILD_COLORS = {
   purple: '#7443e0',
   teal: '#0b7a83',
   pink: '#c22c74',
@@ -17,10 +17,10 @@ export const AVATAR_COLORS = {
 export function unusedColor(siblings: { avatarColor: string }[]): string {
   const isFree = (color: string): boolean =>
     siblings.every((sibling) => sibling.avatarColor !== color)
-  return Object.values(AVATAR_COLORS).find(isFree) ?? AVATAR_COLORS.purple
+  return Object.values(CHILD_COLORS).find(isFree) ?? CHILD_COLORS.purple
 }
 
-const HEX_BY_NAME = new Map<string, string>(Object.entries(AVATAR_COLORS))
+const HEX_BY_NAME = new Map<string, string>(Object.entries(CHILD_COLORS))
 
 const avatarColorField = z
   .string()

@@ -1,5 +1,5 @@
 export {
-  useAccount,
+  useParentAccount,
   useChangeEmail,
   useChangePassword,
   useConfirmEmail,

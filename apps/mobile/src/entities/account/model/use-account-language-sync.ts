@@ -6,7 +6,7 @@ import { api } from '@/shared/api/client'
 import { useLanguageState } from '@/shared/i18n'
 import { useOnline } from '@/shared/lib/use-online'
 import { showError } from '@/shared/ui/toast'
-import { useAccount } from './use-account'
+import { useParentAccount } from './use-account'
 
 function saveAccountLanguage(language: Language): Promise<undefined> {
   return dataOf(api.PUT('/me/language', { body: { language } }))
@@ -15,7 +15,7 @@ function saveAccountLanguage(language: Language): Promise<undefined> {
 /** Saves the app's language as the account's e-mail language whenever the two differ. */
 export function useAccountLanguageSync(): void {
   const { language } = useLanguageState()
-  const accountLanguage = useAccount().data?.language
+  const accountLanguage = useParentAccount().data?.language
   const isOnline = useOnline()
   const { mutate } = useMutation({ mutationFn: saveAccountLanguage, onError: showError })
   useEffect(() => {

@@ -10,7 +10,7 @@ import { api } from '@/shared/api/client'
 
 type Account = Schemas['Account']
 
-export function useAccount(): UseQueryResult<Account> {
+export function useParentAccount(): UseQueryResult<Account> {
   return useQuery({ queryKey: ['account'], queryFn: () => dataOf(api.GET('/me')) })
 }
 

@@ -4,7 +4,7 @@ import { t } from '@/shared/i18n'
 import { Card } from '@/shared/ui/card'
 import { IconTile } from '@/shared/ui/icon-tile'
 import { Row } from '@/shared/ui/row'
-import { useAccount } from '../model/use-account'
+import { useParentAccount } from '../model/use-account'
 
 /** Shows who is signed in, and leads to the account's screen. */
 export function AccountCard(): ReactNode {
@@ -12,7 +12,7 @@ export function AccountCard(): ReactNode {
     <Card>
       <Row
         title={t('account.title')}
-        caption={useAccount().data?.email ?? t('account.caption')}
+        caption={useParentAccount().data?.email ?? t('account.caption')}
         leading={<IconTile name="person" tone="onPrimary" />}
         onPress={() => router.push('/account')}
       />

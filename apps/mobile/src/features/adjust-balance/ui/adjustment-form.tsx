@@ -10,7 +10,7 @@ import { amountField, useZodForm } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
 import { Avatar } from '@/shared/ui/avatar'
 import { SubmitButton, TextField, useCloseGuard } from '@/shared/ui/form'
-import { AmountKeypad } from '@/shared/ui/keypad'
+import { KeypadField } from '@/shared/ui/keypad'
 import { Segmented } from '@/shared/ui/segmented'
 import { Sheet } from '@/shared/ui/sheet'
 import { showToast } from '@/shared/ui/toast'
@@ -57,7 +57,7 @@ export function AdjustmentForm({ child, onClose, children }: Props): ReactNode {
       onClose={useCloseGuard(control, onClose)}
     >
       {children}
-      <AmountKeypad
+      <KeypadField
         control={control}
         name="amountCents"
         caption={t('ledger.adjust.after', {
@@ -72,7 +72,7 @@ export function AdjustmentForm({ child, onClose, children }: Props): ReactNode {
           onChange={setDirection}
         />
         {child.jars && <JarPicker jars={child.jars} value={jar} onChange={setJar} />}
-      </AmountKeypad>
+      </KeypadField>
       <TextField
         control={control}
         name="note"

@@ -1,4 +1,4 @@
-import { AVATAR_COLORS } from '@tidyjar/api/inputs/child'
+import { CHILD_COLORS } from '@tidyjar/api/inputs/child'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { t } from '@/shared/i18n'
@@ -6,7 +6,7 @@ import { Field } from '@/shared/ui/form'
 import { Icon } from '@/shared/ui/icon'
 import { Pressable } from '@/shared/ui/pressable'
 
-const NAMES = Object.keys(AVATAR_COLORS) as (keyof typeof AVATAR_COLORS)[]
+const NAMES = Object.keys(CHILD_COLORS) as (keyof typeof CHILD_COLORS)[]
 
 export function ColorPicker({
   value,
@@ -23,7 +23,7 @@ export function ColorPicker({
         className="flex-row flex-wrap gap-1.5"
       >
         {NAMES.map((name) => {
-          const color = AVATAR_COLORS[name]
+          const color = CHILD_COLORS[name]
           return (
             <Pressable
               key={name}

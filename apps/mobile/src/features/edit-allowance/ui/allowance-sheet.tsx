@@ -8,7 +8,7 @@ import { useZodForm } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
 import { Avatar } from '@/shared/ui/avatar'
 import { KEYBOARDS, SubmitButton, TextField, useCloseGuard } from '@/shared/ui/form'
-import { AmountKeypad } from '@/shared/ui/keypad'
+import { KeypadField } from '@/shared/ui/keypad'
 import { Segmented } from '@/shared/ui/segmented'
 import { Sheet } from '@/shared/ui/sheet'
 import { showToast } from '@/shared/ui/toast'
@@ -46,7 +46,7 @@ export function AllowanceSheet({ child, rule, onClose }: Props): ReactNode {
       leading={<Avatar person={child} size={40} />}
       onClose={useCloseGuard(control, onClose)}
     >
-      <AmountKeypad
+      <KeypadField
         control={control}
         name="amountCents"
         caption={t(enabled.value ? `allowance.once.${frequency.value}` : 'allowance.off')}

@@ -10,7 +10,7 @@ import { useFormat } from '@/shared/lib/format'
 import { Button } from '@/shared/ui/button'
 import { confirm } from '@/shared/ui/dialog'
 import { SubmitButton, TextField, useCloseGuard } from '@/shared/ui/form'
-import { AmountKeypad, typedAmount } from '@/shared/ui/keypad'
+import { KeypadField, typedAmount } from '@/shared/ui/keypad'
 import { Sheet } from '@/shared/ui/sheet'
 import { showError } from '@/shared/ui/toast'
 import { Toggle } from '@/shared/ui/toggle'
@@ -67,7 +67,7 @@ export function GoalSheet({ childId, goal, canPrioritize, onClose }: Props): Rea
         placeholder={t('goals.namePlaceholder')}
       />
       <GoalIconPicker value={icon.value} onChange={icon.onChange} />
-      <AmountKeypad
+      <KeypadField
         control={control}
         name="priceCents"
         caption={t('goals.price')}

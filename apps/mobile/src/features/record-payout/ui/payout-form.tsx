@@ -9,7 +9,7 @@ import { useFormat } from '@/shared/lib/format'
 import { Avatar } from '@/shared/ui/avatar'
 import { Chip } from '@/shared/ui/chip'
 import { SubmitButton, TextField, useCloseGuard } from '@/shared/ui/form'
-import { AmountKeypad, typedAmount } from '@/shared/ui/keypad'
+import { KeypadField, typedAmount } from '@/shared/ui/keypad'
 import { Pressable } from '@/shared/ui/pressable'
 import { Segmented } from '@/shared/ui/segmented'
 import { Sheet } from '@/shared/ui/sheet'
@@ -49,7 +49,7 @@ export function PayoutForm({ child, preset, onClose, children }: Props): ReactNo
       onClose={useCloseGuard(control, onClose)}
     >
       {children}
-      <AmountKeypad
+      <KeypadField
         control={control}
         name="amountCents"
         {...describePayout(child, cents, jar, format)}
@@ -62,7 +62,7 @@ export function PayoutForm({ child, preset, onClose, children }: Props): ReactNo
           value={method}
           onChange={setMethod}
         />
-      </AmountKeypad>
+      </KeypadField>
       {method === 'cash' && (
         <TextField
           control={control}

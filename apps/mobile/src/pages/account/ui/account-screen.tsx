@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
-import { useAccount } from '@/entities/account'
+import { useParentAccount } from '@/entities/account'
 import { t } from '@/shared/i18n'
 import { Card } from '@/shared/ui/card'
 import { IconTile } from '@/shared/ui/icon-tile'
@@ -16,7 +16,7 @@ export function AccountScreen(): ReactNode {
   const handleClose = (): void => setSheet(undefined)
   return (
     <Screen exit="back" title={t('account.title')}>
-      <QueryState query={useAccount()}>
+      <QueryState query={useParentAccount()}>
         {({ displayName, email }) => (
           <Card>
             <Row

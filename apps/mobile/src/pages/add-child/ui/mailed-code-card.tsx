@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { useAccount } from '@/entities/account'
+import { useParentAccount } from '@/entities/account'
 import { useResendConsentCode } from '@/entities/family'
 import { t } from '@/shared/i18n'
 import { useOnline } from '@/shared/lib/use-online'
@@ -22,7 +22,7 @@ export function MailedCodeCard(): ReactNode {
 
   return (
     <Card className="gap-1 pb-2">
-      <QueryState compact query={useAccount()}>
+      <QueryState compact query={useParentAccount()}>
         {({ email }) => (
           <Row
             leading={<IconTile name="mail-unread" tone="success" />}

@@ -1,6 +1,6 @@
 import { emailChangeInput } from '@tidyjar/api/inputs/auth'
 import { useState, type ReactNode } from 'react'
-import { useAccount, useChangeEmail } from '@/entities/account'
+import { useParentAccount, useChangeEmail } from '@/entities/account'
 import { t } from '@/shared/i18n'
 import { useZodForm } from '@/shared/lib/form'
 import { goBack } from '@/shared/lib/go-back'
@@ -16,7 +16,7 @@ function finish({ email }: { email: string }): void {
 }
 
 export function ChangeEmailScreen(): ReactNode {
-  const account = useAccount().data
+  const account = useParentAccount().data
   const change = useChangeEmail()
   const [needsCode, setNeedsCode] = useState(false)
   const { form, submit } = useZodForm({

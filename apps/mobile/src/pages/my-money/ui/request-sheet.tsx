@@ -7,7 +7,7 @@ import { t } from '@/shared/i18n'
 import { amountField, useZodForm } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
 import { SubmitButton, TextField, useCloseGuard } from '@/shared/ui/form'
-import { AmountKeypad, typedAmount } from '@/shared/ui/keypad'
+import { KeypadField, typedAmount } from '@/shared/ui/keypad'
 import { Sheet } from '@/shared/ui/sheet'
 
 interface Props {
@@ -40,14 +40,14 @@ export function RequestSheet({ child, goal, onClose }: Props): ReactNode {
       caption={t('payoutRequests.available', { amount: amount(child.balanceCents) })}
       onClose={useCloseGuard(control, onClose)}
     >
-      <AmountKeypad
+      <KeypadField
         control={control}
         name="amountCents"
         caption={t('payoutRequests.askCaption')}
         onSubmit={submit}
       >
         {child.jars && <JarPicker jars={child.jars} value={jar} onChange={setJar} />}
-      </AmountKeypad>
+      </KeypadField>
       <TextField
         control={control}
         name="note"

@@ -7,7 +7,7 @@ import { useZodForm } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
 import { Avatar } from '@/shared/ui/avatar'
 import { SubmitButton, TextField, useCloseGuard } from '@/shared/ui/form'
-import { AmountKeypad, typedAmount } from '@/shared/ui/keypad'
+import { KeypadField, typedAmount } from '@/shared/ui/keypad'
 import { Sheet } from '@/shared/ui/sheet'
 import { Toggle } from '@/shared/ui/toggle'
 import { createInterestSchema } from '../model/schemas'
@@ -46,7 +46,7 @@ export function InterestSheet({ child, rule, onClose }: Props): ReactNode {
         label={t('interest.rate')}
         inputMode="decimal"
       />
-      <AmountKeypad
+      <KeypadField
         control={control}
         name="capCents"
         caption={t('interest.cap')}

@@ -8,7 +8,7 @@ import { amountField, useZodForm } from '@/shared/lib/form'
 import { useFormat } from '@/shared/lib/format'
 import { Avatar } from '@/shared/ui/avatar'
 import { Field, SubmitButton, useCloseGuard } from '@/shared/ui/form'
-import { AmountKeypad } from '@/shared/ui/keypad'
+import { KeypadField } from '@/shared/ui/keypad'
 import { Sheet } from '@/shared/ui/sheet'
 import { showToast } from '@/shared/ui/toast'
 
@@ -51,7 +51,7 @@ export function TransferSheet({ child, jars, onClose }: Props): ReactNode {
       leading={<Avatar person={child} size={40} />}
       onClose={useCloseGuard(control, onClose)}
     >
-      <AmountKeypad
+      <KeypadField
         control={control}
         name="amountCents"
         caption={t('jars.direction', names)}
@@ -74,7 +74,7 @@ export function TransferSheet({ child, jars, onClose }: Props): ReactNode {
             onChange={setTo}
           />
         </Field>
-      </AmountKeypad>
+      </KeypadField>
       <SubmitButton
         control={control}
         icon="swap-horizontal"

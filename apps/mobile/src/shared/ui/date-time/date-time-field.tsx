@@ -42,8 +42,8 @@ export function DateTimeField<Values extends FieldValues, Output>({
     <Field label={picker.label} hint={hint} error={fieldState.error?.message} className={className}>
       <View
         className={twMerge(
-          'flex-row items-center rounded-2xl border-2 bg-card',
-          fieldState.invalid ? 'border-danger' : 'border-line',
+          'min-h-13 flex-row items-center rounded-2xl border bg-card',
+          fieldState.invalid ? 'border-danger' : 'border-field-border',
         )}
       >
         <Picker

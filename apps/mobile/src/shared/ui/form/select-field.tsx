@@ -39,7 +39,7 @@ export function SelectField<Values extends FieldValues, Output>({
       <Pressable
         aria-label={`${label}: ${shown}`}
         disabled={disabled}
-        className="min-h-13 flex-row items-center gap-2 rounded-2xl border-2 border-line bg-card px-4 py-2"
+        className="min-h-13 flex-row items-center gap-2 rounded-2xl border border-field-border bg-card px-4 py-2"
         onPress={() => setIsOpen(true)}
       >
         <Text className="flex-1 font-label text-[1.0625rem]">{shown}</Text>

@@ -20,7 +20,7 @@ export function Input({ className, ...props }: Props): ReactNode {
   return createElement(use(InputContext), {
     placeholderTextColorClassName: 'accent-soft',
     className: twMerge(
-      'min-h-13 w-full rounded-2xl border-2 border-line bg-card px-4 py-2.5 font-label text-[1.0625rem] text-ink web:outline-none focus:border-primary',
+      'min-h-13 w-full rounded-2xl border border-field-border bg-card px-4 py-2.5 font-label text-[1.0625rem] text-ink focus:border-primary web:-outline-offset-2',
       className,
     ),
     ...props,

@@ -1,2 +1,2 @@
-export { AmountKeypad } from './amount-keypad'
+export { KeypadField } from './keypad-field'
 export { typedAmount } from './notation'

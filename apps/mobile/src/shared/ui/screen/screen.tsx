@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { twMerge } from 'tailwind-merge'
 import { useBottomSpace } from './bottom-space'
-import { ScreenHeader, type HeaderProps } from './screen-header'
+import { TitleBar, type HeaderProps } from './title-bar'
 
 interface Props extends Partial<HeaderProps> {
   children: ReactNode
@@ -37,7 +37,7 @@ export function Screen({
     >
       {title !== undefined && (
         <View className={twMerge(column, 'pt-5 pb-1')}>
-          <ScreenHeader title={title} {...header} />
+          <TitleBar title={title} {...header} />
         </View>
       )}
       {scroll ? (

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FloatingBarContext } from '@/shared/ui/screen'
 import { QuickActions, type QuickAction } from './quick-actions'
-import { TabButton, type Tab } from './tab-button'
+import { TabItem, type Tab } from './tab-item'
 
 const BAR_SPACE = 88
 // Without a bounded height, a list in a tab would render every row.
@@ -31,7 +31,7 @@ export function FloatingTabs({
           {tabs.map((tab, index) => (
             <Fragment key={tab.name}>
               {actions && index === tabs.length / 2 && <View className="w-[60px]" />}
-              <TabButton {...tab} />
+              <TabItem {...tab} />
             </Fragment>
           ))}
         </View>

@@ -10,7 +10,7 @@ import type { FieldProps } from '../../model/schema'
 export function IntervalField({ control }: FieldProps): ReactNode {
   const { value, onChange } = useController({ control, name: 'intervalWeeks' }).field
   return (
-    <View className="flex-row items-center rounded-2xl border-2 border-line bg-card p-0.5">
+    <View className="flex-row items-center rounded-2xl border border-field-border bg-card p-0.5">
       <IconButton
         icon="remove"
         tone="primary"

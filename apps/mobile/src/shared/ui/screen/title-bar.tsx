@@ -25,7 +25,7 @@ function getTitleVariant(title: string, isCompact: boolean): 'title' | 'heading'
   return isCompact ? 'heading' : 'title'
 }
 
-export function ScreenHeader({
+export function TitleBar({
   title,
   pageTitle,
   eyebrow,

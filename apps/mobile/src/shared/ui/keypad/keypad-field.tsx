@@ -22,7 +22,7 @@ interface Props<Values extends FieldValues, Output> {
   onSubmit: () => void
 }
 
-export function AmountKeypad<Values extends FieldValues, Output>({
+export function KeypadField<Values extends FieldValues, Output>({
   control,
   name,
   caption,

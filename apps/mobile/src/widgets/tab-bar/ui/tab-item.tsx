@@ -18,7 +18,7 @@ export interface Tab {
   badge?: number
 }
 
-export function TabButton({ name, label, icon, badge }: Tab): ReactNode {
+export function TabItem({ name, label, icon, badge }: Tab): ReactNode {
   const { isFocused, onPress } = useTabTrigger({ name }).triggerProps
   const tone = isFocused ? 'primary' : 'soft'
   return (
