@@ -333,6 +333,7 @@ CREATE TABLE "sessions" (
 --> statement-breakpoint
 CREATE TABLE "paid_bonuses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "paid_bonuses_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"family_id" uuid NOT NULL,
 	"child_id" uuid NOT NULL,
 	"rule_id" uuid,

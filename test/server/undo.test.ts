@@ -142,3 +142,18 @@ test("an undo takes back its own day's bonus, not that of a later day which was 
   await decide('undo', 1)
   expect(await bonuses()).toEqual([100, 300, -100])
 })
+
+test('of two bonuses recorded for one day, an undo takes back the one paid last', async () => {
+  const { parent, child, rule, decide, live, bonuses } = await familyWithStory(server, '.A', {
+    days: 1,
+  })
+  await makeTask(parent, [child], { recurrence: 'once' })
+  await live('.')
+  // Tuesday is now missed, so its payment covers Monday. Excusing the one-off pays Tuesday again.
+  await decide('mark-done', 1)
+  await parent.patch(`/streak-rules/${rule.id}`, { bonusCents: 300 })
+  const [, oneOff] = await occurrencesOf(child, TUESDAY)
+  await parent.post(`/occurrences/${oneOff.id}/excuse`)
+  await parent.post(`/occurrences/${oneOff.id}/undo`)
+  expect(await bonuses()).toEqual([100, 300, -300])
+})

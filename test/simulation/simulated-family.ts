@@ -96,7 +96,10 @@ export class SimulatedFamily {
     await this.deliverRequest(this.takeNextRequest())
     await this.compareChangedPlan()
     await compareSummaries(this.model, this.parents[0])
-    if (tick.endsMonth) await this.compareHistory()
+    if (!tick.endsMonth) return
+    await this.compareHistory()
+    // A child without tasks would otherwise be signed out after 90 idle days.
+    for (const device of this.devicesByChildId.values()) await device.fetchBody('/family')
   }
 
   async compareHistory(): Promise<void> {

@@ -119,7 +119,11 @@ export async function deletePaidBonuses(
         nextRun ? lt(paidBonuses.day, nextRun) : undefined,
       ),
     )
-    .orderBy(desc(sql`${paidBonuses.day} = any(${sql.param(lostMarks)})`), desc(paidBonuses.day))
+    .orderBy(
+      desc(sql`${paidBonuses.day} = any(${sql.param(lostMarks)})`),
+      desc(paidBonuses.day),
+      desc(paidBonuses.position),
+    )
     .limit(count)
   const rows = await db.delete(paidBonuses).where(inArray(paidBonuses.id, lost)).returning()
   return rows

@@ -51,8 +51,8 @@ function payBonus(family: Family, child: Child, rule: StreakRule, day: string): 
   family.revokedBonuses = family.revokedBonuses.filter((bonus) => bonus !== revoked)
   const split =
     revoked?.amountCents === amountCents ? revoked.split : splitEarning(child, amountCents)
-  postEntry(child, 'bonus', amountCents, split, family.now)
-  family.paidBonuses.push({ child, rule, day, amountCents, split })
+  const entry = postEntry(child, 'bonus', amountCents, split, family.now)
+  family.paidBonuses.push({ child, rule, day, amountCents, split: entry })
 }
 
 /** The marks that each run has beyond its payments. */

@@ -24,8 +24,9 @@ export function payReward(family: Family, occurrence: Occurrence): void {
   )
   const split =
     previous?.amountCents === amountCents ? previous.split : splitEarning(child, amountCents)
-  postEntry(child, rewards.length > 0 ? 'adjustment' : 'task', amountCents, split, family.now)
-  occurrence.rewards = [...rewards, { childId: child.id, amountCents, split }]
+  const type = rewards.length > 0 ? 'adjustment' : 'task'
+  const entry = postEntry(child, type, amountCents, split, family.now)
+  occurrence.rewards = [...rewards, { childId: child.id, amountCents, split: entry }]
   recordDecision(family, occurrence, { status: 'approved' })
 }
 

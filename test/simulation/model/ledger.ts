@@ -44,7 +44,7 @@ export function postEntry(
   amountCents: number,
   split: Split,
   createdAt: number,
-): void {
+): LedgerEntry {
   const totals = sumEntries(child.ledger)
   child.ledger.push({
     type,
@@ -54,6 +54,7 @@ export function postEntry(
     createdAt,
     ...(!child.percentages && { saveCents: 0, giveCents: 0 }),
   })
+  return child.ledger.at(-1)!
 }
 
 export function checkMinimumBalance(child: Child, changeCents: number): void {

@@ -63,6 +63,8 @@ export const paidBonuses = pgTable(
   'paid_bonuses',
   {
     id: uuid().primaryKey().defaultRandom(),
+    /** Orders the payments that share a `day`. */
+    position: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
     familyId: uuid().notNull(),
     childId: uuid().notNull(),
     ruleId: uuid().references(() => streakRules.id, CASCADE),
