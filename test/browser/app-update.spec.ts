@@ -14,8 +14,6 @@ import { expect, test as base } from './support/fixtures'
 import { arrivals, sendPhoto } from './support/proof-steps'
 import { button, field, joinAsChild, text } from './support/steps'
 
-test.use({ serviceWorkers: 'allow' })
-
 const EXPORT_DIRECTORY = 'apps/mobile/dist/web'
 
 /** Copies the export with every script at a new URL, as a release that changed all of them would. */
@@ -49,6 +47,8 @@ const test = base.extend({
     { scope: 'worker' },
   ],
 })
+
+test.use({ serviceWorkers: 'allow' })
 
 test.describe.configure({ mode: 'default' })
 test.beforeEach(() => void (deployedVersion = 'current'))
