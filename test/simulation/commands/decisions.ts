@@ -10,7 +10,7 @@ import {
   rejectSubmission,
   undoDecision,
 } from '../model/decisions'
-import type { Family, Occurrence } from '../model/state'
+import { refuseUnless, type Family, type Occurrence } from '../model/state'
 import type { Random } from '../random'
 import {
   createOccurrenceRequest,
@@ -72,6 +72,12 @@ export const DECISION_GENERATORS: CommandGenerator[] = [
           })),
         },
         applyToModel() {
+          refuseUnless(
+            items.some(
+              ({ occurrence }) => occurrence.child && family.occurrences.includes(occurrence),
+            ),
+            'every item was given back or removed',
+          )
           for (const { occurrence, submittedAt } of items) {
             if (!isAwaitingReview(occurrence, submittedAt)) continue
             payReward(family, occurrence)

@@ -110,10 +110,19 @@ export function listLostBonuses(
   })
 }
 
-export function revokeBonus(family: Family, bonus: Bonus): void {
+function revokeBonus(family: Family, bonus: Bonus): void {
   postEntry(bonus.child, 'bonus', -bonus.amountCents, negateSplit(bonus.split), family.now)
   family.paidBonuses = family.paidBonuses.filter((other) => other !== bonus)
   family.revokedBonuses.push(bonus)
+}
+
+/** Goes rule by rule. The order decides how much of a revocation Spend has to cover. */
+export function settleBonusesAfterUndo(family: Family, child: Child, lostBonuses: Bonus[]): void {
+  for (const rule of listRules(family)) {
+    for (const bonus of lostBonuses) if (bonus.rule === rule) revokeBonus(family, bonus)
+    for (const owed of listOwedBonuses(family, child))
+      if (owed.rule === rule) payBonus(family, child, rule, owed.day)
+  }
 }
 
 function detachBonuses(family: Family, rule: StreakRule): void {

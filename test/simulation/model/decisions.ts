@@ -1,4 +1,9 @@
-import { listBonusAccounts, listLostBonuses, reassignBonus, revokeBonus } from './bonuses'
+import {
+  listBonusAccounts,
+  listLostBonuses,
+  reassignBonus,
+  settleBonusesAfterUndo,
+} from './bonuses'
 import { addDays, DAY_MS, findDayEnd } from './calendar'
 import { checkMinimumBalance, negateSplit, postEntry, splitEarning } from './ledger'
 import { isUnfinished, reopenOccurrence } from './deadlines'
@@ -104,5 +109,5 @@ export function undoDecision(
 
   if (wasApproved)
     postEntry(child!, 'adjustment', -rewardCents, negateSplit(rewards!.at(-1)!.split), family.now)
-  for (const bonus of restorePreviousState(family, occurrence)) revokeBonus(family, bonus)
+  settleBonusesAfterUndo(family, child!, restorePreviousState(family, occurrence))
 }
