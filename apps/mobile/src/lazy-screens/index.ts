@@ -1,6 +1,6 @@
 import { createLazyScreen } from './lazy-screen'
 
-export { lazyScreens } from './lazy-screen'
+export { ChunkPreloader } from './chunk-preloader'
 
 export const AccountScreen = createLazyScreen('AccountScreen')
 export const ActivityScreen = createLazyScreen('ActivityScreen')

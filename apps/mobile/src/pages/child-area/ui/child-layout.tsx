@@ -21,16 +21,24 @@ function ChildScreens(): ReactNode {
   )
 }
 
-function ChildArea({ childId }: { childId: string }): ReactNode {
+/** A separate component, so that an update of its query does not re-render the navigator. */
+function ChildSubscriptions({ childId }: { childId: string }): null {
   useLiveUpdates()
   // A toast that is still shown belongs to the parent or sibling who had the device before.
   useEffect(() => hideToast(), [])
   // Asked for here, so that it loads beside the family and not after it.
   useMyOccurrences(childId)
+  return null
+}
+
+function ChildArea({ childId }: { childId: string }): ReactNode {
   return (
-    <FamilyGate>
-      <ChildScreens />
-    </FamilyGate>
+    <>
+      <ChildSubscriptions childId={childId} />
+      <FamilyGate>
+        <ChildScreens />
+      </FamilyGate>
+    </>
   )
 }
 

@@ -7,16 +7,24 @@ import { useLiveUpdates } from '@/features/live-updates'
 import { OpenPayoutQuestion } from '@/features/record-payout'
 import { ScreenStack } from '@/shared/ui/screen-stack'
 
-function ParentScreens(): ReactNode {
+/** A separate component, so that an update of its queries does not re-render the navigator. */
+function ParentSubscriptions(): null {
   useLiveUpdates()
   usePushNotices()
   // Asked for here, so that it loads beside the family and not after it.
   useReviews()
+  return null
+}
+
+function ParentScreens(): ReactNode {
   return (
-    <FamilyGate>
-      <ScreenStack />
-      <OpenPayoutQuestion />
-    </FamilyGate>
+    <>
+      <ParentSubscriptions />
+      <FamilyGate>
+        <ScreenStack />
+        <OpenPayoutQuestion />
+      </FamilyGate>
+    </>
   )
 }
 

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { twMerge } from 'tailwind-merge'
 import { useBottomSpace } from './bottom-space'
+import { hasScreenMounted } from './has-screen-mounted'
 import { TitleBar, type HeaderProps } from './title-bar'
 
 interface Props extends Partial<HeaderProps> {
@@ -27,6 +28,7 @@ export function Screen({
   // The keyboard's position is relative to the window, and the keyboard covers the bottom inset.
   const keyboardOffset = useSafeAreaFrame().y - bottom
   const paddingBottom = useBottomSpace()
+  useEffect(() => hasScreenMounted.set(true), [])
   const column = twMerge('w-full self-center px-5', wide ? 'max-w-4xl' : 'max-w-xl')
   return (
     <KeyboardAvoidingView
