@@ -52,9 +52,7 @@ export async function sumMediaBytes(store: FamilyStore): Promise<number> {
 }
 
 /** Also deletes the proofs that it replaced, which no screen shows and so nobody else could delete. */
-export async function deleteProof(store: FamilyStore, id: string): Promise<void> {
-  const proof = await findProof(store, id)
-  if (!proof) return
+export async function deleteProof(store: FamilyStore, proof: Proof): Promise<void> {
   const isSameOrEarlier = and(
     eq(proofs.occurrenceId, proof.occurrenceId),
     lte(proofs.uploadedAt, proof.uploadedAt),

@@ -4,7 +4,7 @@ import { hasExpired, type Occurrence } from '../domain/occurrence'
 import { notFound, Refusal } from '../domain/refusal'
 import { checkNotSubmitted, UNSUBMITTED } from '../domain/submission'
 import { updateOccurrence } from '../repository/occurrences'
-import { deleteProof } from '../repository/proofs'
+import { deleteProof, findProof } from '../repository/proofs'
 import { listJobChildIds } from '../repository/shared-occurrences'
 import { findTask } from '../repository/tasks'
 import type { ChildContext } from './access'
@@ -59,7 +59,8 @@ export function giveBackJob(context: ChildContext, id: string): Promise<Occurren
     const takenBackAt = wasSubmitted && job.autoApprove ? change.now : null
     const patch = { ...UNSUBMITTED, claimedAt: null, takenBackAt, expiresAt }
     await updateOccurrence(change, id, { ...patch, childId: null, beforeDecision: null })
-    if (proofId) await deleteProof(change, proofId)
+    const proof = proofId ? await findProof(change, proofId) : undefined
+    if (proof) await deleteProof(change, proof)
     await touchJobChildren(change, id)
     await recordActivity(change, { kind: 'jobGivenBack', childId, subject: title })
     // Edits to the task skip a rejected job.

@@ -45,7 +45,7 @@ export async function removeProof(context: ParentContext, id: string): Promise<v
     const proof = (await findProof(change, id)) ?? notFound()
     const { childId, title } = await viewOccurrence(change, proof.occurrenceId)
     await touchChild(change, childId)
-    await deleteProof(change, id)
+    await deleteProof(change, proof)
     await recordActivity(change, { kind: 'proofDeleted', childId, subject: title })
     return proof.storageKey
   })

@@ -41,7 +41,7 @@ export async function takeBackSubmission(context: ChildContext, id: string): Pro
     }
     const proof = proofId ? await findProof(change, proofId) : undefined
     if (proof) {
-      await deleteProof(change, proof.id)
+      await deleteProof(change, proof)
       await clearStalePhotoMarks(change)
     }
     await recordActivity(change, { kind: 'takenBack', childId, subject: title })
